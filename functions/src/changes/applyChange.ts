@@ -1,0 +1,141 @@
+import { claimsHold, memberOf, type Claims } from '@models/access/membership';
+import type { Actor } from '@models/access/permissions';
+import { mayRead } from '@models/access/reads';
+import { commandNamed } from '@models/changes/catalogue';
+import { decideChange, subjectOf, versionOf } from '@models/changes/decide';
+import type { Draft } from '@models/changes/draft';
+import type { Change, Outcome } from '@models/changes/protocol';
+import { refuse } from '@models/changes/refusal';
+import { limits } from '@models/core/fields';
+import { refKey, type Filed, type Ref } from '@models/records';
+import { decideOn, type Transact } from '../data/decideOn';
+
+export interface Arrival {
+  transact: Transact;
+  claims: Claims;
+  now: number;
+}
+
+const receiptId = (claims: Claims, changeId: string) =>
+  `${claims.userId}_${changeId}`;
+
+/** Everything that most changes need, so that they take one round of reads. */
+function firstRound(
+  claims: Claims,
+  change: Change,
+  subject: Ref | null,
+): Ref[] {
+  const receipts = change.after ? [change.id, change.after] : [change.id];
+  return [
+    { collection: 'users', id: claims.userId },
+    { collection: 'profiles', id: claims.profileId },
+    { collection: 'companies', id: claims.companyId },
+    ...receipts.map((id): Ref => ({
+      collection: 'receipts',
+      id: receiptId(claims, id),
+    })),
+    ...(subject ? [subject] : []),
+  ];
+}
+
+/** A chained change builds on what its predecessor produced, never on a guess. */
+function baseVersion(
+  draft: Draft,
+  claims: Claims,
+  change: Change,
+  subjectKey: string,
+) {
+  if (!change.after) return change.version;
+  const predecessor = draft.find('receipts', receiptId(claims, change.after));
+  return predecessor?.subject === subjectKey ? predecessor.version : null;
+}
+
+/** Notes the change on its subject, and gives the version that the subject now has. */
+function markApplied(draft: Draft, subject: Ref | null, changeId: string) {
+  const record = subject && draft.find(subject.collection, subject.id);
+  if (!record) return null;
+  const changeIds = [...(record.changeIds ?? []), changeId].slice(
+    -limits.changesPerCall,
+  );
+  draft.save(subject.collection, { ...record, changeIds });
+  return versionOf(record);
+}
+
+/** One change in one transaction: the decision, its writes and its receipt. */
+export async function applyChange(
+  { transact, claims, now }: Arrival,
+  change: Change,
+): Promise<Outcome> {
+  const { id, name } = change;
+  const subject = subjectOf(change);
+  const subjectKey = subject ? refKey(subject) : '';
+  const found: { actor?: Actor; records: Filed[] } = { records: [] };
+
+  const settled = await decideOn(transact, claims.companyId, draft => {
+    draft.prefetch(firstRound(claims, change, subject));
+    const user = draft.find('users', claims.userId);
+    if (!user || !claimsHold(claims, user)) refuse('common.notMember');
+    const { actor, company } = memberOf(
+      user,
+      draft.get('profiles', claims.profileId),
+      draft.get('companies', claims.companyId),
+    );
+    const record = subject && draft.find(subject.collection, subject.id);
+    found.actor = actor;
+    found.records = record ? [{ collection: subject.collection, record }] : [];
+
+    const receipt = draft.find('receipts', receiptId(claims, id));
+    if (receipt) return receipt.version;
+
+    const base = baseVersion(draft, claims, change, subjectKey);
+    decideChange(
+      draft,
+      change,
+      { actor, company, changeId: id, at: change.at, now },
+      base,
+    );
+    const reached = markApplied(draft, subject, id);
+    // A change that checks no version must not vouch for one that someone else made.
+    const command = commandNamed(name);
+    const version = command?.version || command?.creates ? reached : base;
+    draft.save('receipts', {
+      id: receiptId(claims, id),
+      companyId: company.id,
+      userId: user.id,
+      name,
+      subject: subjectKey,
+      version,
+      at: now,
+    });
+    return version;
+  });
+
+  const { actor } = found;
+  // The token may be a moment behind a change of profile, so the work waits rather than being held.
+  if (!actor) return { id, status: 'skipped' };
+  const readable = (records: Filed[]) =>
+    records.filter(({ collection, record }) =>
+      mayRead(actor, collection, record),
+    );
+
+  if (settled.kind === 'refused') {
+    return {
+      id,
+      status: 'refused',
+      refusal: settled.refusal,
+      version: versionOf(found.records[0]?.record),
+      records: readable(found.records),
+    };
+  }
+  const written = settled.writes.flatMap(write =>
+    'record' in write
+      ? [{ collection: write.collection, record: write.record }]
+      : [],
+  );
+  return {
+    id,
+    status: 'applied',
+    version: settled.value,
+    records: readable(written.length > 0 ? written : found.records),
+  };
+}

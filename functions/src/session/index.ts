@@ -1,0 +1,4 @@
+import { serve } from '../calls/serve';
+import { createCompany } from './createCompany';
+
+export const account = serve({ 'account.createCompany': createCompany });

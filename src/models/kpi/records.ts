@@ -1,0 +1,5 @@
+import type { Stored } from '../core/stored';
+
+export interface KpiRecords {
+  kpiSummaries: Stored;
+}

@@ -1,0 +1,68 @@
+import { trackOpenWork } from '../assets/saveAsset';
+import type { Scene } from '../changes/command';
+import { progressOf, summaryOf } from './copies';
+import type { Happening, OrderEvent } from './events';
+import { laborTotals } from './labor';
+import type { ServiceOrder } from './records';
+import { searchKeysOf } from './search';
+import { isOpen } from './states';
+
+export type NewEvent = Happening &
+  Partial<Pick<OrderEvent, 'reason' | 'at' | 'userId' | 'userName'>>;
+
+/** When a change happened to this order: never before its previous change of state. */
+export const timeOn = (scene: Scene, order: ServiceOrder) =>
+  Math.max(scene.at, order.statusChangedAt);
+
+/** The one way to write an order: stamps what happened, and renews its totals and copies. */
+export function saveOrder(
+  scene: Scene,
+  changed: ServiceOrder,
+  ...events: NewEvent[]
+) {
+  const before = scene.find('orders', changed.id);
+  const at = timeOn(scene, changed);
+  const stamped = events.map((event, index): OrderEvent => {
+    const seq = changed.eventCount + index + 1;
+    return {
+      id: `${changed.id}_${seq}`,
+      companyId: changed.companyId,
+      changeIds: [scene.changeId],
+      orderId: changed.id,
+      seq,
+      onVersion: changed.version,
+      at,
+      recordedAt: scene.now,
+      userId: scene.actor.id,
+      userName: scene.actor.name,
+      reason: null,
+      ...event,
+    };
+  });
+  // One change may save an order twice, as approving and scheduling together does.
+  const earlier = changed.stamp.filter(event =>
+    event.changeIds?.includes(scene.changeId),
+  );
+  const order: ServiceOrder = {
+    ...changed,
+    ...laborTotals(changed.labor),
+    open: isOpen(changed),
+    statusChangedAt:
+      before?.status === changed.status ? changed.statusChangedAt : at,
+    searchKeys: searchKeysOf(changed),
+    eventCount: changed.eventCount + events.length,
+    stamp: [...earlier, ...stamped],
+  };
+  scene.save('orders', order);
+
+  const renews = (copy: (source: ServiceOrder) => unknown) =>
+    !before || JSON.stringify(copy(before)) !== JSON.stringify(copy(order));
+  if (renews(summaryOf))
+    scene.patch('orderSummaries', order.id, summaryOf(order));
+  if (renews(progressOf)) {
+    for (const { requestId } of order.followers)
+      scene.patch('requests', requestId, { progress: progressOf(order) });
+  }
+  if (renews(isOpen)) trackOpenWork(scene, 'openOrderIds', order, order.open);
+  return order;
+}

@@ -1,0 +1,7 @@
+export type SessionRefusal =
+  | 'wrongPassword'
+  | 'throttled'
+  | 'emailTaken'
+  | 'weakPassword'
+  | 'disabled'
+  | 'alreadyMember';

@@ -1,0 +1,2 @@
+export type StockRefusal = never;
+export type StockNotice = never;
