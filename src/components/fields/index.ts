@@ -1,0 +1,3 @@
+export * from './DateFields';
+export * from './NumberField';
+export * from './SelectField';

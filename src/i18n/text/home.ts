@@ -1,0 +1,30 @@
+export const homeText = {
+  title: 'Home',
+  account: 'My account',
+  greeting: {
+    morning: 'Good morning, {{name}}',
+    afternoon: 'Good afternoon, {{name}}',
+    evening: 'Good evening, {{name}}',
+  },
+  counters: {
+    mine: 'My open orders',
+    open: 'Open orders',
+    toApprove: 'To approve',
+    overdue: 'Overdue',
+    today: 'For today',
+    awaiting: 'Awaiting approval',
+    underway: 'Being fixed',
+    fixed: 'Fixed lately',
+  },
+  shortcuts: { scan: 'Scan', report: 'New request', assistant: 'Assistant' },
+  upNext: 'Up next · #{{number}}',
+  later: 'Then · #{{number}}',
+  toApprove: 'To approve',
+  myRequests: 'My requests',
+  needsAttention: 'Overdue orders',
+  latest: 'Latest',
+  clear: {
+    title: 'Nothing is waiting for you',
+    body: 'New work and answers to your requests will show here.',
+  },
+};

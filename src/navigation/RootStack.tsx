@@ -1,0 +1,76 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigationState, useRoute } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { t } from '@i18n/translate';
+import { useDesk } from '@ui';
+import { TabBar } from '@views/shell/TabBar';
+import { TABS } from './links';
+import type { NamedRoute } from './route';
+import { RouteView } from './RouteView';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+const NO_HEADER = { headerShown: false };
+
+/** A day at the desk piles up hundreds of screens. Only the latest few keep their state and listeners. */
+const SCREENS_KEPT = 4;
+
+function WhileRecent({ children }: { children: ReactNode }) {
+  const { key } = useRoute();
+  return useNavigationState(({ routes }) =>
+    routes.slice(0, -SCREENS_KEPT).some(route => route.key === key),
+  )
+    ? null
+    : children;
+}
+
+function Tabs({ routes }: { routes: NamedRoute[] }) {
+  const desk = useDesk();
+  return (
+    <Tab.Navigator
+      backBehavior="fullHistory"
+      screenOptions={NO_HEADER}
+      tabBar={() => !desk && <TabBar />}
+    >
+      {routes.map(route => (
+        <Tab.Screen
+          key={route.name}
+          name={route.name}
+          options={{ title: t(route.title) }}
+        >
+          {({ route: { params } }) => (
+            <RouteView route={route} params={params} />
+          )}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+export function RootStack({ routes }: { routes: NamedRoute[] }) {
+  const tabs = routes.filter(route => route.menu?.tab);
+  return (
+    <Stack.Navigator
+      screenOptions={NO_HEADER}
+      screenLayout={({ children }) => <WhileRecent>{children}</WhileRecent>}
+    >
+      {tabs.length > 0 && (
+        <Stack.Screen name={TABS}>{() => <Tabs routes={tabs} />}</Stack.Screen>
+      )}
+      {routes
+        .filter(route => !route.menu?.tab)
+        .map(route => (
+          <Stack.Screen
+            key={route.name}
+            name={route.name}
+            options={{ title: t(route.title) }}
+          >
+            {({ route: { params } }) => (
+              <RouteView route={route} params={params} />
+            )}
+          </Stack.Screen>
+        ))}
+    </Stack.Navigator>
+  );
+}

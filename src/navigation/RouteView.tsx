@@ -1,0 +1,81 @@
+import { Suspense, useMemo } from 'react';
+import { t } from '@i18n/translate';
+import {
+  DeadEnd,
+  Empty,
+  FrameContext,
+  Screen,
+  Skeleton,
+  useDesk,
+  type Frame,
+} from '@ui';
+import { useNavigate } from '@viewmodels/core/useNavigate';
+import { CrashGuard } from '@views/shell/CrashGuard';
+import type { NamedRoute } from './route';
+
+interface Props {
+  route: NamedRoute;
+  params: object | undefined;
+  /** Drawn as the list beside the navigator, not inside it. */
+  pane?: boolean;
+}
+
+/** A screen in its frame, behind its permission and its own error boundary. */
+export function RouteView({ route, params, pane }: Props) {
+  const desk = useDesk();
+  const navigate = useNavigate();
+  const frame = useMemo((): Frame => {
+    const place = pane
+      ? 'pane'
+      : route.menu?.tab
+        ? 'tab'
+        : desk &&
+            route.desk === 'detail' &&
+            route.section &&
+            navigate.mayOpen(route.section)
+          ? 'beside'
+          : 'page';
+    return { place, topLevel: Boolean(route.menu), back: navigate.back };
+  }, [desk, navigate, pane, route]);
+
+  const title = t(route.title);
+  let content = <route.screen {...params} />;
+  if (!navigate.mayOpen(route.name)) {
+    content = (
+      <Screen title={title}>
+        <DeadEnd
+          kind="denied"
+          action={{
+            label: t('common.states.goHome'),
+            icon: 'home',
+            onPress: () => navigate.to('Home'),
+          }}
+        />
+      </Screen>
+    );
+  } else if (desk && route.listHint && !pane) {
+    content = (
+      <Empty
+        icon={route.menu?.icon ?? 'info'}
+        title={t('common.nothingPicked')}
+        body={t(route.listHint)}
+      />
+    );
+  }
+
+  return (
+    <FrameContext value={frame}>
+      <CrashGuard title={title}>
+        <Suspense
+          fallback={
+            <Screen title={title}>
+              <Skeleton />
+            </Screen>
+          }
+        >
+          {content}
+        </Suspense>
+      </CrashGuard>
+    </FrameContext>
+  );
+}

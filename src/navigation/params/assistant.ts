@@ -1,0 +1,3 @@
+export interface AssistantParams {
+  Assistant: { orderId?: string; assetId?: string };
+}

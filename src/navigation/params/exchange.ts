@@ -1,0 +1,5 @@
+export interface ExchangeParams {
+  Import: { kind: 'assets' | 'stock' };
+  Export: object;
+  Labels: object;
+}

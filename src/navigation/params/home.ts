@@ -1,0 +1,6 @@
+export interface HomeParams {
+  Home: object;
+  More: object;
+  Notifications: object;
+  Outbox: object;
+}

@@ -1,0 +1,3 @@
+export interface KpiParams {
+  Dashboards: object;
+}

@@ -1,0 +1,3 @@
+export interface MediaParams {
+  Scan: object;
+}

@@ -1,0 +1,4 @@
+export interface PlanningParams {
+  Schedule: object;
+  Plan: { planId: string };
+}

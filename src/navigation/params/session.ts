@@ -1,0 +1,3 @@
+export interface SessionParams {
+  SignIn: object;
+}

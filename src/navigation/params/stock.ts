@@ -1,0 +1,5 @@
+export interface StockParams {
+  Stock: object;
+  StockItem: { itemId: string };
+  PartRequest: { partRequestId: string };
+}

@@ -1,0 +1,4 @@
+import type { AssetParams } from '../params/assets';
+import type { RouteTable } from '../route';
+
+export const assetRoutes: RouteTable<AssetParams> = {};

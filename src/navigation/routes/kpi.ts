@@ -1,0 +1,4 @@
+import type { KpiParams } from '../params/kpi';
+import type { RouteTable } from '../route';
+
+export const kpiRoutes: RouteTable<KpiParams> = {};

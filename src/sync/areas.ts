@@ -1,0 +1,21 @@
+import { adminSync } from './admin';
+import { assetSync } from './assets';
+import { assistantSync } from './assistant';
+import { mediaSync } from './media';
+import { notificationSync } from './notifications';
+import { orderSync } from './orders';
+import { requestSync } from './requests';
+import { stockSync } from './stock';
+import { supportSync } from './support';
+
+export const syncedAreas = [
+  adminSync,
+  assetSync,
+  assistantSync,
+  mediaSync,
+  notificationSync,
+  orderSync,
+  requestSync,
+  stockSync,
+  supportSync,
+];

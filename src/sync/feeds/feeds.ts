@@ -1,0 +1,140 @@
+import type { Cursor } from '@models/queries/query';
+import type { AnyRecord, Filed } from '@models/records';
+import type { Listener, Target } from '@services/firebase/listen';
+import { feedsChanged, type FeedStatuses } from '@store/link';
+import { recordsChanged, type News } from '@store/records';
+import type { AppStore } from '@store/store';
+import { pauseAfter } from '../pump';
+import { collectionOf, feedKey, outdated, type Feed } from './feed';
+
+const CATALOGUE_PAGE = 1000;
+
+interface Running {
+  feed: Feed;
+  users: number;
+  setbacks: number;
+  detach(): void;
+}
+
+const emptyDelivery = () => ({
+  records: [] as Filed[],
+  cursors: {} as NonNullable<News['cursors']>,
+  answers: new Map<Feed, AnyRecord[]>(),
+  statuses: {} as FeedStatuses,
+});
+
+function cursorAfter(records: AnyRecord[]) {
+  const positions = records.map(({ id, syncedAt = 0 }): Cursor => ({
+    id,
+    syncedAt,
+  }));
+  return positions
+    .sort((a, b) => a.syncedAt - b.syncedAt || (a.id < b.id ? -1 : 1))
+    .at(-1);
+}
+
+/** Shares one listener among all who want a feed, and brings what it hears into the store. */
+export function openFeeds(
+  store: AppStore,
+  listen: (target: Target, listener: Listener) => () => void,
+) {
+  const running = new Map<string, Running>();
+  let delivery = emptyDelivery();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let closed = false;
+
+  // One commit reaches each listener separately. Delivering them together keeps a record that
+  // moved from one feed to another from vanishing in between.
+  function deliver() {
+    const { records, cursors, answers, statuses } = delivery;
+    delivery = emptyDelivery();
+    timer = undefined;
+    store.dispatch(recordsChanged({ records, cursors }));
+    const gone = [...answers].flatMap(([feed, answer]) =>
+      outdated(store.getState().records, feed, answer),
+    );
+    if (gone.length > 0) store.dispatch(recordsChanged({ gone }));
+    store.dispatch(feedsChanged(statuses));
+  }
+
+  function attach(entry: Running) {
+    const { feed } = entry;
+    const collection = collectionOf(feed);
+    const after =
+      delivery.cursors[collection] ??
+      store.getState().records[collection]?.cursor ??
+      null;
+    entry.detach();
+    entry.detach = listen(
+      'catalogue' in feed ? { ...feed, after, limit: CATALOGUE_PAGE } : feed,
+      {
+        answer(all, fresh) {
+          entry.setbacks = 0;
+          for (const record of fresh)
+            delivery.records.push({ collection, record });
+          delivery.answers.set(feed, all);
+          const cursor = 'catalogue' in feed && cursorAfter(all);
+          if (cursor) delivery.cursors[collection] = cursor;
+          if (cursor && all.length >= CATALOGUE_PAGE) attach(entry);
+          else delivery.statuses[feedKey(feed)] = 'live';
+          timer ??= setTimeout(deliver, 0);
+        },
+        fail(reason) {
+          // Firestore never revives a failed listener, and a denial may only be a record not yet created.
+          const again = setTimeout(
+            () => attach(entry),
+            pauseAfter(entry.setbacks++),
+          );
+          entry.detach = () => clearTimeout(again);
+          if (reason === 'denied' && 'ref' in feed)
+            delivery.answers.set(feed, []);
+          delivery.statuses[feedKey(feed)] = reason;
+          timer ??= setTimeout(deliver, 0);
+        },
+      },
+    );
+  }
+
+  function forget(key: string) {
+    delete delivery.statuses[key];
+    store.dispatch(feedsChanged({ [key]: undefined }));
+  }
+
+  return {
+    /** Keeps a feed live until the returned function is called. */
+    keep(feed: Feed) {
+      const key = feedKey(feed);
+      const entry = running.get(key) ?? {
+        feed,
+        users: 0,
+        setbacks: 0,
+        detach() {},
+      };
+      running.set(key, entry);
+      if (++entry.users === 1 && !closed) attach(entry);
+      return () => {
+        if (--entry.users > 0) return;
+        entry.detach();
+        running.delete(key);
+        forget(key);
+      };
+    },
+
+    restart(key: string) {
+      const entry = running.get(key);
+      if (!entry || closed) return;
+      forget(key);
+      attach(entry);
+    },
+
+    all: () => [...running.values()].map(({ feed }) => feed),
+
+    close() {
+      closed = true;
+      clearTimeout(timer);
+      running.forEach(entry => entry.detach());
+    },
+  };
+}
+
+export type Feeds = ReturnType<typeof openFeeds>;

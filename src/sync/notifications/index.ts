@@ -1,0 +1,7 @@
+import { notificationQueries } from '@models/notifications/queries';
+import type { AreaSync } from '../context';
+import { queryFeed } from '../feeds/feed';
+
+export const notificationSync: AreaSync = {
+  feeds: ({ actor }) => [queryFeed(notificationQueries.latest(actor.id))],
+};

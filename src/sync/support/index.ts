@@ -1,0 +1,3 @@
+import type { AreaSync } from '../context';
+
+export const supportSync: AreaSync = {};

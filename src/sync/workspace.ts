@@ -1,0 +1,82 @@
+import type { Claims } from '@models/access/membership';
+import { newId } from '@services/device/ids';
+import { call } from '@services/firebase/call';
+import { listen } from '@services/firebase/listen';
+import { cachePrefix, openStore } from '@store/store';
+import { selectQueue } from '@store/view';
+import type { AreaSync, Device, Workspace } from './context';
+import type { Feed } from './feeds/feed';
+import { openFeeds } from './feeds/feeds';
+import { keepStandingFeeds } from './feeds/standing';
+import { openOutbox } from './outbox/outbox';
+import { startPump } from './pump';
+
+export const ownUserFeed = (claims: Claims): Feed => ({
+  ref: { collection: 'users', id: claims.userId },
+});
+
+export async function openWorkspace(
+  device: Device,
+  claims: Claims,
+  areas: AreaSync[],
+): Promise<Workspace> {
+  const { backend, storage, online } = device;
+  const { store, cache } = await openStore(claims, storage);
+  const outbox = await openOutbox({
+    ...device,
+    store,
+    newId,
+    send: batch => call(backend, 'changes.send', batch),
+    saveCache: () => cache.flush(),
+  });
+
+  const feeds = openFeeds(store, (target, listener) =>
+    listen(backend, claims.companyId, target, listener),
+  );
+  feeds.keep(ownUserFeed(claims));
+  feeds.keep({ ref: { collection: 'profiles', id: claims.profileId } });
+  feeds.keep({ ref: { collection: 'companies', id: claims.companyId } });
+
+  const sender = startPump(async () =>
+    online.get() ? outbox.sendNext() : 'empty',
+  );
+  let sendable = new Set<string>();
+  function sendWhatIsNew() {
+    const { waiting } = selectQueue(store.getState());
+    const isNew = waiting.some(({ id }) => !sendable.has(id));
+    sendable = new Set(waiting.map(({ id }) => id));
+    if (isNew) void sender.nudge();
+  }
+  sendWhatIsNew();
+
+  const workspace: Workspace = {
+    ...device,
+    store,
+    outbox,
+    feeds,
+    flush: sender.nudge,
+    async close(fate) {
+      stops.forEach(stop => stop?.());
+      cache.pause();
+      await cache.flush();
+      if (fate === 'wipe')
+        await Promise.all(
+          (await storage.keys(cachePrefix(claims))).map(key =>
+            storage.removeItem(key),
+          ),
+        );
+    },
+  };
+  const stops = [
+    store.subscribe(sendWhatIsNew),
+    online.subscribe(sender.nudge),
+    keepStandingFeeds(store, feeds, (member, tables) =>
+      areas.flatMap(area => area.feeds?.(member, tables) ?? []),
+    ),
+    ...areas.map(area => area.start?.(workspace)),
+    sender.stop,
+    feeds.close,
+    outbox.close,
+  ];
+  return workspace;
+}

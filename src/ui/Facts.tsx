@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Glyph } from './glyphs';
+import { Icon } from './Icon';
+import { Column, Row } from './layout';
+import { Text } from './Text';
+import { corner, palette, size, space } from './tokens';
+import { Touch } from './Touch';
+
+/** Lays facts out two to a line, or four where there is room. */
+export const FactGrid = ({ children }: { children: ReactNode }) => (
+  <Row wrap align="stretch">
+    {children}
+  </Row>
+);
+
+interface FactProps {
+  icon: Glyph;
+  label: string;
+  value: string;
+  color?: string;
+  onPress?: (() => unknown) | false;
+}
+
+/** A fact on a summary card. */
+export function Fact({ icon, label, value, color, onPress }: FactProps) {
+  const content = (
+    <>
+      <Icon name={icon} size={18} color={color} />
+      <Column gap="none" grow>
+        <Text kind="small">{label}</Text>
+        <Text
+          kind="strong"
+          lines={2}
+          color={color ?? (onPress ? palette.accent : undefined)}
+        >
+          {value}
+        </Text>
+      </Column>
+    </>
+  );
+  return onPress ? (
+    <Touch
+      aria-label={`${label}: ${value}`}
+      onPress={onPress}
+      style={[styles.cell, styles.fact]}
+    >
+      {content}
+    </Touch>
+  ) : (
+    <View style={[styles.cell, styles.fact]}>{content}</View>
+  );
+}
+
+/** A labelled box on a list card. */
+export function FactBox({
+  label,
+  value,
+  detail,
+}: {
+  label: string;
+  value: string;
+  detail?: string | null;
+}) {
+  return (
+    <View style={[styles.cell, styles.outlined, styles.narrow]}>
+      <Text kind="overline">{label}</Text>
+      <Text kind="strong" lines={1}>
+        {value}
+      </Text>
+      {detail ? (
+        <Text kind="small" lines={1}>
+          {detail}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+/** An outlined box for a reason, a note or old and new values. */
+export const Well = ({ children }: { children: ReactNode }) => (
+  <View style={[styles.well, styles.outlined]}>{children}</View>
+);
+
+const styles = StyleSheet.create({
+  cell: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 120,
+    paddingHorizontal: 10,
+    paddingVertical: space.sm,
+    borderRadius: corner.sm,
+    backgroundColor: palette.well,
+  },
+  fact: { minHeight: size.target, flexDirection: 'row', gap: space.sm },
+  narrow: { flexBasis: 90 },
+  outlined: { borderWidth: 1, borderColor: palette.border },
+  well: {
+    paddingHorizontal: 10,
+    paddingVertical: space.sm,
+    gap: space.hair,
+    borderRadius: corner.sm,
+    backgroundColor: palette.well,
+  },
+});

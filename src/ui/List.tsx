@@ -1,0 +1,69 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useGutter } from './frame';
+import { Loaded, type Load } from './states';
+import { space } from './tokens';
+
+interface Props<Item> {
+  items: readonly Item[];
+  renderItem(item: Item, index: number): ReactElement;
+  /** What to say when there are none. */
+  empty: ReactNode;
+  load?: Load;
+  header?: ReactElement;
+  footer?: ReactElement | null;
+  /** The room between items. */
+  gap?: number;
+  onEndReached?(): void;
+}
+
+/** A long list, of which only the visible part is drawn. It needs a screen with `scroll={false}`. */
+export function List<Item extends { id: string }>({
+  items,
+  renderItem,
+  empty,
+  load,
+  header,
+  footer,
+  gap = space.md,
+  onEndReached,
+}: Props<Item>) {
+  const inset = { paddingHorizontal: useGutter() };
+  if (items.length === 0) {
+    return (
+      <ScrollView
+        contentContainerStyle={[styles.bare, inset]}
+        keyboardShouldPersistTaps="handled"
+      >
+        {header}
+        {load ? <Loaded load={load}>{empty}</Loaded> : empty}
+        {footer}
+      </ScrollView>
+    );
+  }
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={item => item.id}
+      renderItem={({ item, index }) => (
+        <View style={[inset, { paddingVertical: gap / 2 }]}>
+          {renderItem(item, index)}
+        </View>
+      )}
+      ListHeaderComponent={<View style={[inset, styles.edge]}>{header}</View>}
+      ListFooterComponent={<View style={[inset, styles.foot]}>{footer}</View>}
+      maintainVisibleContentPosition={SHOW_NEW_ITEMS}
+      onEndReached={onEndReached}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+const SHOW_NEW_ITEMS = { disabled: true };
+
+const styles = StyleSheet.create({
+  bare: { flexGrow: 1, paddingVertical: space.md, gap: space.md },
+  edge: { paddingBottom: space.xs },
+  foot: { paddingTop: space.xs, paddingBottom: space.lg },
+});

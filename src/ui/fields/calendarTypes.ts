@@ -1,0 +1,8 @@
+export interface CalendarInputProps {
+  mode: 'date' | 'time';
+  label: string;
+  /** YYYY-MM-DD or HH:mm, in no time zone; empty for none. */
+  value: string;
+  faulty?: boolean;
+  onChange(value: string): void;
+}

@@ -1,0 +1,6 @@
+import { createContext, type ComponentType } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+/** A phone's sheet needs its own kind of input in order to rise above the keyboard. */
+export const InputKind =
+  createContext<ComponentType<TextInputProps>>(TextInput);

@@ -1,0 +1,40 @@
+import { useContext, type ReactNode } from 'react';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { BannerHeight } from '../frame';
+import { palette, space } from '../tokens';
+
+interface Props {
+  label: string;
+  anchor: 'centre' | 'foot';
+  onRequestClose(): void;
+  children: ReactNode;
+}
+
+export function Scrim({ label, anchor, onRequestClose, children }: Props) {
+  const marginTop = useContext(BannerHeight);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      aria-label={label}
+      onRequestClose={onRequestClose}
+    >
+      <View style={[styles.scrim, styles[anchor], { marginTop }]}>
+        {children}
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onRequestClose}
+          style={styles.outside}
+        />
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', backgroundColor: palette.scrim },
+  centre: { justifyContent: 'center', padding: space.xl },
+  foot: { justifyContent: 'flex-end', paddingTop: space.xxl },
+  outside: { position: 'absolute', inset: 0, zIndex: -1, cursor: 'auto' },
+});

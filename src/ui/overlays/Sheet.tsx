@@ -1,0 +1,116 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { t } from '@i18n/translate';
+import {
+  ButtonRow,
+  IconButton,
+  offered,
+  type Action,
+  type Offered,
+} from '../Button';
+import { Column, Row } from '../layout';
+import { ListRow } from '../ListRow';
+import { Note } from '../Note';
+import { Text } from '../Text';
+import { space } from '../tokens';
+import { confirmDiscard } from './confirm';
+import { SheetFrame } from './SheetFrame';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** Under the title, and not scrolled away: a search box. */
+  controls?: ReactNode;
+  actions?: Offered<Action>;
+  /** Why the last try was refused. */
+  problem?: string | null;
+  /** Holds typed text, so closing asks first. */
+  dirty?: boolean;
+  onClose(): void;
+  children?: ReactNode;
+}
+
+/** A short task over the screen: a sheet on a phone, a dialog at a desk. It is open while mounted. */
+export function Sheet({
+  title,
+  subtitle,
+  controls,
+  actions,
+  problem,
+  dirty,
+  onClose,
+  children,
+}: Props) {
+  async function close() {
+    if (!dirty || (await confirmDiscard())) onClose();
+  }
+  const top = (
+    <Column gap="sm">
+      <Row style={styles.titleRow}>
+        <Column gap="none" grow>
+          <Text role="heading" aria-level={2} kind="title">
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text kind="caption" lines={2}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        <IconButton
+          icon="dismiss"
+          label={t('common.dismiss')}
+          onPress={close}
+        />
+      </Row>
+      {controls}
+    </Column>
+  );
+  const bottom = (offered(actions).length > 0 || Boolean(problem)) && (
+    <Column>
+      <Note text={problem} />
+      <ButtonRow actions={actions ?? []} />
+    </Column>
+  );
+  return (
+    <SheetFrame
+      label={title}
+      top={top}
+      bottom={bottom}
+      swipeable={!dirty}
+      onRequestClose={close}
+    >
+      {children}
+    </SheetFrame>
+  );
+}
+
+/** A list of further actions. Choosing one closes it. */
+export function MenuSheet({
+  title,
+  actions,
+  onClose,
+}: Pick<Props, 'title' | 'actions' | 'onClose'>) {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Column gap="none">
+        {offered(actions).map(({ label, icon, kind, onPress }) => (
+          <ListRow
+            key={label}
+            title={label}
+            icon={icon}
+            tone={kind === 'danger' ? 'red' : undefined}
+            onPress={() => {
+              onClose();
+              return onPress();
+            }}
+          />
+        ))}
+      </Column>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: { marginRight: -space.md },
+});

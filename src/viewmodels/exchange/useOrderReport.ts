@@ -1,0 +1,4 @@
+/** Gives the function that saves an order as a PDF report. */
+export function useOrderReport() {
+  return async (orderId: string) => void orderId;
+}

@@ -1,0 +1,59 @@
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { formatFor } from '@i18n/format';
+import { t } from '@i18n/translate';
+import { meets, type Requirement } from '@models/access/permissions';
+import { selectMember, selectQueue } from '@store/view';
+import {
+  useMember,
+  useOnline,
+  useSession,
+  useSignal,
+  useStored,
+} from '../core/useWorkspace';
+
+const CLOCK_TICK_MS = 30_000;
+
+export const useSessionState = () => useSignal(useSession().state);
+
+/** False until the user, their profile and their company are on the device. */
+export const useHasMember = () =>
+  useStored(state => selectMember(state) !== null);
+
+export function useAdmission() {
+  const { actor } = useMember();
+  return useCallback(
+    ({ permission }: { permission: Requirement }) => meets(actor, permission),
+    [actor],
+  );
+}
+
+export function useCompanyFormat() {
+  const { timeZone, currency } = useMember().company;
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const clock = setInterval(() => setNow(Date.now()), CLOCK_TICK_MS);
+    return () => clearInterval(clock);
+  }, []);
+  return useMemo(
+    () => formatFor({ timeZone, currency }, now),
+    [timeZone, currency, now],
+  );
+}
+
+/** What the strip above every screen says, if anything. */
+export function useSyncBanner() {
+  const online = useOnline();
+  const waiting = useStored(state => selectQueue(state).waiting.length);
+  const held = useStored(state => selectQueue(state).held.flat().length);
+  if (!online)
+    return {
+      kind: 'offline',
+      text: t('sync.banner.offline', { count: waiting }),
+    } as const;
+  return held > 0
+    ? ({
+        kind: 'notSynced',
+        text: t('sync.banner.held', { count: held }),
+      } as const)
+    : null;
+}

@@ -1,0 +1,3 @@
+import type { ServiceOrder } from '@models/orders/records';
+
+export const DowntimeTile = (props: { order: ServiceOrder }) => void props;

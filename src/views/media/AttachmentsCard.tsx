@@ -1,0 +1,4 @@
+export const AttachmentsCard = (props: {
+  ownerType: 'request' | 'asset';
+  ownerId: string;
+}) => void props;

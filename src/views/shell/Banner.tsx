@@ -1,0 +1,79 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '@i18n/translate';
+import { BannerHeight, Icon, Row, space, Text, tones, Touch } from '@ui';
+import { useNavigate } from '@viewmodels/core/useNavigate';
+import { useOnline } from '@viewmodels/core/useWorkspace';
+import { useSyncBanner } from '@viewmodels/shell/useShell';
+
+interface Props {
+  banner: ReturnType<typeof useSyncBanner>;
+  onPress?(): void;
+  children: ReactNode;
+}
+
+function BannerFrame({ banner, onPress, children }: Props) {
+  const { top, left, right } = useSafeAreaInsets();
+  const [height, setHeight] = useState(0);
+  const { text: color, fill } =
+    tones[banner?.kind === 'offline' ? 'amber' : 'red'];
+  const line = banner && (
+    <Row justify="center" style={styles.line}>
+      <Icon name={banner.kind} size={16} color={color} />
+      <Text kind="strong" color={color} style={styles.words}>
+        {banner.text}
+      </Text>
+    </Row>
+  );
+  return (
+    <View style={[styles.frame, { paddingLeft: left, paddingRight: right }]}>
+      {line && (
+        <View
+          aria-live="polite"
+          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+          style={{ paddingTop: top, backgroundColor: fill }}
+        >
+          {onPress ? (
+            <Touch hitSlop={space.xs} onPress={onPress}>
+              {line}
+            </Touch>
+          ) : (
+            line
+          )}
+        </View>
+      )}
+      <BannerHeight value={banner ? height : 0}>{children}</BannerHeight>
+    </View>
+  );
+}
+
+/** The strip over a member's screens: offline, or changes that need a look. */
+export function SyncFrame({ children }: { children: ReactNode }) {
+  const navigate = useNavigate();
+  return (
+    <BannerFrame banner={useSyncBanner()} onPress={() => navigate.to('Outbox')}>
+      {children}
+    </BannerFrame>
+  );
+}
+
+export function OfflineFrame({ children }: { children: ReactNode }) {
+  return (
+    <BannerFrame
+      banner={
+        useOnline()
+          ? null
+          : { kind: 'offline', text: t('sync.banner.noConnection') }
+      }
+    >
+      {children}
+    </BannerFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  line: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  words: { flexShrink: 1 },
+});

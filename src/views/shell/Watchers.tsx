@@ -1,0 +1,4 @@
+/** What watches over every screen. */
+export function Watchers() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import { shots } from './shots';
+
+shots([{ name: 'more', as: 'planner', path: '/more' }]);

@@ -1,0 +1,3 @@
+import { shots } from './shots';
+
+shots([{ name: 'sign-in', path: '/sign-in' }]);
