@@ -27,7 +27,9 @@ const layers = {
     types: [layer('models'), ROUTE_TYPES],
   },
   [layer('navigation')]: {
-    all: ['views', 'viewmodels', 'components', 'ui', 'i18n', 'config'].map(layer),
+    all: ['views', 'viewmodels', 'components', 'ui', 'i18n', 'config'].map(
+      layer,
+    ),
     types: [layer('models')],
   },
   '^functions/': { all: ['models', 'i18n'].map(layer) },

@@ -4,7 +4,7 @@ import { existsSync, rmSync } from 'node:fs';
 import { main, outPath } from '../scripts/shell';
 import { addresses } from '../test/emulators/addresses';
 import { askEmulator } from '../test/emulators/control';
-import { startService } from '../test/emulators/service';
+import { requireFreePort, startService } from '../test/emulators/service';
 import { startEmulators, writeLocalSettings } from '../test/emulators/start';
 import { tokenFor } from '../test/kit/accounts';
 import logins from './logins.json';
@@ -37,7 +37,8 @@ main(async words => {
       rmSync(folder, { recursive: true, force: true }),
     );
   const fresh = !existsSync(DATA);
-  const { ports, app } = addresses();
+  const { ports, dev } = addresses();
+  await Promise.all([ports.web, ports.media].map(requireFreePort));
   // npm passes an interrupt on, so one Ctrl-C arrives twice; the second must not cut the export short.
   const interrupted = Promise.race(
     ['SIGINT', 'SIGTERM', 'SIGHUP'].map(signal =>
@@ -76,7 +77,7 @@ main(async words => {
     () => clearInterval(saving),
   ];
 
-  console.log(`\nWrenchwell is ready at ${app}\n`);
+  console.log(`\nWrenchwell is ready at ${dev}\n`);
   await printLogins();
 
   await interrupted;

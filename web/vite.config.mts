@@ -9,6 +9,15 @@ const { root, layerAliases, readDeployment } = createRequire(import.meta.url)(
   '../scripts/deployment.js',
 ) as typeof Deployment;
 
+const local = {
+  host: '127.0.0.1',
+  strictPort: true,
+  // When its connection drops, Firestore's transport tests the network with an image from Google.
+  headers: {
+    'Content-Security-Policy': "img-src 'self' data: blob: http://127.0.0.1:*",
+  },
+};
+
 export default defineConfig({
   resolve: {
     alias: {
@@ -49,8 +58,8 @@ export default defineConfig({
       },
     }),
   ],
-  server: { host: '127.0.0.1', strictPort: true },
-  preview: { host: '127.0.0.1', strictPort: true },
+  server: local,
+  preview: local,
   build: {
     // The default, "assets", is one of the app's own addresses.
     assetsDir: 'static',

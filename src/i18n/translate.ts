@@ -64,6 +64,16 @@ void i18n.init();
 export const t = (key: TextKey, values?: Values): string =>
   i18n.t(key, values ?? {});
 
+type Groups<Key> = Key extends `${infer Head}.${infer Rest}`
+  ? Head | `${Head}.${Groups<Rest>}`
+  : never;
+
+/** Every text in a group, such as the usual reasons for something. */
+export const textsUnder = (group: Groups<TextKey>) =>
+  Object.values<string>(
+    i18n.t(group, { returnObjects: true }) as Record<string, string>,
+  );
+
 /** Turns 'orders.closed' into the key 'orders.refusals.closed'. */
 const keyUnder = (group: string, code: string) =>
   code.replace('.', `.${group}.`);

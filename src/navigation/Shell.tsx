@@ -49,7 +49,11 @@ export function Shell() {
             ? [
                 {
                   ...entry,
-                  label: t(title),
+                  label: t(
+                    entry.without && !admits(entry.without)
+                      ? entry.without.title
+                      : title,
+                  ),
                   active: name === section?.name,
                   open: () => navigate.to(name),
                 },
@@ -57,7 +61,7 @@ export function Shell() {
             : [],
         )
         .sort((a, b) => a.rank - b.rank),
-    [navigate, section],
+    [admits, navigate, section],
   );
 
   const listed =

@@ -16,6 +16,8 @@ export interface Route<Params = object> {
     rank: number;
     tab?: boolean;
     phoneOnly?: boolean;
+    /** What it is called for those who lack a permission. */
+    without?: { permission: Requirement; title: TextKey };
     /** A hook that counts what is new there. */
     useCount?(): number;
   };

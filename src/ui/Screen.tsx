@@ -1,7 +1,6 @@
 import { useContext, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   StyleSheet,
   View,
   type ViewStyle,
@@ -14,9 +13,11 @@ import {
   type Action,
   type Offered,
 } from './Button';
+import { FormScroll } from './FormScroll';
 import { BannerHeight, useFrame, useGutter } from './frame';
 import { Header, type Tool } from './Header';
 import { Column, Row, useDesk } from './layout';
+import { Note } from './Note';
 import { Loaded, type Load } from './states';
 import { palette, size, space } from './tokens';
 
@@ -32,6 +33,8 @@ interface Props {
   controls?: ReactNode;
   /** The bar at the foot; the last action is the main one. */
   actions?: Offered<Action>;
+  /** Why the form was refused, shown in that bar. */
+  problem?: string | null;
   /** Goes in that bar, above any actions. */
   foot?: ReactNode;
   load?: Load;
@@ -97,19 +100,14 @@ export function Screen({
       style={styles.screen}
     >
       {scroll || waiting ? (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.grows,
-            !hasBar && { paddingBottom: bottom },
-          ]}
+        <FormScroll
+          contentContainerStyle={!hasBar && { paddingBottom: bottom }}
         >
           {top}
           <Column style={[column, styles.grows, styles.content]}>
             {waiting ?? children}
           </Column>
-        </ScrollView>
+        </FormScroll>
       ) : (
         <>
           {top}
@@ -125,6 +123,7 @@ export function Screen({
           style={[styles.bar, { paddingBottom: Math.max(bottom, space.md) }]}
         >
           <Column style={column}>
+            <Note text={props.problem} />
             {foot}
             {hasButtons && (
               <Row>

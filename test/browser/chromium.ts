@@ -13,6 +13,7 @@ const STAY_ON_LOOPBACK = [
   '--disable-sync',
   '--disable-quic',
   '--no-first-run',
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
 ];
 
 const installed = () =>

@@ -34,7 +34,9 @@ export async function newDevice(
     timezoneId: 'America/New_York',
     ...options,
   });
-  context.on('weberror', error => faults.push(error.error().stack || error.error().message));
+  context.on('weberror', error =>
+    faults.push(error.error().stack || error.error().message),
+  );
   context.on('console', message => {
     if (
       message.type() === 'error' &&
@@ -42,7 +44,9 @@ export async function newDevice(
     )
       faults.push(message.text());
   });
-  context.on('request', request => {
+  // No other host can be resolved, so every such request fails. One stopped by the page's policy was never made.
+  context.on('requestfailed', request => {
+    if (request.failure()?.errorText === 'csp') return;
     const { protocol, hostname } = new URL(request.url());
     if (protocol.startsWith('http') && hostname !== HOST)
       faults.push(`Request to another host: ${request.url()}`);

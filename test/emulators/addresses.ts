@@ -8,6 +8,7 @@ const usualPorts = {
   functions: 5001,
   web: 5173,
   media: 5250,
+  preview: 4173,
   hub: 4400,
   logging: 4500,
   websocket: 9150,
@@ -28,7 +29,8 @@ export function addresses() {
   const at = (port: number) => `http://${HOST}:${port}`;
   return {
     ports,
-    app: at(ports.web),
+    dev: at(ports.web),
+    app: at(ports.preview),
     auth: at(ports.auth),
     firestore: at(ports.firestore),
     functions: `${at(ports.functions)}/${PROJECT}/${REGION}`,

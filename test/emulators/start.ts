@@ -34,7 +34,9 @@ export const writeLocalSettings = (name: string) =>
 
 /** The CLI refuses rules outside the folder of its firebase.json, so everything is laid out in one. */
 async function layOut(folder: string, watch: boolean) {
-  const { web, media, websocket, ...ports } = addresses().ports;
+  const { web, preview, media, websocket, ...ports } = addresses().ports;
+  for (const port of [websocket, ...Object.values(ports)])
+    await requireFreePort(port);
   await bundleFunctions(path.join(folder, 'functions'), REGION, watch);
   const modules = path.join(folder, 'functions/node_modules');
   if (!existsSync(modules))
@@ -89,8 +91,7 @@ export async function startEmulators({
     throw new Error(
       'The Firestore emulator needs Java 17 or later on the PATH.',
     );
-  for (const port of Object.values(addresses().ports))
-    await requireFreePort(port);
+
   const folder = outPath(name);
   await layOut(folder, watch);
 

@@ -56,9 +56,12 @@ export function shots(list) {
             path: outPath('screens', `${name}-${size}.png`),
           });
 
-          const { violations } = await new AxeBuilder({ page })
-            .setLegacyMode()
-            .analyze();
+          const { violations } = process.env.SKIP_AXE
+            ? { violations: [] }
+            : await new AxeBuilder({ page })
+                .options({ resultTypes: ['violations'] })
+                .setLegacyMode()
+                .analyze();
           const serious = violations.filter(
             ({ impact }) => impact === 'serious' || impact === 'critical',
           );

@@ -1,3 +1,4 @@
 export * from './DateFields';
 export * from './NumberField';
 export * from './SelectField';
+export * from './ReasonField';

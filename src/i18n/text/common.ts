@@ -72,6 +72,7 @@ export const commonText = {
   },
   field: {
     required: 'This is required',
+    reason: 'Choose a reason, or type one',
     tooSmall: 'Use {{limit}} or more',
     tooSmall_above: 'Use more than {{limit}}',
     tooSmall_string: 'Use at least {{limit}} characters',

@@ -1,10 +1,10 @@
 import { query } from '../queries/query';
 
 export const notificationQueries = {
-  latest: (userId: string, limit = 30) =>
+  latest: (userId: string) =>
     query('notifications', {
       where: [['userId', '==', userId]],
       orderBy: ['at', 'desc'],
-      limit,
+      limit: 30,
     }),
 };

@@ -4,11 +4,28 @@ import { defineCommand } from '../changes/command';
 import { refuse } from '../changes/refusal';
 import { idField, instantField, limits, requiredText } from '../core/fields';
 import { laborEntry } from '../orders/labor';
+import type { ServiceOrder } from '../orders/records';
 import { siteOf } from '../orders/site';
 import { onRequest, openRequest, tellApprovers } from './reporting';
 
 /** Room for the notes, reasons and comments of a long chain. */
 const HELD_TEXT_LIMIT = 20 * limits.text;
+
+/** A null start carries on from a clock that the server had already started. */
+const heldSpan = z.object({
+  userId: idField,
+  start: instantField.nullable(),
+  end: instantField,
+});
+export type HeldSpan = z.infer<typeof heldSpan>;
+
+/** Time that the old order already counts is not booked a second time. */
+function unbookedStart(order: ServiceOrder, { userId, start, end }: HeldSpan) {
+  const booked = order.labor
+    .filter(entry => entry.userId === userId && entry.start < end)
+    .at(-1);
+  return booked ? Math.max(start ?? 0, booked.end ?? end) : (start ?? end);
+}
 
 export const handBackCommands = {
   /** "Send to planner": work done offline on an order that has since ended or changed hands. */
@@ -20,13 +37,10 @@ export const handBackCommands = {
       requestId: idField,
       orderId: idField,
       description: requiredText(HELD_TEXT_LIMIT),
-      labor: z
-        .array(
-          z.object({ userId: idField, start: instantField, end: instantField }),
-        )
-        .max(limits.laborEntries),
+      labor: z.array(heldSpan).max(limits.laborEntries),
+      tickedStepIds: z.array(idField).max(limits.steps),
     }),
-    decide({ requestId, orderId, description, labor }, scene) {
+    decide({ requestId, orderId, description, labor, tickedStepIds }, scene) {
       const order = scene.get('orders', orderId);
       const wasAssigned = [
         order.assigneeId,
@@ -35,22 +49,17 @@ export const handBackCommands = {
       if (!wasAssigned && !holds(scene.actor, 'order.workAny'))
         refuse('requests.neverAssigned');
 
-      // Time that the old order already counts is not booked a second time.
-      const bookedUntil = (userId: string, start: number) =>
-        order.labor.find(
-          entry =>
-            entry.userId === userId &&
-            entry.start <= start &&
-            start < (entry.end ?? 0),
-        )?.end ?? start;
       const heldLabor = labor
-        .map(({ userId, start, end }) => ({
-          userId,
-          start: bookedUntil(userId, start),
-          end: Math.min(end, scene.now),
+        .map(span => ({
+          userId: span.userId,
+          start: unbookedStart(order, span),
+          end: Math.min(span.end, scene.now),
         }))
         .filter(({ start, end }) => end > start)
         .map(span => laborEntry(scene, { ...span, id: scene.nextId() }));
+      const heldSteps = order.checklist
+        .filter(step => tickedStepIds.includes(step.id))
+        .map(step => step.text);
 
       const { title, priority, number } = order;
       tellApprovers(
@@ -62,6 +71,7 @@ export const handBackCommands = {
           description,
           priority,
           heldLabor,
+          heldSteps,
           followUpOf: { orderId, number },
         }),
       );

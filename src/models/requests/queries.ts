@@ -7,10 +7,12 @@ export const requestQueries = {
       orderBy: ['createdAt', 'desc'],
       limit: 1000,
     }),
-  madeBy: (userId: string, limit = 30) =>
+  latest: () =>
+    query('requests', { where: [], orderBy: ['createdAt', 'desc'], limit: 30 }),
+  madeBy: (userId: string) =>
     query('requests', {
       where: [['createdBy', '==', userId]],
       orderBy: ['createdAt', 'desc'],
-      limit,
+      limit: 30,
     }),
 };

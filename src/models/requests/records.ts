@@ -26,6 +26,8 @@ export interface ServiceRequest extends Stored, WorkSite {
   followUpOf: ServiceOrder['followUpOf'];
   /** Hours that could not be booked on the order it follows. Approval books them. */
   heldLabor: LaborEntry[];
+  /** The steps that were ticked during those hours. */
+  heldSteps: string[];
 }
 
 export interface RequestRecords {

@@ -56,7 +56,9 @@ export function saveRequest(scene: Scene, request: ServiceRequest) {
 
 type Report = WorkSite &
   Pick<ServiceRequest, 'id' | 'title' | 'description' | 'priority'> &
-  Partial<Pick<ServiceRequest, 'source' | 'followUpOf' | 'heldLabor'>>;
+  Partial<
+    Pick<ServiceRequest, 'source' | 'followUpOf' | 'heldLabor' | 'heldSteps'>
+  >;
 
 export const openRequest = (scene: Scene, report: Report) =>
   saveRequest(scene, {
@@ -74,6 +76,7 @@ export const openRequest = (scene: Scene, report: Report) =>
     progress: null,
     followUpOf: null,
     heldLabor: [],
+    heldSteps: [],
     ...report,
   });
 

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Column } from '../layout';
+import { useContext, useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Reveal } from '../FormScroll';
 import { Text } from '../Text';
 import { corner, palette, size, space, tones, typeface } from '../tokens';
 
@@ -22,8 +22,15 @@ export function Field({
   unlabelled,
   children,
 }: FieldProps & { children: ReactNode }) {
+  const frame = useRef<View>(null);
+  const reveal = useContext(Reveal);
+  const faulty = Boolean(error);
+  useEffect(() => {
+    if (faulty && frame.current) reveal(frame.current);
+  }, [faulty, reveal]);
+
   return (
-    <Column gap="xs">
+    <View ref={frame} style={controlLook.field}>
       {!unlabelled && (
         <Text kind="strong">
           {label}
@@ -44,11 +51,12 @@ export function Field({
           {error || hint}
         </Text>
       ) : null}
-    </Column>
+    </View>
   );
 }
 
 export const controlLook = StyleSheet.create({
+  field: { gap: space.xs },
   box: {
     minHeight: size.field,
     flexDirection: 'row',

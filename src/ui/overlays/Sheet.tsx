@@ -22,10 +22,10 @@ interface Props {
   /** Under the title, and not scrolled away: a search box. */
   controls?: ReactNode;
   actions?: Offered<Action>;
-  /** Why the last try was refused. */
-  problem?: string | null;
-  /** Holds typed text, so closing asks first. */
-  dirty?: boolean;
+  /** Its refusals show above the buttons, and closing asks first while it holds typed text. */
+  form?: { problem: string | null; dirty: boolean; submit(): unknown };
+  /** The main button, which submits the form. */
+  submit?: Omit<Action, 'onPress'>;
   onClose(): void;
   children?: ReactNode;
 }
@@ -35,12 +35,17 @@ export function Sheet({
   title,
   subtitle,
   controls,
-  actions,
-  problem,
-  dirty,
+  form,
+  submit,
   onClose,
   children,
+  ...props
 }: Props) {
+  const { problem, dirty } = form ?? {};
+  const actions = offered([
+    ...(props.actions ?? []),
+    form && submit && { ...submit, onPress: form.submit },
+  ]);
   async function close() {
     if (!dirty || (await confirmDiscard())) onClose();
   }
@@ -66,10 +71,10 @@ export function Sheet({
       {controls}
     </Column>
   );
-  const bottom = (offered(actions).length > 0 || Boolean(problem)) && (
+  const bottom = (actions.length > 0 || Boolean(problem)) && (
     <Column>
       <Note text={problem} />
-      <ButtonRow actions={actions ?? []} />
+      <ButtonRow actions={actions} />
     </Column>
   );
   return (

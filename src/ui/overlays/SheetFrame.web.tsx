@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { FormScroll } from '../FormScroll';
 import { useDesk } from '../layout';
 import { corner, elevation, palette, space } from '../tokens';
 import { Scrim } from './Scrim';
@@ -24,9 +25,9 @@ export function SheetFrame({
     >
       <View style={[styles.sheet, !desk && styles.docked]}>
         <View style={styles.inset}>{top}</View>
-        <ScrollView contentContainerStyle={[styles.inset, styles.content]}>
+        <FormScroll contentContainerStyle={[styles.inset, styles.content]}>
           {children}
-        </ScrollView>
+        </FormScroll>
         {bottom ? <View style={styles.inset}>{bottom}</View> : null}
       </View>
     </Scrim>

@@ -17,6 +17,19 @@ export interface Bound<Value> {
   onChange(value: Value | null): void;
 }
 
+/** Any form that has these fields, for a group of inputs that several forms share. */
+export interface FormWith<Fields> {
+  field: AllOf<
+    { [Key in keyof Fields]: (name: Key) => Bound<Fields[Key]> }[keyof Fields]
+  >;
+}
+
+type AllOf<Union> = (
+  Union extends unknown ? (one: Union) => void : never
+) extends (all: infer All) => void
+  ? All
+  : never;
+
 /** The first message under a field, which may be a list or an object. */
 function messageIn(error: unknown): string | undefined {
   if (typeof error !== 'object' || error === null) return undefined;
@@ -26,16 +39,12 @@ function messageIn(error: unknown): string | undefined {
 }
 
 /** A form checked by the same schema as the server. A refusal keeps everything that was typed. */
-export function useEntryForm<
-  Schema extends z.ZodType<Values, Values>,
-  Answer,
->(options: {
-  schema: Schema;
-  initial: Unfinished<z.input<Schema>>;
-  send(values: z.output<Schema>): Promise<Result<Answer>>;
-  onDone?(answer: Answer, values: z.output<Schema>): unknown;
+export function useEntryForm<Input, Output, Answer>(options: {
+  schema: z.ZodType<Output, Input>;
+  initial: NoInfer<Unfinished<Input>>;
+  send(values: Output): Promise<Result<Answer>>;
+  onDone?(answer: Answer, values: Output): unknown;
 }) {
-  type Input = z.input<Schema>;
   const form = useForm<Values>({
     resolver: zodResolver(options.schema as z.ZodType<Values, Values>, {
       error: fieldError,
@@ -68,11 +77,11 @@ export function useEntryForm<
     try {
       await form.handleSubmit(
         async checked => {
-          const result = await options.send(checked as z.output<Schema>);
+          const result = await options.send(checked as Output);
           if (!result.ok) return setRefusal(result.refusal);
           saved = true;
           progress.current = 'saved';
-          await options.onDone?.(result.value, checked as z.output<Schema>);
+          await options.onDone?.(result.value, checked as Output);
         },
         faults => {
           if (!Object.keys(faults).some(name => shownFields.current.has(name)))

@@ -40,11 +40,14 @@ export function useCompanyFormat() {
   );
 }
 
+export const useHeldCount = () =>
+  useStored(state => selectQueue(state).held.flat().length);
+
 /** What the strip above every screen says, if anything. */
 export function useSyncBanner() {
   const online = useOnline();
   const waiting = useStored(state => selectQueue(state).waiting.length);
-  const held = useStored(state => selectQueue(state).held.flat().length);
+  const held = useHeldCount();
   if (!online)
     return {
       kind: 'offline',

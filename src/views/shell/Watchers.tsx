@@ -1,4 +1,8 @@
+import { useAlerts } from '@viewmodels/notifications/useAlerts';
+import { ConflictWatcher } from '../sync/ConflictDialog';
+
 /** What watches over every screen. */
 export function Watchers() {
-  return null;
+  useAlerts();
+  return <ConflictWatcher />;
 }

@@ -1,0 +1,78 @@
+import type { ComponentProps } from 'react';
+import { capitalised } from '@i18n/format';
+import { assetName, orderNumber } from '@i18n/orderWords';
+import { t } from '@i18n/translate';
+import { useFormat } from '@i18n/useFormat';
+import type { OrderSummary } from '@models/orders/records';
+import { isOpen, isOverdue } from '@models/orders/states';
+import { Card, Fact, FactGrid, Icon, palette, Row, Spacer, Text } from '@ui';
+import { SyncBadge } from '../sync/SyncBadge';
+import { PriorityBadge, StatusBadge } from './badges';
+
+type Tap = (() => void) | false;
+
+interface Props extends Partial<ComponentProps<typeof SyncBadge>> {
+  order: OrderSummary;
+  onAsset?: Tap;
+  onAssignee?: Tap;
+  onDeadline?: Tap;
+}
+
+/** The summary card at the head of an order. */
+export function OrderFacts({
+  order,
+  mark,
+  onAsset,
+  onAssignee,
+  onDeadline,
+}: Props) {
+  const format = useFormat();
+  const overdue = isOverdue(order, format.now);
+  return (
+    <Card>
+      <Row wrap>
+        <Text kind="title" color={palette.accent}>
+          {orderNumber(order)}
+        </Text>
+        {!isOpen(order) && (
+          <Icon name="locked" size={18} color={palette.muted} />
+        )}
+        <SyncBadge mark={mark} />
+        <Spacer />
+        <PriorityBadge priority={order.priority} />
+        <StatusBadge status={order.status} />
+      </Row>
+      <Text role="heading" aria-level={2} kind="heading">
+        {order.title}
+      </Text>
+      <FactGrid>
+        <Fact
+          icon="tool"
+          label={t('orders.fields.asset')}
+          value={assetName(order) ?? t('orders.noAsset')}
+          onPress={onAsset}
+        />
+        <Fact
+          icon="location"
+          label={t('orders.fields.location')}
+          value={order.locationName ?? t('common.none')}
+        />
+        <Fact
+          icon="person"
+          label={t('orders.fields.assignee')}
+          value={order.assigneeName ?? t('orders.unassigned')}
+          onPress={onAssignee}
+        />
+        <Fact
+          icon="deadline"
+          label={t(
+            overdue ? 'orders.list.views.overdue' : 'orders.fields.deadline',
+          )}
+          value={capitalised(format.dateTime(order.deadline))}
+          color={overdue ? palette.danger : undefined}
+          onPress={onDeadline}
+        />
+      </FactGrid>
+    </Card>
+  );
+}

@@ -1,0 +1,73 @@
+import { dotted } from '@i18n/format';
+import { orderNumber } from '@i18n/orderWords';
+import { t } from '@i18n/translate';
+import { useFormat } from '@i18n/useFormat';
+import type { RequestStatus, ServiceRequest } from '@models/requests/records';
+import { Badge, Card, Row, Spacer, Tag, Text } from '@ui';
+import { PriorityBadge, statusLooks, type Look } from '../orders/badges';
+import { SiteBoxes, type ListCardProps } from '../orders/OrderCard';
+import { SyncBadge } from '../sync/SyncBadge';
+
+export const requestLooks: Record<RequestStatus, Look> = {
+  open: statusLooks.pending,
+  approved: { icon: 'confirm', tone: 'green' },
+  rejected: { icon: 'cancel', tone: 'red' },
+  withdrawn: { icon: 'undo', tone: 'slate' },
+};
+
+/** Once a request has an order, it shows that order's state. */
+export const requestState = ({ status, progress }: ServiceRequest) =>
+  progress
+    ? {
+        ...statusLooks[progress.status],
+        label: t(`orders.status.${progress.status}`),
+      }
+    : { ...requestLooks[status], label: t(`requests.status.${status}`) };
+
+export function RequestBadges({
+  request,
+  mark,
+  urgentOnly,
+}: Pick<ListCardProps, 'mark'> & {
+  request: ServiceRequest;
+  urgentOnly?: boolean;
+}) {
+  return (
+    <Row wrap>
+      <Tag
+        label={
+          request.progress ? orderNumber(request.progress) : t('requests.one')
+        }
+      />
+      <SyncBadge mark={mark} />
+      <Spacer />
+      <PriorityBadge priority={request.priority} urgentOnly={urgentOnly} />
+      <Badge {...requestState(request)} />
+    </Row>
+  );
+}
+
+export function RequestCard({
+  request,
+  mark,
+  selected,
+  onPress,
+}: ListCardProps & { request: ServiceRequest }) {
+  const format = useFormat();
+  return (
+    <Card
+      stripe={requestState(request).tone}
+      selected={selected}
+      onPress={onPress}
+    >
+      <RequestBadges request={request} mark={mark} urgentOnly />
+      <Text kind="heading" lines={2}>
+        {request.title}
+      </Text>
+      <SiteBoxes site={request} />
+      <Text kind="caption">
+        {dotted(request.createdByName, format.ago(request.createdAt))}
+      </Text>
+    </Card>
+  );
+}

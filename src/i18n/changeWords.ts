@@ -1,0 +1,47 @@
+import type { Change } from '@models/changes/protocol';
+import type { Priority } from '@models/orders/terms';
+import { dotted, type Format } from './format';
+import { hoursText } from './orderWords';
+import { commandText, t } from './translate';
+
+/** Inputs that hold what someone typed, whatever the command. */
+const TYPED = [
+  'title',
+  'name',
+  'description',
+  'reason',
+  'cause',
+  'notes',
+  'note',
+  'text',
+];
+
+/** A queued change in plain words. `nameOf` names a person or a step by its id. */
+export function changeWords(
+  { name, input }: Pick<Change, 'name' | 'input'>,
+  format: Format,
+  nameOf: (id: unknown) => string | undefined,
+) {
+  const { deadline, scheduledStart, priority, estimatedHours, steps } = input;
+  const moment = scheduledStart ?? deadline;
+  const value = dotted(
+    nameOf(input.assigneeId ?? input.stepId),
+    typeof moment === 'number' && format.dateTime(moment),
+  );
+  const stepTexts = Array.isArray(steps)
+    ? steps.map((step: string | { text: string }) =>
+        typeof step === 'string' ? step : step.text,
+      )
+    : [];
+  const title = commandText(name) ?? t('sync.change');
+  return {
+    title: value ? `${title}: ${value}` : title,
+    detail: dotted(
+      ...TYPED.map(key => input[key]).filter(text => typeof text === 'string'),
+      typeof priority === 'string' &&
+        t(`orders.priority.${priority as Priority}`),
+      typeof estimatedHours === 'number' && hoursText(estimatedHours),
+      stepTexts.join('; '),
+    ),
+  };
+}

@@ -1,0 +1,87 @@
+import type { Change } from '../changes/protocol';
+import type { HeldSpan } from '../requests/handingBack';
+import type { OrderEvent } from './events';
+import { laborEditsField } from './labor';
+
+type Held = Pick<Change, 'name' | 'input'>;
+
+const laborEditsIn = ({ input }: Held) =>
+  laborEditsField.safeParse(input.labor).data ?? [];
+
+/** The hours and ticks in a chain of changes that the server would not take. */
+export function workIn(
+  chain: readonly Pick<Change, 'id' | 'name' | 'input' | 'at'>[],
+  userId: string,
+  now: number,
+) {
+  const spans = new Map<string, HeldSpan>();
+  const ticked = new Set<string>();
+  let clock: { id: string; start: number | null } | null = {
+    id: '',
+    start: null,
+  };
+
+  for (const change of chain) {
+    const { id, name, input, at } = change;
+    if (name === 'order.start' || name === 'order.resume')
+      clock = { id, start: at };
+    if (clock && (name === 'order.pause' || name === 'order.close')) {
+      spans.set(clock.id, { userId, start: clock.start, end: at });
+      clock = null;
+    }
+    if (name === 'order.tick')
+      ticked[input.done ? 'add' : 'delete'](String(input.stepId));
+    for (const { id: entryId, removed, ...edit } of laborEditsIn(change)) {
+      if (removed) spans.delete(entryId);
+      else if (clock && edit.end === null)
+        clock = { id: entryId, start: edit.start };
+      else {
+        // A correction of the entry that the server started stands in for its held ending.
+        const carriedOn = spans.get('');
+        if (
+          carriedOn &&
+          edit.userId === userId &&
+          edit.start < carriedOn.end &&
+          !spans.has(entryId)
+        )
+          spans.delete('');
+        spans.set(entryId, { ...edit, end: edit.end ?? at });
+      }
+    }
+  }
+  if (clock?.start)
+    spans.set(clock.id, { userId, start: clock.start, end: now });
+  return { labor: [...spans.values()], tickedStepIds: [...ticked] };
+}
+
+function fieldsSetBy(change: Held) {
+  const { name, input } = change;
+  if (name === 'order.deadline') return ['deadline'];
+  if (name === 'order.schedule' || name === 'order.unschedule') return ['slot'];
+  if (name === 'order.edit') return Object.keys(input);
+  if (name === 'order.tick') return [`step ${String(input.stepId)}`];
+  return laborEditsIn(change).map(({ id }) => `labor ${id}`);
+}
+
+function fieldsChangedIn({ kind, data }: OrderEvent): string[] {
+  if (kind === 'deadlineChanged') return ['deadline'];
+  if (kind === 'scheduled' || kind === 'moved' || kind === 'unscheduled')
+    return ['slot'];
+  if (kind === 'edited') return data.edits.map(({ field }) => field);
+  if (kind === 'checklist') return [`step ${data.stepId}`];
+  return kind === 'labor' ? [`labor ${(data.to ?? data.from)?.id}`] : [];
+}
+
+/**
+ * The changes that would overwrite a field that someone else has set, which the user must see
+ * before retrying. While the events are not all known, any change that sets a field counts.
+ */
+export function contested<Mine extends Held>(
+  chain: readonly Mine[],
+  theirs: readonly OrderEvent[] | null,
+) {
+  const taken = theirs && new Set(theirs.flatMap(fieldsChangedIn));
+  return chain.filter(change =>
+    fieldsSetBy(change).some(field => !taken || taken.has(field)),
+  );
+}

@@ -1,0 +1,49 @@
+import { notificationQueries } from '@models/notifications/queries';
+import type { Notification, Topic } from '@models/notifications/records';
+import { markRead } from '@services/notifications/markRead';
+import { recordsChanged } from '@store/records';
+import { useNavigate } from '../core/useNavigate';
+import { usePagedQuery } from '../core/usePagedQuery';
+import { useMember, useWorkspace } from '../core/useWorkspace';
+
+export function useNotifications() {
+  const { backend, store } = useWorkspace();
+  const navigate = useNavigate();
+  const pages = usePagedQuery(notificationQueries.latest(useMember().actor.id));
+  const unread = pages.records.filter(notification => !notification.read);
+
+  function read(notifications: Notification[]) {
+    store.dispatch(
+      recordsChanged({
+        records: notifications.map(record => ({
+          collection: 'notifications',
+          record: { ...record, read: true },
+        })),
+      }),
+    );
+    // If this never arrives, the listener shows them as unread again, which loses nothing.
+    void Promise.allSettled(
+      notifications.map(({ id }) => markRead(backend, id)),
+    );
+  }
+
+  const screens: Record<Topic['kind'], (id: string) => void> = {
+    order: orderId => navigate.to('Order', { orderId }),
+    request: requestId => navigate.to('Request', { requestId }),
+    partRequest: partRequestId => navigate.to('PartRequest', { partRequestId }),
+    stockItem: itemId => navigate.to('StockItem', { itemId }),
+    support: threadId => navigate.to('Support', { threadId }),
+  };
+
+  return {
+    ...pages,
+    unread,
+    readAll: () => read(unread),
+    open(notification: Notification) {
+      if (!notification.read) read([notification]);
+      screens[notification.topic.kind](notification.topic.id);
+    },
+  };
+}
+
+export const useUnreadCount = () => useNotifications().unread.length;

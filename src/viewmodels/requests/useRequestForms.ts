@@ -1,0 +1,58 @@
+import { t } from '@i18n/translate';
+import { priorities } from '@models/orders/terms';
+import { requestSources, type ServiceRequest } from '@models/requests/records';
+import type { Routes } from '@navigation/params';
+import { toast } from '@ui/overlays/toast';
+import { useCommandForm } from '../core/useCommandForm';
+import { useLeaveGuard } from '../core/useLeaveGuard';
+import { useNavigate } from '../core/useNavigate';
+import { useNewId } from '../core/useNewId';
+import { usePickedFiles } from '../media/usePickedFiles';
+
+export function useNewRequest(link: Routes['NewRequest']) {
+  const navigate = useNavigate();
+  const files = usePickedFiles();
+  const ownId = useNewId();
+  const requestId = link.requestId ?? ownId;
+  const form = useCommandForm('request.create', {
+    initial: {
+      requestId,
+      title: link.title ?? '',
+      description: link.description ?? '',
+      priority:
+        priorities.find(priority => priority === link.priority) ?? 'medium',
+      source: requestSources.find(source => source === link.source) ?? 'form',
+      assetId: link.assetId ?? null,
+      locationId: link.locationId ?? null,
+      followUpOrderId: link.followUpOrderId ?? null,
+    },
+    async onDone() {
+      await files.attachTo('request', requestId);
+      toast(t('requests.done.sent'));
+      navigate.replace('Request', { requestId });
+    },
+  });
+  useLeaveGuard({ ...form, dirty: form.dirty || files.count > 0 });
+  return { form, files };
+}
+
+export function useRequestEditor({
+  id: requestId,
+  title,
+  description,
+  priority,
+  assetId,
+  locationId,
+}: ServiceRequest) {
+  const navigate = useNavigate();
+  const form = useCommandForm('request.edit', {
+    initial: { requestId, title, description, priority, assetId, locationId },
+    onGiveWay: navigate.back,
+    onDone() {
+      toast(t('requests.done.saved'));
+      navigate.back();
+    },
+  });
+  useLeaveGuard(form);
+  return form;
+}

@@ -1,0 +1,121 @@
+import { dotted } from '@i18n/format';
+import { refusalText, t } from '@i18n/translate';
+import { useFormat } from '@i18n/useFormat';
+import { contested, workIn } from '@models/orders/heldWork';
+import { isWorker } from '@models/orders/states';
+import type { Chain } from '@store/outbox';
+import { selectQueue } from '@store/view';
+import { moveHeldFiles } from '@sync/media/moveHeldFiles';
+import { confirm } from '@ui/overlays/confirm';
+import { toast } from '@ui/overlays/toast';
+import {
+  useMember,
+  useOnline,
+  useStored,
+  useWorkspace,
+} from '../core/useWorkspace';
+import { useUnsentFileCount } from '../media/useUnsentFiles';
+import { useChangeWords, useEventsSince } from './useConflict';
+
+export function useOutbox() {
+  const { waiting, held } = useStored(selectQueue);
+  const files = useUnsentFileCount();
+  const { flush } = useWorkspace();
+  return {
+    waiting,
+    held,
+    empty: waiting.length + held.length + files === 0,
+    sendNow: useOnline() && flush,
+  };
+}
+
+const PLANNING = [
+  'order.schedule',
+  'order.unschedule',
+  'order.edit',
+  'order.deadline',
+  'order.cancel',
+];
+
+/** A refused change with those behind it, and the ways out. */
+export function useHeldChain(chain: Chain) {
+  const [first] = chain;
+  const workspace = useWorkspace();
+  const { outbox } = workspace;
+  const { actor } = useMember();
+  const format = useFormat();
+  const wordsOf = useChangeWords();
+  const { order, events, complete } = useEventsSince(first);
+
+  const ids = chain.map(({ id }) => id);
+  const onOrder = first.subject.collection === 'orders';
+  const inConflict = first.held?.refusal.code === 'common.conflict';
+  const isWork = onOrder && chain.some(({ name }) => !PLANNING.includes(name));
+  const outOfReach = isWork && (!order?.open || !isWorker(order, actor));
+  const clashing =
+    !inConflict || outOfReach
+      ? []
+      : onOrder
+        ? contested(chain, complete ? events : null)
+        : [first];
+
+  async function handBack() {
+    // Derived from the chain, so that trying again after an interruption makes no second request.
+    const requestId = `${first.id}-back`;
+    const lines = chain.map(entry =>
+      dotted(
+        format.pattern(entry.at, 'D MMM HH:mm'),
+        ...Object.values(wordsOf(entry)),
+      ),
+    );
+    const description = [
+      t('sync.handBackIntro', { order: first.about }),
+      ...lines,
+    ].join('\n');
+    const sent = await outbox.submit('request.handBack', {
+      ...workIn(chain, actor.id, Date.now()),
+      requestId,
+      orderId: first.subject.id,
+      description,
+    });
+    if (!sent.ok && sent.refusal.code !== 'common.idTaken')
+      return toast(refusalText(sent.refusal), { tone: 'red' });
+    if (!(await moveHeldFiles(workspace, chain, requestId)))
+      return toast(refusalText({ code: 'common.notStored' }), { tone: 'red' });
+    await outbox.discard(ids);
+    toast(t('sync.handedBack'));
+  }
+
+  return {
+    reason: dotted(
+      first.held && refusalText(first.held.refusal),
+      inConflict &&
+        outOfReach &&
+        refusalText({
+          code:
+            order && !order.open
+              ? `orders.${order.status}`
+              : 'orders.notAssignee',
+        }),
+    ),
+    /** Retrying would overwrite what someone else set, so the user must choose first. */
+    mustChoose: clashing.length > 0,
+    retry: () => outbox.retry(first.id),
+    handBack: outOfReach && handBack,
+    async keepTheirs() {
+      await outbox.discard(clashing.map(({ id }) => id));
+      const rest = chain.find(entry => !clashing.includes(entry));
+      if (rest) await outbox.retry(rest.id);
+    },
+    async discard() {
+      const question = {
+        title: t('sync.discard.title', { count: ids.length }),
+        body: t('sync.discard.body'),
+        yes: t('sync.discard.action'),
+        no: t('sync.discard.keep'),
+      };
+      if (await confirm({ ...question, danger: true }))
+        await outbox.discard(ids);
+    },
+  };
+}

@@ -1,0 +1,120 @@
+import { LaborRows } from '@components/orders/LaborRows';
+import { RequestBadges } from '@components/requests/RequestCard';
+import { RequestProgress } from '@components/requests/RequestProgress';
+import { capitalised } from '@i18n/format';
+import { assetName } from '@i18n/orderWords';
+import { t } from '@i18n/translate';
+import { useFormat } from '@i18n/useFormat';
+import type { ServiceRequest } from '@models/requests/records';
+import { Card, Fact, FactGrid, ListRow, Note, Screen, Text } from '@ui';
+import { useNavigate } from '@viewmodels/core/useNavigate';
+import { useRequest } from '@viewmodels/requests/useRequest';
+import { AttachmentsCard } from '../media/AttachmentsCard';
+import { HeldNote } from '../sync/HeldNote';
+import { ApproveSheet, RejectSheet } from './DecisionSheets';
+
+function RequestFacts({ request }: { request: ServiceRequest }) {
+  const format = useFormat();
+  const { to, mayOpen } = useNavigate();
+  const { assetId } = request;
+  return (
+    <FactGrid>
+      <Fact
+        icon="tool"
+        label={t('orders.fields.asset')}
+        value={assetName(request) ?? t('orders.noAsset')}
+        onPress={
+          assetId !== null &&
+          mayOpen('Asset') &&
+          (() => to('Asset', { assetId }))
+        }
+      />
+      <Fact
+        icon="location"
+        label={t('orders.fields.location')}
+        value={request.locationName ?? t('requests.noSite')}
+      />
+      <Fact
+        icon="person"
+        label={t('requests.detail.by')}
+        value={request.createdByName}
+      />
+      <Fact
+        icon="clock"
+        label={t('requests.detail.when')}
+        value={capitalised(format.dateTime(request.createdAt))}
+      />
+    </FactGrid>
+  );
+}
+
+function HeldWork({
+  request: { heldLabor, heldSteps, status },
+}: {
+  request: ServiceRequest;
+}) {
+  if (heldLabor.length + heldSteps.length === 0) return null;
+  return (
+    <Card>
+      <Text kind="heading">{t('requests.detail.heldWork')}</Text>
+      {status === 'open' && (
+        <Text kind="caption">{t('requests.detail.heldHint')}</Text>
+      )}
+      <LaborRows labor={heldLabor} />
+      {heldSteps.map((step, index) => (
+        <ListRow key={index} icon="confirm" tone="green" title={step} />
+      ))}
+    </Card>
+  );
+}
+
+export function RequestScreen({ requestId }: { requestId: string }) {
+  const { request, load, mark, deciding, actions, task, closeTask } =
+    useRequest(requestId);
+  if (!request) return <Screen title={t('requests.one')} load={load} />;
+  const header = (
+    <Card>
+      <RequestBadges request={request} mark={mark} />
+      <Text role="heading" aria-level={2} kind="heading">
+        {request.title}
+      </Text>
+      <RequestFacts request={request} />
+    </Card>
+  );
+  return (
+    <Screen title={t('requests.one')} header={header} actions={actions}>
+      <HeldNote mark={mark} />
+      {deciding && (
+        <Note
+          tone="slate"
+          icon="waiting"
+          text={t('requests.detail.deciding')}
+        />
+      )}
+      {request.followUpOf && (
+        <Note
+          tone="blue"
+          icon="followUp"
+          text={t('orders.detail.followUpOf', request.followUpOf)}
+        />
+      )}
+      {request.description ? (
+        <Card>
+          <Text selectable>{request.description}</Text>
+        </Card>
+      ) : null}
+      <HeldWork request={request} />
+      <Card>
+        <Text kind="heading">{t('requests.detail.progress')}</Text>
+        <RequestProgress request={request} />
+      </Card>
+      <AttachmentsCard ownerType="request" ownerId={requestId} />
+      {task === 'approve' && (
+        <ApproveSheet request={request} onClose={closeTask} />
+      )}
+      {task === 'reject' && (
+        <RejectSheet request={request} onClose={closeTask} />
+      )}
+    </Screen>
+  );
+}

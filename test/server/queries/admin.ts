@@ -1,0 +1,5 @@
+export const samples = {
+  profilesHolding: [['request.decide']],
+  activeOnProfile: [['profile']],
+  profiles: [[]],
+};

@@ -1,0 +1,1 @@
+export const samples = { undecided: [[]], latest: [[]], madeBy: [['user']] };
