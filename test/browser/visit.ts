@@ -5,6 +5,7 @@ import {
   type Page,
 } from '@playwright/test';
 import { addresses, HOST } from '../emulators/addresses';
+import { hangUpAfterPages } from './hangUp';
 
 export const sizes = {
   phone: { viewport: { width: 390, height: 844 }, hasTouch: true },
@@ -34,6 +35,7 @@ export async function newDevice(
     timezoneId: 'America/New_York',
     ...options,
   });
+  hangUpAfterPages(context);
   context.on('weberror', error =>
     faults.push(error.error().stack || error.error().message),
   );
