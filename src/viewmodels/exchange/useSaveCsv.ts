@@ -1,5 +1,11 @@
+import type { CsvRows } from '@models/exchange/csv';
+import { useSaveFile } from './useSaveFile';
+
 /** Gives the function that saves rows, the first being the header, as a spreadsheet-safe CSV file. */
 export function useSaveCsv() {
-  return async (fileName: string, rows: (string | number | null)[][]) =>
-    void [fileName, rows];
+  const saveAs = useSaveFile();
+  return (fileName: string, rows: CsvRows) =>
+    saveAs(fileName, 'csv', async () =>
+      (await import('@models/exchange/csv')).csvBytes(rows),
+    );
 }
