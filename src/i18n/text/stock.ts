@@ -1,1 +1,3 @@
-export const stockText = {};
+import { stockRuleText } from './stockRules';
+
+export const stockText = { ...stockRuleText };

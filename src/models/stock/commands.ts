@@ -1,1 +1,9 @@
-export const stockCommands = {};
+import { issuingCommands } from './issuing';
+import { itemCommands } from './items';
+import { requestingCommands } from './requesting';
+
+export const stockCommands = {
+  ...itemCommands,
+  ...requestingCommands,
+  ...issuingCommands,
+};

@@ -5,31 +5,76 @@ export interface StockItem extends Stored {
   sku: string;
   name: string;
   unit: string;
+  /** Where it is kept in the store. */
+  shelf: string;
   onHand: number;
   minLevel: number;
+  /** The weighted average cost of one unit on hand. */
   unitCost: number;
+  archived: boolean;
+  /** The number of its latest ledger entry, or 0. */
+  moveSeq: number;
+  /** The latest time in its ledger, or 0. */
+  movedAt: number;
+  /** Once orders have used it, its unit is fixed. */
+  everIssued: boolean;
 }
 
+/** One line of an item's ledger. It is never changed or deleted. */
 export interface StockMove extends Stored {
   itemId: string;
-  kind: 'receipt' | 'issue' | 'return' | 'count';
+  seq: number;
+  kind: 'receipt' | 'issue' | 'return' | 'count' | 'revaluation';
+  /** What it added to the stock on hand; negative if it took some away. */
   qty: number;
+  /** On hand after it. */
+  balance: number;
+  /** What one unit of this entry was worth. */
+  unitCost: number;
+  partRequestId: string | null;
+  orderNumber: number | null;
+  note: string;
+  userId: string;
+  userName: string;
   at: number;
+  recordedAt: number;
 }
 
+export const waitingStatuses = ['requested', 'approved'] as const;
+export type PartRequestStatus =
+  (typeof waitingStatuses)[number] | 'rejected' | 'withdrawn' | 'issued';
+
+/** It carries enough of its order and item to be read alone, as a storekeeper reads no orders. */
 export interface PartRequest extends Stored {
   orderId: string;
+  orderNumber: number;
+  orderTitle: string;
+  orderOpen: boolean;
+  assetTag: string | null;
   itemId: string;
+  itemName: string;
+  sku: string;
+  unit: string;
   qty: number;
-  status: 'requested' | 'approved' | 'rejected' | 'issued';
+  note: string;
+  status: PartRequestStatus;
   requestedBy: string;
+  requestedByName: string;
+  requestedAt: number;
   decidedBy: string | null;
+  decidedByName: string | null;
+  decidedAt: number | null;
+  /** Why it was rejected. Null on one that was rejected because its order ended. */
+  reason: string | null;
+  issuedQty: number;
+  returnedQty: number;
 }
 
-/** One issue to an order. `qty` and `cost` are net of returns. */
+/** One issue to an order, with the id of its part request. `qty` and `cost` are net of returns. */
 export interface Consumption extends Stored {
   orderId: string;
   orderNumber: number;
+  orderTitle: string;
   assetId: string | null;
   departmentId: string | null;
   itemId: string;
