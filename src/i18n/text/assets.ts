@@ -1,13 +1,5 @@
-import type { AssetRefusal } from '@models/assets/codes';
-import type { Wording } from '../wording';
+import { assetRuleText } from './assetRules';
 
 export const assetText = {
-  commands: {
-    'asset.create': 'New asset',
-    'department.create': 'New department',
-    'location.create': 'New location',
-  },
-  refusals: {
-    tagTaken: 'Another asset already has this tag.',
-  } satisfies Wording<AssetRefusal>,
+  ...assetRuleText,
 };

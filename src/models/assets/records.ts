@@ -25,6 +25,8 @@ export interface AssetCard extends Stored {
   locationId: string;
   lifecycle: Lifecycle;
   qrCode: string;
+  /** What a sticker that was already on the machine reads as. */
+  stickerCode: string | null;
   openRequestIds: string[];
   openOrderIds: string[];
 }
@@ -37,7 +39,15 @@ export interface Asset extends AssetCard {
   createdAt: number;
   /** The number of the latest entry in its log. */
   logSeq: number;
-  openDowntime: Pick<Downtime, 'id' | 'orderId' | 'start'> | null;
+  /** Who wrote that entry, and by which change. */
+  lastEntry: Pick<Transfer, 'kind' | 'userName'> & { changeId: string };
+  /** The latest entry that still counts: neither undone nor an undoing. */
+  standing: Pick<Transfer, 'seq' | 'kind' | 'at'>;
+  openDowntime: Pick<
+    Downtime,
+    'id' | 'orderId' | 'orderNumber' | 'start'
+  > | null;
+  planIds: string[];
 }
 
 /** One entry of an asset's append-only log, with the names as they were then. */
@@ -61,6 +71,10 @@ export interface Transfer extends Stored {
   toDeptName: string;
   toLocationId: string;
   toLocationName: string;
+  /** Both departments, so that one query finds what came and what left. */
+  deptIds: string[];
+  /** The entry that stood before this one, which an undo returns to. */
+  followsSeq: number | null;
   /** On a void: the entry that it undoes. */
   voidsSeq: number | null;
   at: number;
@@ -70,15 +84,40 @@ export interface Transfer extends Stored {
   note: string;
 }
 
+export const downtimeKinds = ['breakdown', 'planned'] as const;
+
 export interface Downtime extends Stored {
   assetId: string;
   orderId: string | null;
-  kind: 'breakdown' | 'planned';
+  orderNumber: number | null;
+  kind: (typeof downtimeKinds)[number];
   start: number;
   end: number | null;
   cause: string;
   /** The asset's hourly cost on that day. */
   costPerHour: number;
+  /** When it was first entered, and by whom. No correction changes these. */
+  recordedAt: number;
+  userName: string;
+  /** Entered by mistake: it stays on show, and counts in no figure. */
+  voided: boolean;
+  corrections: Correction[];
+}
+
+export interface Correction {
+  at: number;
+  userName: string;
+  reason: string;
+  before: Pick<Downtime, 'kind' | 'start' | 'end' | 'cause'>;
+}
+
+export type Span = Pick<Downtime, 'id' | 'start' | 'end'>;
+
+/** What the server needs to place a new downtime without a query. Its id is the asset's. */
+export interface DowntimeBook extends Stored {
+  spans: Span[];
+  /** Oldest first: each cost held on the days before `until`. */
+  formerCosts: { until: Day; costPerHour: number }[];
 }
 
 export interface AssetRecords {
@@ -88,4 +127,5 @@ export interface AssetRecords {
   assetCards: AssetCard;
   transfers: Transfer;
   downtimes: Downtime;
+  downtimeBooks: DowntimeBook;
 }

@@ -12,6 +12,7 @@ export function saveAsset(draft: Draft, asset: Asset) {
     locationId: asset.locationId,
     lifecycle: asset.lifecycle,
     qrCode: asset.qrCode,
+    stickerCode: asset.stickerCode,
     openRequestIds: asset.openRequestIds,
     openOrderIds: asset.openOrderIds,
   });

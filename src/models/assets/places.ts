@@ -1,0 +1,173 @@
+import { z } from 'zod';
+import { defineCommand, type Scene } from '../changes/command';
+import { refuse } from '../changes/refusal';
+import { idField, limits, optionalId, requiredText } from '../core/fields';
+import { saveOrder } from '../orders/saveOrder';
+import { tradeKey } from './keys';
+import type { Department, Location } from './records';
+
+export const ORDERS_PER_RENAME = 100;
+
+const permission = ['place.manage'] as const;
+const name = requiredText(limits.name);
+const onDepartment = z.object({ departmentId: idField });
+const onLocation = z.object({ locationId: idField });
+/** Open orders that should show the new name. The device finds them, and the server checks each. */
+const orderIds = z.array(idField).max(ORDERS_PER_RENAME).default([]);
+
+const newDepartment = onDepartment.extend({ name });
+const newLocation = onLocation.extend({ name, parentId: optionalId });
+
+/** A place that something is being put in, which must not be archived. */
+export function openPlace<C extends 'departments' | 'locations'>(
+  scene: Scene,
+  collection: C,
+  id: string,
+  field: string,
+) {
+  const place = scene.get(collection, id);
+  if (place.archived)
+    refuse('assets.archived', { field, values: { name: place.name } });
+  return place;
+}
+
+/** A location's name is unique among those in the same place. */
+export const locationKey = (location: Pick<Location, 'parentId' | 'name'>) =>
+  `${location.parentId ?? ''}/${location.name}`;
+
+function saveDepartment(scene: Scene, next: Department, before?: Department) {
+  if (!tradeKey(scene, 'department', next.id, before?.name ?? null, next.name))
+    refuse('assets.nameTaken', { field: 'name' });
+  scene.save('departments', next);
+}
+
+function saveLocation(scene: Scene, next: Location, before?: Location) {
+  const from = before ? locationKey(before) : null;
+  if (!tradeKey(scene, 'location', next.id, from, locationKey(next))) {
+    refuse('assets.nameTaken', {
+      field: 'name',
+      values: { context: 'location' },
+    });
+  }
+  scene.save('locations', next);
+}
+
+export function createDepartment(
+  input: z.output<typeof newDepartment>,
+  scene: Scene,
+) {
+  saveDepartment(scene, {
+    id: input.departmentId,
+    companyId: scene.company.id,
+    name: input.name,
+    archived: false,
+  });
+}
+
+/** One change that creates several must give each a random `qrCode` of its own. */
+export function createLocation(
+  { locationId, ...fields }: z.output<typeof newLocation>,
+  scene: Scene,
+  qrCode = scene.changeId,
+) {
+  if (fields.parentId)
+    openPlace(scene, 'locations', fields.parentId, 'parentId');
+  saveLocation(scene, {
+    ...fields,
+    id: locationId,
+    companyId: scene.company.id,
+    qrCode,
+    archived: false,
+  });
+}
+
+function checkNewParent(scene: Scene, locationId: string, parentId: string) {
+  let above = openPlace(scene, 'locations', parentId, 'parentId');
+  const passed = new Set([locationId]);
+  while (!passed.has(above.id)) {
+    if (!above.parentId) return;
+    passed.add(above.id);
+    above = scene.get('locations', above.parentId);
+  }
+  refuse('assets.insideItself', { field: 'parentId' });
+}
+
+function renameOnOrders(
+  scene: Scene,
+  kind: 'department' | 'location',
+  placeId: string,
+  renaming: { name: string; orderIds: string[] },
+) {
+  scene.prefetch(renaming.orderIds.map(id => ({ collection: 'orders', id })));
+  for (const id of renaming.orderIds) {
+    const order = scene.find('orders', id);
+    if (order?.open && order[`${kind}Id`] === placeId)
+      saveOrder(scene, { ...order, [`${kind}Name`]: renaming.name });
+  }
+}
+
+export const placeCommands = {
+  'department.create': defineCommand({
+    subject: ['departments', 'departmentId'],
+    creates: true,
+    permission,
+    input: newDepartment,
+    decide: createDepartment,
+  }),
+
+  'department.rename': defineCommand({
+    subject: ['departments', 'departmentId'],
+    permission,
+    input: onDepartment.extend({ name, orderIds }),
+    decide(input, scene) {
+      const before = scene.get('departments', input.departmentId);
+      saveDepartment(scene, { ...before, name: input.name }, before);
+      renameOnOrders(scene, 'department', before.id, input);
+    },
+  }),
+
+  'department.archive': defineCommand({
+    subject: ['departments', 'departmentId'],
+    permission,
+    input: onDepartment.extend({ archived: z.boolean() }),
+    decide: ({ departmentId, archived }, scene) =>
+      scene.save('departments', {
+        ...scene.get('departments', departmentId),
+        archived,
+      }),
+  }),
+
+  'location.create': defineCommand({
+    subject: ['locations', 'locationId'],
+    creates: true,
+    permission,
+    input: newLocation,
+    decide: createLocation,
+  }),
+
+  'location.edit': defineCommand({
+    subject: ['locations', 'locationId'],
+    permission,
+    input: onLocation.extend({ name, parentId: idField.nullable(), orderIds }),
+    decide(input, scene) {
+      const { locationId, parentId } = input;
+      const before = scene.get('locations', locationId);
+      if (parentId && parentId !== before.parentId)
+        checkNewParent(scene, locationId, parentId);
+      saveLocation(scene, { ...before, name: input.name, parentId }, before);
+      renameOnOrders(scene, 'location', locationId, input);
+    },
+  }),
+
+  'location.archive': defineCommand({
+    subject: ['locations', 'locationId'],
+    permission,
+    input: onLocation.extend({ archived: z.boolean() }),
+    decide({ locationId, archived }, scene) {
+      const location = scene.get('locations', locationId);
+      if (!archived && location.parentId)
+        openPlace(scene, 'locations', location.parentId, 'parentId');
+      scene.save('locations', { ...location, archived });
+    },
+  }),
+};
