@@ -1,16 +1,18 @@
-export interface Scanned {
-  kind: 'asset' | 'location';
-  id: string;
-}
+import { Modal } from 'react-native';
+import { t } from '@i18n/translate';
+import { CodeReader, type ReaderProps } from './CodeReader';
 
-interface Props {
-  /** Keeps the camera open after a read, and shows this line, such as "3 assets". */
-  tally?: string;
-  onFound?(found: Scanned): void;
-  /** Takes the raw text in place of a look-up, to bind an existing sticker. */
-  onCode?(code: string): void;
-  onClose(): void;
-}
+export type { Scanned } from '@models/scan/lookUp';
 
 /** The full-screen scanner over another screen. It is open while mounted. */
-export const CodeScanner = (props: Props) => void props;
+export function CodeScanner(props: ReaderProps) {
+  return (
+    <Modal
+      statusBarTranslucent
+      aria-label={t('scan.title')}
+      onRequestClose={props.onClose}
+    >
+      <CodeReader {...props} />
+    </Modal>
+  );
+}
