@@ -1,1 +1,2 @@
-export type PlanningRefusal = never;
+export type PlanningRefusal =
+  'assetRetired' | 'tooManyPlans' | 'cannotOwn' | 'dueTooFar' | 'nothingMissed';

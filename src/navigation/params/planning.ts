@@ -1,4 +1,7 @@
 export interface PlanningParams {
   Schedule: object;
+  Plans: object;
+  NewPlan: { assetId?: string };
   Plan: { planId: string };
+  EditPlan: { planId: string };
 }
