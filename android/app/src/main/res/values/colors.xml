@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#2563EB</color>
+</resources>
