@@ -73,7 +73,10 @@ export function Shell() {
   const listParams =
     section === route
       ? current?.params
-      : { selectedId: Reflect.get(current?.params ?? {}, idParam) };
+      : {
+          selectedRoute: route?.name,
+          selectedId: Reflect.get(current?.params ?? {}, idParam),
+        };
 
   return (
     <NavigationContainer

@@ -5,7 +5,7 @@ import type { Glyph } from '@ui';
 import type { RouteName, Routes } from './params';
 
 export interface Route<Params = object> {
-  /** Gets the route's parameters as props. A desk list also gets `selectedId`. */
+  /** Gets the route's parameters as props. A desk list also gets `selectedId` and `selectedRoute`. */
   screen: ComponentType<Params>;
   path: string;
   title: TextKey;

@@ -9,6 +9,7 @@ main(words =>
       '--forceExit',
       '--selectProjects',
       'server',
+      'phone',
     ]),
   ),
 );

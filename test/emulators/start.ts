@@ -73,6 +73,7 @@ async function layOut(folder: string, watch: boolean) {
         websocketPort: websocket,
       },
       ui: { enabled: false },
+      singleProjectMode: false,
     },
   });
   // With a fresh message of the day on file, the CLI does not go and fetch one.

@@ -29,6 +29,7 @@ export interface Caller {
   userId: string;
   email: string;
   emailVerified: boolean;
+  signedInAt: number;
   claims: Claims | null;
   now: number;
 }
@@ -72,6 +73,7 @@ export function serve(handlers: { [Name in CallName]?: Handler<Name> }) {
       userId: auth.uid,
       email: auth.token.email ?? '',
       emailVerified: auth.token.email_verified ?? false,
+      signedInAt: auth.token.auth_time * 1000,
       claims: claimsIn(auth.uid, auth.token),
       now: Date.now(),
     };

@@ -7,7 +7,8 @@ import {
   type Query as StoreQuery,
 } from 'firebase-admin/firestore';
 import { Refused } from '@models/changes/refusal';
-import { pathOf, type Query } from '@models/queries/query';
+import { inStoredTerms, microsecondsOf } from '@models/queries/commitTime';
+import { pathOf, type Cursor, type Query } from '@models/queries/query';
 import {
   refKey,
   type AnyRecord,
@@ -31,13 +32,9 @@ const alreadyExists = (error: unknown) =>
 
 function recordIn(snapshot: DocumentSnapshot) {
   const data = snapshot.data();
-  if (!data) return null;
-  const syncedAt =
-    data.syncedAt instanceof Timestamp
-      ? data.syncedAt.seconds * 1e6 +
-        Math.floor(data.syncedAt.nanoseconds / 1e3)
-      : 0;
-  return { ...data, syncedAt } as AnyRecord;
+  return data
+    ? ({ ...data, syncedAt: microsecondsOf(data.syncedAt) } as AnyRecord)
+    : null;
 }
 
 async function readWith(
@@ -63,21 +60,18 @@ export const EVERY_COMPANY = Symbol('every company');
 export async function ask<C extends Collection>(
   companyId: string | typeof EVERY_COMPANY,
   query: Query<C>,
-  after?: Records[C],
+  after?: Records[C] | Cursor | null,
 ) {
+  const { conditions, position } = inStoredTerms(Timestamp, query, after);
   let built: StoreQuery = firestore.collection(pathOf(query));
   if (companyId !== EVERY_COMPANY)
     built = built.where('companyId', '==', companyId);
-  for (const [field, operator, value] of query.where)
-    built = built.where(field, operator, value);
+  for (const condition of conditions) built = built.where(...condition);
   if (query.orderBy) built = built.orderBy(...query.orderBy);
-  if (after) {
-    const position = query.orderBy
-      ? [Reflect.get(after, query.orderBy[0])]
-      : [];
+  if (position) {
     built = built
       .orderBy('__name__', query.orderBy?.[1])
-      .startAfter(...position, after.id);
+      .startAfter(...position);
   }
   const { docs } = await built.limit(query.limit).get();
   countUsage('reads', Math.max(1, docs.length));

@@ -80,6 +80,7 @@ export function openOrder(
       done: false,
     })),
     parts: [],
+    partRequestIds: [],
     waitingPartIds: [],
     searchKeys: [],
     eventCount: 0,

@@ -60,6 +60,8 @@ export interface ServiceOrder extends OrderSummary {
   laborCost: number;
   checklist: Step[];
   parts: PartLine[];
+  /** Every part request made on it, and those of them still undelivered. */
+  partRequestIds: string[];
   waitingPartIds: string[];
   eventCount: number;
   /** The events of the latest change, which the order trigger files and announces. */

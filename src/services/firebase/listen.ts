@@ -16,6 +16,8 @@ import {
   type QueryConstraint,
 } from 'firebase/firestore';
 import { accepted } from '@models/changes/refusal';
+import { catalogueChanges, type Catalogue } from '@models/queries/catalogues';
+import { inStoredTerms, microsecondsOf } from '@models/queries/commitTime';
 import { pathOf, type Cursor, type Query } from '@models/queries/query';
 import {
   refKey,
@@ -31,7 +33,7 @@ import { reach } from './call';
 export type Target =
   | { query: Query }
   | { ref: Ref }
-  | { catalogue: Collection; after: Cursor | null; limit: number };
+  | { catalogue: Catalogue; after: Cursor | null };
 
 export interface Listener {
   /** The server's whole answer, and those of its records that are new since the last one. */
@@ -47,28 +49,23 @@ function countReads(count: number) {
 
 function recordIn(snapshot: DocumentSnapshot) {
   const data = snapshot.data();
-  const time: unknown = data?.syncedAt;
-  const syncedAt =
-    time instanceof Timestamp
-      ? time.seconds * 1e6 + Math.floor(time.nanoseconds / 1e3)
-      : 0;
-  return { ...data, syncedAt } as AnyRecord;
+  return { ...data, syncedAt: microsecondsOf(data?.syncedAt) } as AnyRecord;
 }
 
 function build<C extends Collection>(
   { firestore }: Backend,
   companyId: string,
   asked: Query<C>,
-  after?: unknown[],
+  after?: Records[C] | Cursor | null,
 ) {
+  const { conditions, position } = inStoredTerms(Timestamp, asked, after);
   const constraints: QueryConstraint[] = [where('companyId', '==', companyId)];
-  for (const [field, operator, value] of asked.where)
-    constraints.push(where(field, operator, value));
+  for (const condition of conditions) constraints.push(where(...condition));
   if (asked.orderBy) constraints.push(orderBy(...asked.orderBy));
-  if (after)
+  if (position)
     constraints.push(
       orderBy(documentId(), asked.orderBy?.[1]),
-      startAfter(...after),
+      startAfter(...position),
     );
   return query(
     collection(firestore, pathOf(asked)),
@@ -122,22 +119,10 @@ export function listen(
   if ('query' in target)
     return listenToQuery(build(backend, companyId, target.query), listener);
   if ('catalogue' in target) {
-    const { after } = target;
-    const changes: Query = {
-      collection: target.catalogue,
-      where: [],
-      orderBy: ['syncedAt', 'asc'],
-      limit: target.limit,
-    };
-    const position = after && [
-      new Timestamp(
-        Math.floor(after.syncedAt / 1e6),
-        (after.syncedAt % 1e6) * 1e3,
-      ),
-      after.id,
-    ];
+    const changes = catalogueChanges(target.catalogue);
+
     return listenToQuery(
-      build(backend, companyId, changes, position ?? undefined),
+      build(backend, companyId, changes, target.after),
       listener,
     );
   }
@@ -162,12 +147,8 @@ export const fetchPage = <C extends Collection>(
   after?: Records[C],
 ) =>
   reach(async () => {
-    const position = after && [
-      ...(asked.orderBy ? [Reflect.get(after, asked.orderBy[0])] : []),
-      after.id,
-    ];
     const { docs } = await getDocsFromServer(
-      build(backend, companyId, asked, position),
+      build(backend, companyId, asked, after),
     );
     countReads(Math.max(1, docs.length));
     return accepted(docs.map(recordIn) as Records[C][]);

@@ -1,9 +1,10 @@
+import type { Catalogue } from '@models/queries/catalogues';
 import { matches, sortOrder, type Query } from '@models/queries/query';
 import type { AnyRecord, Collection, Ref } from '@models/records';
 import { recordAt, tableOf, type Tables } from '@store/records';
 
 /** Something kept live: a query, one record, or a whole catalogue synced by cursor. */
-export type Feed = { query: Query } | { ref: Ref } | { catalogue: Collection };
+export type Feed = { query: Query } | { ref: Ref } | { catalogue: Catalogue };
 
 export const feedKey = (feed: Feed) => JSON.stringify(feed);
 

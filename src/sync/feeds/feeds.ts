@@ -1,3 +1,4 @@
+import { CATALOGUE_PAGE } from '@models/queries/catalogues';
 import type { Cursor } from '@models/queries/query';
 import type { AnyRecord, Filed } from '@models/records';
 import type { Listener, Target } from '@services/firebase/listen';
@@ -6,8 +7,6 @@ import { recordsChanged, type News } from '@store/records';
 import type { AppStore } from '@store/store';
 import { pauseAfter } from '../pump';
 import { collectionOf, feedKey, outdated, type Feed } from './feed';
-
-const CATALOGUE_PAGE = 1000;
 
 interface Running {
   feed: Feed;
@@ -65,34 +64,31 @@ export function openFeeds(
       store.getState().records[collection]?.cursor ??
       null;
     entry.detach();
-    entry.detach = listen(
-      'catalogue' in feed ? { ...feed, after, limit: CATALOGUE_PAGE } : feed,
-      {
-        answer(all, fresh) {
-          entry.setbacks = 0;
-          for (const record of fresh)
-            delivery.records.push({ collection, record });
-          delivery.answers.set(feed, all);
-          const cursor = 'catalogue' in feed && cursorAfter(all);
-          if (cursor) delivery.cursors[collection] = cursor;
-          if (cursor && all.length >= CATALOGUE_PAGE) attach(entry);
-          else delivery.statuses[feedKey(feed)] = 'live';
-          timer ??= setTimeout(deliver, 0);
-        },
-        fail(reason) {
-          // Firestore never revives a failed listener, and a denial may only be a record not yet created.
-          const again = setTimeout(
-            () => attach(entry),
-            pauseAfter(entry.setbacks++),
-          );
-          entry.detach = () => clearTimeout(again);
-          if (reason === 'denied' && 'ref' in feed)
-            delivery.answers.set(feed, []);
-          delivery.statuses[feedKey(feed)] = reason;
-          timer ??= setTimeout(deliver, 0);
-        },
+    entry.detach = listen('catalogue' in feed ? { ...feed, after } : feed, {
+      answer(all, fresh) {
+        entry.setbacks = 0;
+        for (const record of fresh)
+          delivery.records.push({ collection, record });
+        delivery.answers.set(feed, all);
+        const cursor = 'catalogue' in feed && cursorAfter(all);
+        if (cursor) delivery.cursors[collection] = cursor;
+        if (cursor && all.length >= CATALOGUE_PAGE) attach(entry);
+        else delivery.statuses[feedKey(feed)] = 'live';
+        timer ??= setTimeout(deliver, 0);
       },
-    );
+      fail(reason) {
+        // Firestore never revives a failed listener, and a denial may only be a record not yet created.
+        const again = setTimeout(
+          () => attach(entry),
+          pauseAfter(entry.setbacks++),
+        );
+        entry.detach = () => clearTimeout(again);
+        if (reason === 'denied' && 'ref' in feed)
+          delivery.answers.set(feed, []);
+        delivery.statuses[feedKey(feed)] = reason;
+        timer ??= setTimeout(deliver, 0);
+      },
+    });
   }
 
   function forget(key: string) {

@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useMemo } from 'react';
+import type { Catalogue } from '@models/queries/catalogues';
 import { answer, type Query } from '@models/queries/query';
 import { refKey, type Collection } from '@models/records';
 import { recordAt, tableOf } from '@store/records';
@@ -42,7 +43,7 @@ export const useTable = <C extends Collection>(collection: C) =>
   useStored(state => tableOf(selectView(state).tables, collection));
 
 /** A collection that the device keeps whole, such as assets or departments. */
-export function useCatalogue<C extends Collection>(collection: C) {
+export function useCatalogue<C extends Catalogue>(collection: C) {
   const byId = useTable(collection);
   const records = useMemo(() => Object.values(byId), [byId]);
   return {

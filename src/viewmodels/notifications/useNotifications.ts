@@ -38,6 +38,7 @@ export function useNotifications() {
   return {
     ...pages,
     unread,
+    read,
     readAll: () => read(unread),
     open(notification: Notification) {
       if (!notification.read) read([notification]);

@@ -1,0 +1,104 @@
+import { orderQueries } from '@models/orders/queries';
+import { CATALOGUE_PAGE } from '@models/queries/catalogues';
+import { recordsChanged, tableOf } from '@store/records';
+import { openStore } from '@store/store';
+import { memoryStorage } from '../../../test/kit/memoryDevice';
+import { openFeeds } from './feeds';
+
+let store, feeds, listeners;
+beforeEach(async () => {
+  ({ store } = await openStore(
+    { userId: 'me', companyId: 'ours', profileId: 'mine' },
+    memoryStorage(),
+  ));
+  listeners = [];
+  feeds = openFeeds(store, (target, listener) => {
+    const attached = { target, ...listener, live: true };
+    listeners.push(attached);
+    return () => (attached.live = false);
+  });
+});
+afterEach(() => feeds.close());
+
+const delivered = () => new Promise(resolve => setTimeout(resolve, 5));
+const order = (id, deadline, more) => ({
+  id,
+  deadline,
+  open: true,
+  rev: 1,
+  stamp: [],
+  ...more,
+});
+const cache = (...orders) =>
+  store.dispatch(
+    recordsChanged({
+      records: orders.map(record => ({ collection: 'orders', record })),
+    }),
+  );
+const cached = (collection = 'orders') =>
+  tableOf(store.getState().records, collection);
+
+test("an order that the server's answer no longer has leaves the cache, and others stay", async () => {
+  cache(
+    order('kept', 1),
+    order('closedMeanwhile', 2),
+    order('old', 3, { open: false }),
+  );
+  feeds.keep({ query: orderQueries.open() });
+  listeners[0].answer([order('kept', 1)], []);
+  await delivered();
+  expect(Object.keys(cached())).toEqual(['kept', 'old']);
+});
+
+test('a full page says nothing of what sorts after it', async () => {
+  cache(order('first', 1), order('later', 9));
+  feeds.keep({ query: { ...orderQueries.open(), limit: 1 } });
+  listeners[0].answer([order('second', 2)], [order('second', 2)]);
+  await delivered();
+  expect(Object.keys(cached())).toEqual(['later', 'second']);
+});
+
+test('a record that moves from one feed to another is never missing in between', async () => {
+  cache(order('one', 1));
+  feeds.keep({ query: orderQueries.open() });
+  feeds.keep({ ref: { collection: 'orders', id: 'one' } });
+  const seen = new Set();
+  store.subscribe(() => seen.add(cached().one?.open));
+  const closed = [order('one', 1, { open: false, rev: 2 })];
+  listeners[0].answer([], []);
+  listeners[1].answer(closed, closed);
+  await delivered();
+  expect([...seen]).toEqual([false]);
+});
+
+test('an older copy never replaces a newer one', () => {
+  cache(order('one', 5, { rev: 3 }));
+  cache(order('one', 1, { rev: 2 }));
+  expect(cached().one.deadline).toBe(5);
+});
+
+test('a catalogue is read page by page, and carries on from its cursor', async () => {
+  const page = Array.from({ length: CATALOGUE_PAGE }, (_, index) => ({
+    id: `a${1000 + index}`,
+    syncedAt: 7,
+  }));
+  const release = feeds.keep({ catalogue: 'assets' });
+  listeners[0].answer(page, page);
+  expect(listeners[1].target.after).toEqual({ syncedAt: 7, id: 'a1999' });
+  listeners[1].answer([{ id: 'b', syncedAt: 7 }], [{ id: 'b', syncedAt: 7 }]);
+  await delivered();
+  release();
+
+  feeds.keep({ catalogue: 'assets' });
+  expect(Object.keys(cached('assets'))).toHaveLength(CATALOGUE_PAGE + 1);
+  expect(listeners[2].target.after).toEqual({ syncedAt: 7, id: 'b' });
+});
+
+test('users of a feed share one listener, and closing detaches them all', () => {
+  const release = feeds.keep({ query: orderQueries.open() });
+  feeds.keep({ query: orderQueries.open() });
+  release();
+  expect(listeners).toMatchObject([{ live: true }]);
+  feeds.close();
+  expect(listeners).toMatchObject([{ live: false }]);
+});
