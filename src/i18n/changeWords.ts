@@ -16,16 +16,20 @@ const TYPED = [
   'text',
 ];
 
-/** A queued change in plain words. `nameOf` names a person or a step by its id. */
+/** Inputs that hold the id of something with a name. */
+const NAMED = ['assigneeId', 'stepId', 'toDeptId', 'toLocationId', 'itemId'];
+
+/** A queued change in plain words. */
 export function changeWords(
   { name, input }: Pick<Change, 'name' | 'input'>,
   format: Format,
-  nameOf: (id: unknown) => string | undefined,
+  nameOf: (id: string) => string | undefined,
 ) {
   const { deadline, scheduledStart, priority, estimatedHours, steps } = input;
   const moment = scheduledStart ?? deadline;
   const value = dotted(
-    nameOf(input.assigneeId ?? input.stepId),
+    typeof input.qty === 'number' && format.number(input.qty / 1000),
+    ...NAMED.map(key => nameOf(String(input[key]))),
     typeof moment === 'number' && format.dateTime(moment),
   );
   const stepTexts = Array.isArray(steps)

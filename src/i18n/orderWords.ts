@@ -166,6 +166,7 @@ export function eventWords(
     case 'commented':
       return { ...plain, remark: event.data.text };
     case 'attached':
+    case 'detached':
       return { ...plain, remark: event.data.name };
     case 'partUsed':
     case 'partReturned': {

@@ -4,6 +4,7 @@ import { assistantSync } from './assistant';
 import { mediaSync } from './media';
 import { notificationSync } from './notifications';
 import { orderSync } from './orders';
+import { planningSync } from './planning';
 import { requestSync } from './requests';
 import { stockSync } from './stock';
 import { supportSync } from './support';
@@ -15,6 +16,7 @@ export const syncedAreas = [
   mediaSync,
   notificationSync,
   orderSync,
+  planningSync,
   requestSync,
   stockSync,
   supportSync,

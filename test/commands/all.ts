@@ -34,14 +34,16 @@ main(async () => {
   );
 
   await withStack([], { browser: false }, async () => {
-    await step('Rules, server and phone app tests', () =>
+    await step('Rules and server tests', () =>
       run('jest', [
         '--maxWorkers=2',
         '--forceExit',
         '--selectProjects',
         'server',
-        'phone',
       ]),
+    );
+    await step('The phone app under Jest', () =>
+      run('jest', ['--forceExit', '--selectProjects', 'phone']),
     );
     await step('Indexes of the query catalogue', checkIndexes);
   });

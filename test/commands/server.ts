@@ -9,7 +9,6 @@ main(words =>
       '--forceExit',
       '--selectProjects',
       'server',
-      'phone',
     ]),
   ),
 );

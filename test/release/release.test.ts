@@ -7,7 +7,7 @@ import { settings } from './bundlePhones';
 
 const textUnder = folder =>
   readdirSync(outPath(folder), { recursive: true })
-    .filter(file => /\.(js|json|html|bundle)$/.test(file))
+    .filter(file => /\.(js|json|html|hbc)$/.test(file))
     .map(file => readFileSync(outPath(folder, file), 'utf8'))
     .join('\n');
 
@@ -32,7 +32,7 @@ describe.each([
 
   test('holds no test login, emulator address or sample data', () => {
     expect(localOnly.filter(words => text.includes(words))).toEqual([]);
-    expect(text.match(/127\.0\.0\.1:(9099|8080|5001)\b/g)).toBeNull();
+    expect(text.match(/127\.0\.0\.1:(9099|8080|5001)/g)).toBeNull();
   });
 });
 

@@ -27,6 +27,7 @@ export const eventLooks: Record<EventKind, Look> = {
   labor: { icon: 'labor', tone: 'amber' },
   commented: { icon: 'comment', tone: 'blue' },
   attached: { icon: 'attachment', tone: 'slate' },
+  detached: { icon: 'remove', tone: 'slate' },
   partUsed: { icon: 'stock', tone: 'slate' },
   partReturned: { icon: 'giveBack', tone: 'slate' },
 };

@@ -36,6 +36,7 @@ interface EventData {
     name: string;
     kind: 'photo' | 'video' | 'document';
   };
+  detached: EventData['attached'];
   partUsed: PartLine;
   partReturned: PartLine;
 }

@@ -98,8 +98,8 @@ export function useNewOrder(assetId: string | undefined) {
       assetId: assetId ?? null,
       locationId: null,
     },
-    async onDone({ orderId }) {
-      await files.attachTo('order', orderId);
+    async onDone({ requestId }) {
+      await files.attachTo('request', requestId);
       toast(t('orders.done.created'));
       navigate.back();
     },

@@ -17,6 +17,7 @@ const NEVER_IN_THE_WAY: EventKind[] = [
   'approved',
   'commented',
   'attached',
+  'detached',
   'partUsed',
   'partReturned',
 ];
@@ -25,13 +26,17 @@ const MOST_SHOWN = 4;
 export function useChangeWords() {
   const format = useFormat();
   const colleagues = useTable('colleagues');
+  const departments = useTable('departments');
+  const locations = useTable('locations');
+  const stockItems = useTable('stockItems');
   const orders = useTable('orders');
   return (change: Clash) =>
     changeWords(
       change,
       format,
       id =>
-        colleagues[String(id)]?.name ??
+        (colleagues[id] ?? departments[id] ?? locations[id] ?? stockItems[id])
+          ?.name ??
         orders[change.subject.id]?.checklist.find(step => step.id === id)?.text,
     );
 }

@@ -1,0 +1,97 @@
+import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native/pure';
+import { Linking } from 'react-native';
+import { LINK_SCHEME } from '@config/settings';
+import { t } from '@i18n/translate';
+import { memberRoutes } from '@navigation/routes';
+import { App } from '../../App.tsx';
+import { localSettings } from '../emulators/addresses';
+
+// Jest has no XMLHttpRequest for Firestore's phone transport, so its Node transport stands in.
+jest.mock('@firebase/firestore', () =>
+  jest.requireActual(
+    '../../node_modules/@firebase/firestore/dist/index.node.cjs.js',
+  ),
+);
+
+configure({ asyncUtilTimeout: 40_000 });
+
+const app = <App settings={localSettings()} mediaStore={null} />;
+let company;
+
+beforeAll(() => {
+  execFileSync('tsx', ['test/screens/companies.ts']);
+  company = JSON.parse(
+    readFileSync('.out/screens-companies.json', 'utf8'),
+  ).full;
+  // Listeners update the screen in their own time, which React would otherwise warn of.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+}, 180_000);
+
+afterAll(() => screen.unmount());
+
+async function signIn(password) {
+  fireEvent.changeText(
+    await screen.findByLabelText('E-mail'),
+    company.logins.admin.email,
+  );
+  fireEvent.changeText(screen.getByLabelText('Password'), password);
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+}
+
+test('a wrong password is said inline and keeps the form; the right one leads to Home', async () => {
+  render(app);
+  await signIn('not the password');
+  await screen.findByText('That e-mail and password do not match.');
+  expect(screen.getByLabelText('E-mail').props.value).toBe(
+    company.logins.admin.email,
+  );
+
+  await signIn(company.logins.admin.password);
+  expect(await screen.findByText(/^Good \w+, Grace$/)).toBeTruthy();
+});
+
+test('the sign-in survives a restart', async () => {
+  screen.unmount();
+  await new Promise(resolve => setTimeout(resolve, 1000));
+  render(app);
+  expect(await screen.findByText('Chiller trips at start')).toBeTruthy();
+});
+
+const samples = {
+  orderId: 'order seal',
+  requestId: 'request chiller',
+  assetId: 'P-101',
+};
+
+test.each(memberRoutes)('$name opens from its link', async ({ path }) => {
+  const filled = path.replace(/:(\w+)\??/g, (_, name) => {
+    expect(Object.keys(samples)).toContain(name);
+    return samples[name].startsWith('=')
+      ? samples[name].slice(1)
+      : `${company.companyId}-${samples[name].replace(/\W+/g, '-')}`;
+  });
+  const before = screen.queryAllByRole('heading');
+  const [, follow] = Linking.addEventListener.mock.calls.at(-1);
+  await act(async () => follow({ url: LINK_SCHEME + filled }));
+  await waitFor(() =>
+    expect(screen.queryAllByLabelText(t('common.loading')).length).toBe(0),
+  );
+
+  const headings = screen.getAllByRole('heading');
+  expect(
+    path === '' || headings.some(heading => !before.includes(heading)),
+  ).toBe(true);
+  const deadEnds = ['crashed', 'failed', 'missing', 'denied'].filter(kind =>
+    screen.queryByText(t(`common.states.${kind}.title`)),
+  );
+  expect(deadEnds).toEqual([]);
+});
