@@ -1,16 +1,23 @@
+import { createHash } from 'node:crypto';
 import { sessionText } from '@i18n/text/session';
+import { refuse } from '@models/changes/refusal';
 import { foundCompany } from '@models/session/foundCompany';
 import type { Handler } from '../calls/serve';
 import { commit } from '../data/commit';
-import { newServerId, readRecords } from '../data/database';
-import { grantClaims } from './claims';
+import { alignClaims, readUser } from './claims';
+
+/** Derived from the founder, so that two tries at once make one company. */
+const companyIdFor = (userId: string) =>
+  createHash('sha256').update(userId).digest('hex').slice(0, 24);
 
 export const createCompany: Handler<'account.createCompany'> = async (
   input,
   { userId, email, now },
 ) => {
-  const [existing] = await readRecords([{ collection: 'users', id: userId }]);
-  const companyId = existing?.companyId ?? newServerId();
+  const companyId = companyIdFor(userId);
+  const user = await readUser(userId);
+  if (user && (user.companyId !== companyId || !user.active))
+    refuse('session.alreadyMember');
   const claims = await commit(companyId, draft =>
     foundCompany(draft, {
       ...input,
@@ -21,6 +28,6 @@ export const createCompany: Handler<'account.createCompany'> = async (
       profileNames: sessionText.defaultProfiles,
     }),
   );
-  await grantClaims(claims);
+  await alignClaims(userId);
   return claims;
 };

@@ -1,4 +1,13 @@
 import { serve } from '../calls/serve';
 import { createCompany } from './createCompany';
+import { accept, decline } from './invited';
+import { choosePassword, leave, standing } from './standing';
 
-export const account = serve({ 'account.createCompany': createCompany });
+export const account = serve({
+  'account.createCompany': createCompany,
+  'account.standing': standing,
+  'account.accept': accept,
+  'account.decline': decline,
+  'account.choosePassword': choosePassword,
+  'account.leave': leave,
+});

@@ -1,1 +1,18 @@
-export type AdminRefusal = never;
+export type AdminRefusal =
+  | 'grantsMore'
+  | 'holdsMore'
+  | 'ownAccess'
+  | 'lastAdmin'
+  | 'hasLeft'
+  | 'alreadyUser'
+  | 'reservedAddress'
+  | 'ownsPassword'
+  | 'rootFixed'
+  | 'beyondParent'
+  | 'incomplete'
+  | 'cycle'
+  | 'nameTaken'
+  | 'tooManyProfiles'
+  | 'hasChildren'
+  | 'profileInUse'
+  | 'currencyFixed';

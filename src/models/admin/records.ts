@@ -28,12 +28,22 @@ export interface Colleague extends Stored {
 export interface User extends Colleague {
   email: string;
   laborRate: number | null;
+  /** Set while a one-time password stands. The account has no claims until it is replaced. */
+  passwordIssuedAt?: number | null;
+  /** They deleted their sign-in, so the record only keeps their name in the history. */
+  left?: boolean;
 }
 
-export interface Invitation extends Stored {
+/** The place in the company that a newcomer is given. */
+export type Post = Pick<
+  User,
+  'name' | 'profileId' | 'departmentIds' | 'laborRate'
+>;
+
+export interface Invitation extends Stored, Post {
   email: string;
-  name: string;
-  profileId: string;
+  invitedAt: number;
+  inviterName: string;
 }
 
 export interface AdminRecords {

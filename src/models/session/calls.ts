@@ -1,20 +1,55 @@
 import { z } from 'zod';
 import type { Claims } from '../access/membership';
+import { nameField, newPasswordField, regionFields } from '../admin/fields';
 import { defineCall } from '../calls/call';
-import { limits, moneyField, requiredText } from '../core/fields';
-import { isTimeZone } from '../core/time';
+import { idField } from '../core/fields';
+
+/** An invitation, as the invited person sees it. */
+export interface Offer {
+  companyId: string;
+  companyName: string;
+  profileName: string;
+  inviterName: string;
+}
+
+/** Where an account stands by the live records, whatever its token claims. */
+export interface Standing {
+  status: 'member' | 'oneTimePassword' | 'deactivated' | 'unverified' | 'free';
+  /** Empty until the address is verified. */
+  offers: Offer[];
+}
 
 export const newCompanySchema = z.object({
-  companyName: requiredText(limits.name),
-  name: requiredText(limits.name),
-  timeZone: z.string().refine(isTimeZone),
-  currency: z.string().regex(/^[A-Z]{3}$/),
-  laborRate: moneyField,
+  companyName: nameField,
+  name: nameField,
+  ...regionFields,
 });
+
+const onCompany = z.object({ companyId: idField });
 
 export const sessionCalls = {
   'account.createCompany': defineCall<Claims>()({
     permission: 'signedIn',
     input: newCompanySchema,
+  }),
+  'account.standing': defineCall<Standing>()({
+    permission: 'signedIn',
+    input: z.object({}),
+  }),
+  'account.accept': defineCall<null>()({
+    permission: 'signedIn',
+    input: onCompany,
+  }),
+  'account.decline': defineCall<null>()({
+    permission: 'signedIn',
+    input: onCompany,
+  }),
+  'account.choosePassword': defineCall<null>()({
+    permission: 'signedIn',
+    input: z.object({ password: newPasswordField }),
+  }),
+  'account.leave': defineCall<{ invited: boolean }>()({
+    permission: 'signedIn',
+    input: z.object({}),
   }),
 };

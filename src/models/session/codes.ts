@@ -4,4 +4,10 @@ export type SessionRefusal =
   | 'emailTaken'
   | 'weakPassword'
   | 'disabled'
-  | 'alreadyMember';
+  | 'alreadyMember'
+  | 'unverified'
+  | 'invitationGone'
+  | 'noMailbox'
+  | 'oneTimePassword'
+  | 'signInAgain'
+  | 'unsentWork';

@@ -7,6 +7,7 @@ import {
 import type { Claims } from '../access/membership';
 import { saveUser } from '../admin/saveUser';
 import type { Draft } from '../changes/draft';
+import { refuse } from '../changes/refusal';
 import { FORMAT_VERSION } from '../records';
 import type { newCompanySchema } from './calls';
 
@@ -23,7 +24,11 @@ export function foundCompany(draft: Draft, founding: Founding): Claims {
   const { companyId, userId, name, email, timeZone, currency, laborRate } =
     founding;
   const existing = draft.find('users', userId);
-  if (existing) return { userId, companyId, profileId: existing.profileId };
+  if (existing) {
+    if (draft.get('companies', companyId).name !== founding.companyName)
+      refuse('session.alreadyMember');
+    return { userId, companyId, profileId: existing.profileId };
+  }
 
   draft.save('companies', {
     id: companyId,

@@ -1,1 +1,1 @@
-export type SupportNotice = never;
+export type SupportNotice = 'asked' | 'answered';

@@ -1,3 +1,4 @@
 export interface SessionParams {
   SignIn: object;
+  CreateCompany: object;
 }

@@ -1,5 +1,5 @@
 import { SignInScreen } from '@views/session/SignInScreen';
-import { routeList } from '../route';
+import { onDemand, routeList } from '../route';
 
 /** The screens of someone who is not in a company. The first is where they start. */
 export const gateRoutes = routeList({
@@ -7,6 +7,16 @@ export const gateRoutes = routeList({
     screen: SignInScreen,
     path: 'sign-in',
     title: 'session.signIn.title',
+    permission: 'member',
+  },
+  CreateCompany: {
+    screen: onDemand(
+      async () =>
+        (await import('@views/session/CreateCompanyScreen'))
+          .CreateCompanyScreen,
+    ),
+    path: 'create-company',
+    title: 'session.create.title',
     permission: 'member',
   },
 });

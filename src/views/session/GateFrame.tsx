@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@i18n/translate';
 import { Blend, BrandMark, Card, corner, palette, space, Text } from '@ui';
+import { FormScroll } from '@ui/FormScroll';
 
 /** The brand block with a card over its foot, for every screen outside a company. */
 export function GateFrame({
@@ -15,10 +16,7 @@ export function GateFrame({
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: bottom + space.xxl }}
-      >
+      <FormScroll contentContainerStyle={{ paddingBottom: bottom + space.xxl }}>
         <Blend name="blue" style={[styles.brand, { paddingTop: top + 72 }]}>
           <BrandMark size={72} />
           <Text kind="figure" color={palette.onSolid}>
@@ -32,7 +30,7 @@ export function GateFrame({
           </Text>
           {children}
         </Card>
-      </ScrollView>
+      </FormScroll>
     </KeyboardAvoidingView>
   );
 }

@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+import {
+  acceptInvitation,
+  hasLapsed,
+  invitationId,
+} from '@models/admin/invitations';
+import { refuse } from '@models/changes/refusal';
+import type { Offer } from '@models/session/calls';
+import { sessionQueries } from '@models/session/queries';
+import type { Caller, Handler } from '../calls/serve';
+import { commit } from '../data/commit';
+import { ask, EVERY_COMPANY, readRecords } from '../data/database';
+import { accounts, alignClaims, readUser, tolerating } from './claims';
+
+/** Firebase mails a reset link only to an account. One that exists already is left as it is. */
+export const makeMailable = (email: string) =>
+  accounts
+    .createUser({ email, password: randomUUID() })
+    .catch(tolerating('auth/email-already-exists'));
+
+const provenAddress = ({ email, emailVerified }: Caller) =>
+  emailVerified ? email.toLowerCase() : refuse('session.unverified');
+
+export async function offersTo(caller: Caller): Promise<Offer[]> {
+  if (!caller.emailVerified) return [];
+  const invitations = await ask(
+    EVERY_COMPANY,
+    sessionQueries.invitationsTo(provenAddress(caller)),
+  );
+  return Promise.all(
+    invitations
+      .filter(invitation => !hasLapsed(invitation, caller.now))
+      .map(async ({ companyId, profileId, inviterName }) => {
+        const [company, profile] = await readRecords([
+          { collection: 'companies', id: companyId },
+          { collection: 'profiles', id: profileId },
+        ]);
+        return {
+          companyId,
+          inviterName,
+          companyName: company?.name ?? '',
+          profileName: profile?.name ?? '',
+        };
+      }),
+  );
+}
+
+export const accept: Handler<'account.accept'> = async (
+  { companyId },
+  caller,
+) => {
+  const newcomer = {
+    id: caller.userId,
+    companyId,
+    email: provenAddress(caller),
+  };
+  const user = await readUser(caller.userId);
+  if (user && user.companyId !== companyId) refuse('session.alreadyMember');
+  await commit(companyId, draft =>
+    acceptInvitation(draft, newcomer, caller.now),
+  );
+  await alignClaims(caller.userId);
+  return null;
+};
+
+export const decline: Handler<'account.decline'> = async (
+  { companyId },
+  caller,
+) => {
+  const id = invitationId(companyId, provenAddress(caller));
+  await commit(companyId, draft => draft.remove('invitations', id));
+  return null;
+};

@@ -1,0 +1,36 @@
+/** Nested by the two halves of a permission's name. */
+export const permissionText = {
+  request: {
+    create: 'Report faults and follow them',
+    decide: 'Approve and reject requests',
+  },
+  order: {
+    work: 'Work on their own orders',
+    workAny: 'Work on anyone’s orders',
+    readAll: 'See all orders and their costs',
+    schedule: 'Assign and schedule orders',
+    edit: 'Edit order details and steps',
+    deadline: 'Change deadlines',
+    cancel: 'Cancel orders',
+  },
+  plan: { manage: 'Manage preventive plans' },
+  asset: {
+    lookup: 'Look up and scan assets',
+    read: 'See asset history and costs',
+    edit: 'Add and edit assets',
+    transfer: 'Transfer and move assets',
+    retire: 'Retire and reinstate assets',
+  },
+  downtime: { log: 'Record downtime', correct: 'Correct past downtime' },
+  stock: { read: 'See stock', manage: 'Add, receive and count stock' },
+  part: { request: 'Request parts', issue: 'Issue parts and take returns' },
+  consumption: { read: 'See parts consumed' },
+  kpi: { view: 'See dashboards' },
+  assistant: { use: 'Use the assistant' },
+  company: { manage: 'Change company settings' },
+  user: { manage: 'Add, edit and deactivate users' },
+  profile: { manage: 'Edit profiles' },
+  place: { manage: 'Manage departments and locations' },
+  label: { export: 'Print QR labels' },
+  support: { reply: 'Answer support messages' },
+};

@@ -1,0 +1,2 @@
+export const copyText = async (text: string) =>
+  navigator.clipboard.writeText(text);

@@ -1,0 +1,43 @@
+import {
+  EmailAuthProvider,
+  reauthenticateWithCredential,
+  updatePassword,
+} from 'firebase/auth';
+import { refused, type Result } from '@models/changes/refusal';
+import type { Backend } from '../firebase/backend';
+import { askAuth } from './account';
+
+/** Shows that whoever holds the device knows the password. A wrong one marks the `current` field. */
+export async function provePassword(
+  { auth }: Backend,
+  password: string,
+): Promise<Result<null>> {
+  const user = auth.currentUser;
+  if (!user?.email) return refused('session.signInAgain');
+  const credential = EmailAuthProvider.credential(user.email, password);
+  const result = await askAuth(() =>
+    reauthenticateWithCredential(user, credential),
+  );
+  if (result.ok || result.refusal.code !== 'session.wrongPassword')
+    return result;
+  return {
+    ok: false,
+    refusal: {
+      ...result.refusal,
+      field: 'current',
+      values: { context: 'current' },
+    },
+  };
+}
+
+export async function changePassword(
+  backend: Backend,
+  current: string,
+  password: string,
+) {
+  const user = backend.auth.currentUser;
+  const proof = await provePassword(backend, current);
+  return proof.ok && user
+    ? askAuth(() => updatePassword(user, password))
+    : proof;
+}

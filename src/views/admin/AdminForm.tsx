@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { t } from '@i18n/translate';
+import { Note, Screen, type Action } from '@ui';
+import { useOnline } from '@viewmodels/core/useWorkspace';
+
+interface Props {
+  title: string;
+  form: { problem: string | null; submit(): unknown };
+  /** In place of a plain Save. */
+  submit?: Partial<Action>;
+  children: ReactNode;
+}
+
+/** A form that the server must answer, so it says before the typing when there is no connection. */
+export function AdminForm({ title, form, submit, children }: Props) {
+  const online = useOnline();
+  return (
+    <Screen
+      title={title}
+      width="form"
+      problem={form.problem}
+      actions={[
+        {
+          label: t('common.save'),
+          icon: 'confirm',
+          onPress: form.submit,
+          ...submit,
+        },
+      ]}
+    >
+      {!online && (
+        <Note tone="amber" icon="offline" text={t('admin.needsConnection')} />
+      )}
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,138 @@
+import { EmailField } from '@components/session/CredentialFields';
+import { dotted } from '@i18n/format';
+import { t } from '@i18n/translate';
+import type { User } from '@models/admin/records';
+import {
+  ButtonRow,
+  ChipsField,
+  Empty,
+  FormCard,
+  Note,
+  Screen,
+  TextField,
+} from '@ui';
+import { useNewUser, useUserEditor } from '@viewmodels/admin/useUserForms';
+import { useRecord } from '@viewmodels/core/useRecords';
+import { AdminForm } from './AdminForm';
+import { LoginDialog } from './LoginDialog';
+import { PostFields } from './PostFields';
+
+export function NewUserScreen() {
+  const { form, way, setWay, issued, finish } = useNewUser();
+  return (
+    <AdminForm
+      title={t('admin.users.add')}
+      form={form}
+      submit={{
+        label: t('admin.users.submit', { context: way }),
+        icon: way === 'email' ? 'send' : 'key',
+      }}
+    >
+      <FormCard
+        icon="invite"
+        title={t('admin.users.card')}
+        hint={t('admin.users.newHint')}
+      >
+        <TextField
+          label={t('admin.users.name')}
+          icon="person"
+          autoCapitalize="words"
+          required
+          {...form.field('name')}
+        />
+        <ChipsField<typeof way>
+          label={t('admin.users.way')}
+          hint={t('admin.users.wayHint', { context: way })}
+          choices={[
+            {
+              value: 'email',
+              label: t('admin.users.ways.email'),
+              icon: 'email',
+            },
+            { value: 'login', label: t('admin.users.ways.login'), icon: 'key' },
+          ]}
+          value={way}
+          onChange={setWay}
+        />
+        {way === 'email' && (
+          <EmailField
+            placeholder={t('admin.users.emailExample')}
+            autoComplete="off"
+            required
+            {...form.field('email')}
+          />
+        )}
+        <PostFields form={form} />
+      </FormCard>
+      {issued && <LoginDialog login={issued} onDone={finish} />}
+    </AdminForm>
+  );
+}
+
+function UserEditor({ user }: { user: User }) {
+  const { form, restore, deactivate, renewPassword, issued, ...editor } =
+    useUserEditor(user);
+  if (!editor.withinReach) {
+    return (
+      <Screen title={t('admin.users.one')}>
+        <Empty
+          icon="locked"
+          title={dotted(user.name, editor.profileName)}
+          body={t('admin.refusals.holdsMore')}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <AdminForm title={t('admin.users.one')} form={form}>
+      {!user.active && (
+        <Note
+          tone="amber"
+          icon="deactivate"
+          text={t(
+            user.left ? 'admin.refusals.hasLeft' : 'admin.users.inactiveNote',
+          )}
+          action={
+            restore && { label: t('admin.users.restore'), onPress: restore }
+          }
+        />
+      )}
+      <FormCard icon="person" title={user.name} hint={user.email}>
+        <TextField
+          label={t('admin.users.name')}
+          icon="person"
+          autoCapitalize="words"
+          required
+          {...form.field('name')}
+        />
+        <PostFields form={form} isSelf={editor.isSelf} />
+      </FormCard>
+      <ButtonRow
+        actions={[
+          renewPassword && {
+            label: t('admin.login.renew'),
+            icon: 'key',
+            kind: 'soft',
+            onPress: renewPassword,
+          },
+          deactivate && {
+            label: t('admin.users.deactivate'),
+            icon: 'deactivate',
+            kind: 'soft',
+            onPress: deactivate,
+          },
+        ]}
+      />
+      {issued && <LoginDialog login={issued} onDone={editor.forgetIssued} />}
+    </AdminForm>
+  );
+}
+
+export function UserScreen({ userId }: { userId: string }) {
+  const { record, load } = useRecord('users', userId);
+  return record ? (
+    <UserEditor user={record} />
+  ) : (
+    <Screen title={t('admin.users.one')} load={load} />
+  );
+}

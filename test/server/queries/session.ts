@@ -1,0 +1,2 @@
+export const samples = { invitationsTo: [['name@example.com']] };
+export const acrossCompanies = ['invitationsTo'];

@@ -1,0 +1,5 @@
+export const samples = {
+  threadOf: [['user']],
+  inbox: [[]],
+  messages: [['user']],
+};
