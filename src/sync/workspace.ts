@@ -5,15 +5,13 @@ import { listen } from '@services/firebase/listen';
 import { cachePrefix, openStore } from '@store/store';
 import { selectQueue } from '@store/view';
 import type { AreaSync, Device, Workspace } from './context';
-import type { Feed } from './feeds/feed';
+
 import { openFeeds } from './feeds/feeds';
 import { keepStandingFeeds } from './feeds/standing';
 import { openOutbox } from './outbox/outbox';
 import { startPump } from './pump';
 
-export const ownUserFeed = (claims: Claims): Feed => ({
-  ref: { collection: 'users', id: claims.userId },
-});
+export { ownUserFeed } from './feeds/standing';
 
 export async function openWorkspace(
   device: Device,
@@ -33,9 +31,6 @@ export async function openWorkspace(
   const feeds = openFeeds(store, (target, listener) =>
     listen(backend, claims.companyId, target, listener),
   );
-  feeds.keep(ownUserFeed(claims));
-  feeds.keep({ ref: { collection: 'profiles', id: claims.profileId } });
-  feeds.keep({ ref: { collection: 'companies', id: claims.companyId } });
 
   const sender = startPump(async () =>
     online.get() ? outbox.sendNext() : 'empty',
@@ -70,9 +65,7 @@ export async function openWorkspace(
   const stops = [
     store.subscribe(sendWhatIsNew),
     online.subscribe(sender.nudge),
-    keepStandingFeeds(store, feeds, (member, tables) =>
-      areas.flatMap(area => area.feeds?.(member, tables) ?? []),
-    ),
+    keepStandingFeeds(store, feeds, areas),
     ...areas.map(area => area.start?.(workspace)),
     sender.stop,
     feeds.close,

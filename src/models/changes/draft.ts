@@ -52,10 +52,9 @@ export type Verdict<Value = void> =
   | { kind: 'refused'; refusal: Refusal }
   | { kind: 'lacking'; refs: Ref[] };
 
-class Lacking extends Error {
-  constructor(readonly refs: Ref[]) {
-    super('The decision needs more records');
-  }
+// Not an Error: it is thrown on every round of reads, and a stack trace would cost more than the decision.
+class Lacking {
+  constructor(readonly refs: Ref[]) {}
 }
 
 function openDraft(

@@ -1,4 +1,4 @@
-import type { Member } from '@models/access/membership';
+import type { Claims } from '@models/access/membership';
 import type { Collection } from '@models/records';
 import {
   deviceCollections,
@@ -9,12 +9,17 @@ import {
 } from '@store/records';
 import type { AppStore } from '@store/store';
 import { selectMember } from '@store/view';
+import type { AreaSync } from '../context';
 import { collectionOf, covers, feedKey, type Feed } from './feed';
 import type { Feeds } from './feeds';
 
 /** Records that were only looked at stay cached, for offline use, up to this many of a kind. */
 const SPARE_RECORDS = 1000;
 const MEMBERSHIP: Collection[] = ['users', 'profiles', 'companies'];
+
+export const ownUserFeed = ({ userId }: Claims): Feed => ({
+  ref: { collection: 'users', id: userId },
+});
 
 function dropSpareRecords(store: AppStore, feeds: Feed[]) {
   const gone = deviceCollections.flatMap(collection => {
@@ -33,8 +38,14 @@ function dropSpareRecords(store: AppStore, feeds: Feed[]) {
 export function keepStandingFeeds(
   store: AppStore,
   feeds: Feeds,
-  wantedBy: (member: Member, tables: Tables) => Feed[],
+  areas: AreaSync[],
 ) {
+  const { claims } = store.getState();
+  const membership = [
+    feeds.keep(ownUserFeed(claims)),
+    feeds.keep({ ref: { collection: 'profiles', id: claims.profileId } }),
+    feeds.keep({ ref: { collection: 'companies', id: claims.companyId } }),
+  ];
   const kept = new Map<string, () => void>();
   let seenTables: Tables | undefined;
   let seenMember = selectMember(store.getState());
@@ -63,7 +74,9 @@ export function keepStandingFeeds(
     } else if (state.records !== seenTables) {
       seenTables = state.records;
       const wanted = new Map(
-        wantedBy(member, state.records).map(feed => [feedKey(feed), feed]),
+        areas
+          .flatMap(area => area.feeds?.(member, state.records) ?? [])
+          .map(feed => [feedKey(feed), feed]),
       );
       for (const [key, feed] of wanted)
         if (!kept.has(key)) kept.set(key, feeds.keep(feed));
@@ -79,5 +92,7 @@ export function keepStandingFeeds(
   }
 
   follow();
-  return store.subscribe(follow);
+  const unsubscribe = store.subscribe(follow);
+  return () =>
+    [unsubscribe, ...membership, ...kept.values()].forEach(stop => stop());
 }

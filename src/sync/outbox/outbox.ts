@@ -188,7 +188,8 @@ export async function openOutbox(ports: OutboxPorts) {
     /** Sends one batch. 'stalled' means that it is worth trying again later. */
     sendNext: () =>
       tabs.exclusively(async (): Promise<'empty' | 'sent' | 'stalled'> => {
-        await turn.waitForUnlock();
+        // Another tab may have sent some of it a moment ago.
+        await turn.runExclusive(shelf.dropMissing);
         const changes = selectQueue(store.getState())
           .waiting.slice(0, limits.changesPerCall)
           .map(changeIn);

@@ -18,6 +18,15 @@ export function openShelf(store: AppStore, storage: DeviceStorage) {
       store.dispatch(outboxChanged({ removedIds }));
     },
 
+    async dropMissing() {
+      const keys = new Set(await storage.keys(prefix));
+      const removedIds = store
+        .getState()
+        .outbox.map(({ id }) => id)
+        .filter(id => !keys.has(prefix + id));
+      if (removedIds.length > 0) store.dispatch(outboxChanged({ removedIds }));
+    },
+
     async reload() {
       const texts = await Promise.all(
         (await storage.keys(prefix)).map(key => storage.getItem(key)),
