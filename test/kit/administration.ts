@@ -5,6 +5,14 @@ import { editUser } from '@models/admin/users';
 import { decideOn } from '@server/data/decideOn';
 import { newId } from '@services/device/ids';
 
+/** The place that a new technician is offered. */
+export const newcomer = plant => ({
+  name: 'Noor Aziz',
+  profileId: defaultProfileId(plant.companyId, 'technician'),
+  departmentIds: [plant.departmentId],
+  laborRate: 4500,
+});
+
 /** The admin rules over a plant in memory. Each gives 'applied', or the refusal's code. */
 export function administration(plant) {
   const profile = id => plant.all('profiles').find(one => one.id === id);

@@ -4,20 +4,16 @@ import { saveUser } from '@models/admin/saveUser';
 import { accounts } from '@server/session/claims';
 import { newId } from '@services/device/ids';
 import { addresses, PROJECT } from '../emulators/addresses';
-import { askAuth, callWith, tokenFor, withAccount } from '../kit/accounts';
+import { newcomer } from '../kit/administration';
+import { callWith, tokenFor, withAccount } from '../kit/accounts';
 import { emulatedPlant, eventually } from '../kit/emulatedPlant';
-import { followResetLink } from '../kit/mailbox';
+import { claimAddress } from '../kit/mailbox';
 
 let plant;
 beforeAll(async () => void (plant = await emulatedPlant()));
 
 const profileId = key => defaultProfileId(plant.companyId, key);
-const post = () => ({
-  name: 'Noor Aziz',
-  profileId: profileId('requester'),
-  departmentIds: [],
-  laborRate: null,
-});
+const post = () => newcomer(plant);
 const region = { timeZone: 'Europe/Lisbon', currency: 'EUR', laborRate: 2500 };
 const company = { ...region, companyName: 'Porto Clinic', name: 'Rui Costa' };
 const outcome = async answer => (await answer).refusal?.code ?? 'ok';
@@ -49,9 +45,7 @@ async function stranger() {
 }
 
 async function throughTheLink(email) {
-  const password = newId();
-  await askAuth('sendOobCode', { requestType: 'PASSWORD_RESET', email });
-  await followResetLink(email, password);
+  const { password } = await claimAddress(email);
   return signedIn(email, password);
 }
 
@@ -98,7 +92,7 @@ test('an invitation leaves an account as it is, and only the address’s proven 
     {
       companyId,
       companyName: 'Northfield Works',
-      profileName: 'Requester',
+      profileName: 'Technician',
       inviterName: 'Ada Moss',
     },
   ]);

@@ -3,7 +3,7 @@ import type { NoticeWording } from '../wording';
 
 export const supportText = {
   title: 'Support',
-  message: 'Message',
+  send: 'Send',
   placeholder_user: 'Write to support',
   placeholder_support: 'Write a reply',
   earlier: 'Show earlier messages',

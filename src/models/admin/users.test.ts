@@ -1,4 +1,4 @@
-import { administration } from '../../../test/kit/administration';
+import { administration, newcomer } from '../../../test/kit/administration';
 import { june, memoryPlant } from '../../../test/kit/staffedPlant';
 import { permissions } from '../access/permissions';
 import { DAY } from '../core/time';
@@ -11,12 +11,7 @@ let plant, office, post;
 beforeEach(async () => {
   plant = await memoryPlant();
   office = administration(plant);
-  post = {
-    name: 'Noor Aziz',
-    profileId: office.profileId('technician'),
-    departmentIds: [plant.departmentId],
-    laborRate: 4500,
-  };
+  post = newcomer(plant);
 });
 
 const asAdmin = decision => office.as(plant.admin, ['user.manage'], decision);

@@ -1,8 +1,14 @@
+import {
+  useUnreadReplies,
+  useUnreadThreads,
+} from '@viewmodels/support/useThreads';
 import type { AdminParams } from '../params/admin';
 import { onDemand, type RouteTable } from '../route';
 
 const userScreens = () => import('@views/admin/UserScreens');
 const profileScreens = () => import('@views/admin/ProfileScreens');
+const conversation = async () =>
+  (await import('@views/support/SupportScreen')).SupportScreen;
 
 const users = { section: 'Admin', permission: ['user.manage'] } as const;
 const profiles = { section: 'Admin', permission: ['profile.manage'] } as const;
@@ -80,5 +86,29 @@ export const adminRoutes: RouteTable<AdminParams> = {
     path: 'account',
     title: 'session.account.title',
     permission: 'member',
+  },
+  Support: {
+    screen: onDemand(conversation),
+    path: 'support',
+    title: 'support.title',
+    permission: 'member',
+    menu: { icon: 'support', rank: 110, useCount: useUnreadReplies },
+  },
+  SupportInbox: {
+    screen: onDemand(
+      async () => (await import('@views/support/InboxScreen')).InboxScreen,
+    ),
+    path: 'inbox',
+    title: 'support.inbox.title',
+    permission: ['support.reply'],
+    listHint: 'support.inbox.pick',
+    menu: { icon: 'inbox', rank: 112, useCount: useUnreadThreads },
+  },
+  SupportThread: {
+    screen: onDemand<AdminParams['SupportThread']>(conversation),
+    path: 'inbox/:threadId',
+    title: 'support.inbox.thread',
+    permission: ['support.reply'],
+    section: 'SupportInbox',
   },
 };
