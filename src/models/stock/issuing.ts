@@ -112,7 +112,6 @@ export const issuingCommands = {
       const { request, lineAt, atMost } = handover(scene, partRequestId, qty);
       atMost(keptQty(request), 'overIssued');
       const order = scene.get('orders', request.orderId);
-      if (!order.open) refuse('stock.orderEnded');
       const used = scene.get('consumptions', request.id);
       const { unitCost } = used;
 

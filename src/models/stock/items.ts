@@ -20,14 +20,17 @@ export const SKU_KEY = 'sku';
 const onItem = z.object({ itemId: idField });
 const noteField = optionalText(limits.title);
 
+const zeroIfBlank = (field: z.ZodNumber) =>
+  field.nullish().transform(value => value ?? 0);
+
 export const newItemInput = onItem.extend({
   sku: requiredText(40),
   name: requiredText(limits.name),
   unit: requiredText(20),
   shelf: optionalText(40),
-  minLevel: levelField.default(0),
-  unitCost: moneyField.default(0),
-  onHand: levelField.default(0),
+  minLevel: zeroIfBlank(levelField),
+  unitCost: zeroIfBlank(moneyField),
+  onHand: zeroIfBlank(levelField),
 });
 
 const { shape } = newItemInput;
@@ -47,6 +50,12 @@ export const countInput = onItem.extend({
   note: noteField,
   /** The latest ledger entry that the counter's device knew of. */
   seenSeq: z.number().int().min(0).default(0),
+});
+
+export const receiptInput = onItem.extend({
+  qty: quantityField,
+  unitCost: moneyField,
+  note: noteField,
 });
 
 function claimSku(scene: Scene, { id, sku }: StockItem) {
@@ -134,11 +143,7 @@ export const itemCommands = {
 
   'stock.receive': defineCommand({
     ...byKeeper,
-    input: onItem.extend({
-      qty: quantityField,
-      unitCost: moneyField,
-      note: noteField,
-    }),
+    input: receiptInput,
     decide: ({ itemId, ...receipt }, scene) =>
       postMove(scene, scene.get('stockItems', itemId), {
         kind: 'receipt',

@@ -31,6 +31,15 @@ export const stockQueries = {
       ],
       limit: 1000,
     }),
+  /** What orders that are still open have asked for of one item. */
+  openRequestsFor: (itemId: string) =>
+    query('partRequests', {
+      where: [
+        ['itemId', '==', itemId],
+        ['orderOpen', '==', true],
+      ],
+      limit: 100,
+    }),
   requestsOn: (orderId: string) =>
     query('partRequests', {
       where: [['orderId', '==', orderId]],

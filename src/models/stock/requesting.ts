@@ -66,8 +66,8 @@ export const requestingCommands = {
       note: optionalText(limits.title),
     }),
     decide(order, { partRequestId: id, ...wanted }, scene) {
-      if (order.waitingPartIds.includes(id)) refuse('common.idTaken');
-      if (order.waitingPartIds.length >= REQUESTS_PER_ORDER)
+      if (order.partRequestIds.includes(id)) refuse('common.idTaken');
+      if (order.partRequestIds.length >= REQUESTS_PER_ORDER)
         refuse('stock.tooManyRequests', {
           values: { limit: REQUESTS_PER_ORDER },
         });
@@ -97,6 +97,7 @@ export const requestingCommands = {
       scene.save('partRequests', request);
       saveOrder(scene, {
         ...order,
+        partRequestIds: [...order.partRequestIds, id],
         waitingPartIds: [...order.waitingPartIds, id],
       });
       announce(scene, 'requested', request, {

@@ -34,11 +34,10 @@ export function orderFreedOf(scene: Scene, request: PartRequest) {
   };
 }
 
-/** An order that ends takes its undelivered part requests with it. */
+/** An order that ends rejects its undelivered part requests, and makes the rest final. */
 export function rejectWaitingParts(scene: Scene, order: ServiceOrder) {
+  for (const id of order.partRequestIds)
+    scene.patch('partRequests', id, { orderOpen: false });
   for (const id of order.waitingPartIds)
-    scene.patch('partRequests', id, {
-      ...decidedAs('rejected', scene),
-      orderOpen: false,
-    });
+    scene.patch('partRequests', id, decidedAs('rejected', scene));
 }

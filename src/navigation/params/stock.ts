@@ -1,5 +1,10 @@
 export interface StockParams {
-  Stock: object;
+  Stock: { show?: string };
+  NewStockItem: object;
   StockItem: { itemId: string };
+  EditStockItem: { itemId: string };
+  PartRequests: object;
   PartRequest: { partRequestId: string };
+  OrderParts: { orderId: string };
+  Consumption: object;
 }

@@ -3,6 +3,7 @@ export const samples = {
   waiting: [[]],
   decided: [['issued']],
   requestedBy: [['user']],
+  openRequestsFor: [['item']],
   requestsOn: [['order']],
   usedSince: [
     [0, null],

@@ -1,0 +1,45 @@
+import { UNIT } from '@models/stock/quantities';
+import type { PartRequest, StockItem, StockMove } from '@models/stock/records';
+import { dotted, type Format } from './format';
+import { t } from './translate';
+
+/** "2.5 L", from thousandths. */
+export const quantityText = (qty: number, unit: string, format: Format) =>
+  `${format.number(qty / UNIT)} ${unit}`;
+
+export const signedQuantity = (qty: number, format: Format) =>
+  `${qty > 0 ? '+' : qty < 0 ? '−' : ''}${format.number(Math.abs(qty) / UNIT)}`;
+
+export const onHandText = ({ onHand, unit }: StockItem, format: Format) =>
+  onHand > 0
+    ? t('stock.onHand', { quantity: quantityText(onHand, unit, format) })
+    : t('stock.noneOnHand');
+
+export function moveWords(move: StockMove, format: Format) {
+  const opening = move.kind === 'count' && move.seq === 1;
+  return {
+    title: t(`stock.ledger.kinds.${opening ? 'opening' : move.kind}`, {
+      number: move.orderNumber,
+      cost: format.money(move.unitCost),
+    }),
+    detail: dotted(format.stamp(move.at), move.userName, move.note),
+  };
+}
+
+/** What became of a part request, where its status alone does not say. */
+export function outcomeText(request: PartRequest, format: Format) {
+  const { status, qty, issuedQty, returnedQty, unit } = request;
+  if (status === 'rejected')
+    return request.reason ?? t('stock.requests.lapsed');
+  if (status !== 'issued') return '';
+  return dotted(
+    issuedQty < qty &&
+      t('stock.requests.issuedOnly', {
+        quantity: quantityText(issuedQty, unit, format),
+      }),
+    returnedQty > 0 &&
+      t('stock.requests.returned', {
+        quantity: quantityText(returnedQty, unit, format),
+      }),
+  );
+}

@@ -1,0 +1,70 @@
+import { ItemFacts } from '@components/stock/ItemCard';
+import { PartRequestCard } from '@components/stock/PartRequestCard';
+import { t } from '@i18n/translate';
+import type { StockItem } from '@models/stock/records';
+import { MenuSheet, Screen, SectionTitle } from '@ui';
+import { Halves } from '@ui/Halves';
+import { useRecord } from '@viewmodels/core/useRecords';
+import { useItem } from '@viewmodels/stock/useItem';
+import { usePartActions } from '@viewmodels/stock/usePartActions';
+import { HeldNote } from '../sync/HeldNote';
+import { LedgerCard, RequestForCard, UsageCard } from './ItemCards';
+import { CountSheet, ReceiptSheet } from './ItemSheets';
+import { PartTaskSheet } from './PartTaskSheet';
+
+function ItemPage({ item }: { item: StockItem }) {
+  const { task, setTask, mark, ledger, requests, ownOrders, ...page } =
+    useItem(item);
+  const parts = usePartActions();
+  const close = () => setTask(null);
+  return (
+    <Screen
+      title={t('stock.one')}
+      header={<ItemFacts item={item} mark={mark} />}
+      actions={page.actions}
+      tools={[
+        page.others.length > 0 && {
+          icon: 'overflow',
+          label: t('common.moreActions'),
+          onPress: () => setTask('menu'),
+        },
+      ]}
+    >
+      <HeldNote mark={mark} />
+      <Halves>
+        {(page.showsUsage || requests.length > 0) && (
+          <>
+            {page.showsUsage && <UsageCard item={item} />}
+            {requests.length > 0 && (
+              <SectionTitle title={t('stock.item.requests')} />
+            )}
+            {requests.map(request => (
+              <PartRequestCard key={request.id} {...parts.on(request)} />
+            ))}
+          </>
+        )}
+        <>
+          {ownOrders && (ownOrders.length > 0 || !ledger) && (
+            <RequestForCard itemId={item.id} orders={ownOrders} />
+          )}
+          {ledger && <LedgerCard ledger={ledger} />}
+        </>
+      </Halves>
+      {task === 'receive' && <ReceiptSheet item={item} onClose={close} />}
+      {task === 'count' && <CountSheet item={item} onClose={close} />}
+      {task === 'menu' && (
+        <MenuSheet title={item.name} actions={page.others} onClose={close} />
+      )}
+      <PartTaskSheet task={parts.task} />
+    </Screen>
+  );
+}
+
+export function ItemScreen({ itemId }: { itemId: string }) {
+  const { record, load } = useRecord('stockItems', itemId);
+  return record ? (
+    <ItemPage key={itemId} item={record} />
+  ) : (
+    <Screen title={t('stock.one')} load={load} />
+  );
+}
