@@ -1,1 +1,1 @@
-export type KpiRefusal = never;
+export type KpiRefusal = 'backwards' | 'future' | 'tooLong' | 'tooMany';

@@ -1,5 +1,29 @@
 import type { Stored } from '../core/stored';
 
+/** The collections that figures are made from. None of them ever loses a record. */
+export type Source =
+  'assets' | 'transfers' | 'downtimes' | 'orders' | 'requests' | 'consumptions';
+
+/** A company's facts: how far each source has been read, and the pages of each book. */
+export interface KpiDigest extends Stored {
+  format: number;
+  cursors: Partial<Record<Source, Required<Pick<Stored, 'id' | 'syncedAt'>>>>;
+  books: Record<string, string[]>;
+}
+
+/** Part of a compressed book. A page is never changed, only replaced by one with a new id. */
+export interface KpiPage extends Stored {
+  packed: string;
+}
+
+/** The compressed sums of one month, or of each of its days. */
+export interface KpiSummary extends KpiPage {
+  /** A hash of all that it was made from. */
+  basis: string;
+}
+
 export interface KpiRecords {
-  kpiSummaries: Stored;
+  kpiDigests: KpiDigest;
+  kpiPages: KpiPage;
+  kpiSummaries: KpiSummary;
 }

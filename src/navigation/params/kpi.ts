@@ -1,3 +1,13 @@
+/** A preset `range`, or `from` and `to` in epoch milliseconds. */
+export interface ScopeParams {
+  range?: string;
+  from?: string;
+  to?: string;
+  departmentId?: string;
+  assetId?: string;
+}
+
 export interface KpiParams {
-  Dashboards: object;
+  Dashboards: ScopeParams;
+  Figure: ScopeParams & { figure: string };
 }

@@ -1,0 +1,10 @@
+export const samples = {
+  changes: [
+    ['assets'],
+    ['transfers'],
+    ['downtimes'],
+    ['orders'],
+    ['requests'],
+    ['consumptions'],
+  ],
+};
