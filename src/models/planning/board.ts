@@ -21,13 +21,6 @@ export interface Shift {
   day: Day;
 }
 
-/** Where a dragged order can be held or let go. */
-export type Spot =
-  | ({ kind: 'shift' } & Shift)
-  | { kind: 'day'; day: Day }
-  | { kind: 'tray' }
-  | { kind: 'turn'; weeks: number };
-
 export const mondayOf = (day: Day) =>
   addDays(day, -((new Date(day).getUTCDay() + 6) % WEEK_DAYS));
 
@@ -124,3 +117,11 @@ export const trayOf = (orders: readonly ServiceOrder[]) =>
         a.deadline - b.deadline ||
         a.number - b.number,
     );
+
+/** The planned starts of open orders that lie before a moment. */
+export const startsLeftBefore = (orders: readonly ServiceOrder[], at: number) =>
+  orders.flatMap(({ open, scheduledStart }) =>
+    open && scheduledStart !== null && scheduledStart < at
+      ? scheduledStart
+      : [],
+  );

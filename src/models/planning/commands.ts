@@ -11,11 +11,11 @@ import {
   optionalId,
   requiredText,
 } from '../core/fields';
-import { addDays, dayOf, type Day } from '../core/time';
+import { dayOf, type Day } from '../core/time';
 import { estimateField, stepTextField } from '../orders/editing';
 import { priorities } from '../orders/terms';
 import type { PlanHappening, PreventivePlan } from './records';
-import { daysBetween, missedBy } from './recurrence';
+import { daysBetween, dueAfterSkip, missedBy } from './recurrence';
 
 export const planLimits = {
   assetsAtOnce: 100,
@@ -25,10 +25,11 @@ export const planLimits = {
   logEntries: 500,
 } as const;
 
+export const intervalField = z.number().int().min(1).max(planLimits.days);
 const onPlan = z.object({ planId: idField.max(120) });
 const planFields = onPlan.extend({
   title: requiredText(limits.title),
-  intervalDays: z.number().int().min(1).max(planLimits.days),
+  intervalDays: intervalField,
   checklist: z.array(stepTextField).max(limits.steps).default([]),
   priority: z.enum(priorities).default('medium'),
   estimatedHours: estimateField.default(1),
@@ -156,7 +157,7 @@ export const planningCommands = {
       const plan = scene.get('plans', planId);
       const count = missedBy(plan, todayIn(scene));
       if (count === 0) refuse('planning.nothingMissed');
-      const nextDue = addDays(plan.nextDue, count * plan.intervalDays);
+      const nextDue = dueAfterSkip(plan, todayIn(scene));
       savePlan(
         scene,
         { ...plan, nextDue },

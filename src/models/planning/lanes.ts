@@ -11,6 +11,8 @@ export interface PersonLane {
   kind: 'person';
   id: string;
   person: Person;
+  /** The day that names the row in place of its person. */
+  titledBy?: Day;
   cells: { day: Day; orders: ServiceOrder[] }[];
 }
 
@@ -59,5 +61,9 @@ export const onlyDay = <Row extends Lane>(lane: Row, day: Day): Row => ({
 });
 
 /** One person's week as a row for each day. */
-export const agendaOf = (lane: PersonLane) =>
-  lane.cells.map(({ day }) => ({ ...onlyDay(lane, day), id: day }));
+export const agendaOf = (lane: PersonLane): Lane[] =>
+  lane.cells.map(({ day }) => ({
+    ...onlyDay(lane, day),
+    id: day,
+    titledBy: day,
+  }));

@@ -1,4 +1,4 @@
-import { DAY, type Day } from '../core/time';
+import { addDays, DAY, type Day } from '../core/time';
 import type { PreventivePlan } from './records';
 
 export const daysBetween = (from: Day, to: Day) =>
@@ -9,6 +9,10 @@ export const missedBy = (
   { nextDue, intervalDays }: Pick<PreventivePlan, 'nextDue' | 'intervalDays'>,
   today: Day,
 ) => Math.max(0, Math.ceil(daysBetween(nextDue, today) / intervalDays));
+
+/** Its first due date from today on. */
+export const dueAfterSkip = (plan: PreventivePlan, today: Day) =>
+  addDays(plan.nextDue, missedBy(plan, today) * plan.intervalDays);
 
 export const isBehind = (plan: PreventivePlan, today: Day) =>
   plan.active && plan.nextDue < today;

@@ -7,3 +7,5 @@ export const samples = {
   companies: [[]],
   duePlans: [['2027-06-01']],
 };
+
+export const acrossCompanies = ['companies'];
