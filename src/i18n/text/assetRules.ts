@@ -50,6 +50,8 @@ export const assetRuleText = {
     beforeLastEntry: 'Choose a time after the last entry in its log.',
     inFuture: 'This time has not come yet.',
     nothingToUndo: 'There is no move left to undo.',
+    logTooLong:
+      'That is over 50,000 entries. Export the log by shorter periods.',
     alreadyDown: 'This asset is already down.',
     notDown: 'Only an asset that is down can be in repair.',
     alreadyEnded: 'This downtime has already been ended.',

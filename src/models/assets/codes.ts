@@ -15,6 +15,7 @@ export type AssetRefusal =
   | 'beforeLastEntry'
   | 'inFuture'
   | 'nothingToUndo'
+  | 'logTooLong'
   | 'alreadyDown'
   | 'notDown'
   | 'alreadyEnded'

@@ -25,6 +25,18 @@ export const overlapping = (spans: readonly Span[], { id, start, end }: Span) =>
       start < (other.end ?? Infinity),
   );
 
+/** The stops that a device knows of. The asset is always current, so it alone says which is open. */
+export const spansAmong = (downtimes: readonly Downtime[], asset: Asset) => [
+  ...downtimes.filter(
+    ({ assetId, voided, end }) =>
+      assetId === asset.id && !voided && end !== null,
+  ),
+  ...(asset.openDowntime ? [{ ...asset.openDowntime, end: null }] : []),
+];
+
+export const lengthOf = ({ start, end }: Span, now: number) =>
+  Math.max(0, (end ?? now) - start);
+
 export const OVERLAP: Refusal = { code: 'assets.overlaps', field: 'start' };
 
 export function costOnDayOf(scene: Scene, asset: Asset, at: number) {

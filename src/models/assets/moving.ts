@@ -21,6 +21,8 @@ import { openOrderRefs, saveWithOpenWork } from './openWork';
 import { openPlace } from './places';
 import type { Asset, Transfer } from './records';
 
+export const ASSETS_PER_BATCH = 200;
+
 const permission = ['asset.transfer'] as const;
 
 const onSeenAsset = onAsset.extend({

@@ -1,4 +1,11 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, takeWhile } from 'es-toolkit';
+import {
+  endOfDay,
+  instantAt,
+  MINUTE,
+  startOfDay,
+  type Day,
+} from '../core/time';
 import { entryId } from './log';
 import type { Transfer } from './records';
 
@@ -49,6 +56,21 @@ export interface Period {
   end: number;
 }
 
+/** A whole day, or one minute of it. */
+export function periodOf(day: Day, time: string, zone: string): Period {
+  if (!time)
+    return { start: startOfDay(day, zone), end: endOfDay(day, zone) + 1 };
+  const start = instantAt(day, time, zone);
+  return { start, end: start + MINUTE };
+}
+
+/** Of a log held in part, latest first: the entries with none missing after them, whose stays are certain. */
+export const unbrokenPart = (log: readonly Transfer[], logSeq: number) =>
+  takeWhile(
+    log,
+    (entry, index) => entry.seq === Math.max(logSeq, log[0]?.seq ?? 0) - index,
+  );
+
 /** "Where was it on…": the stays that share at least a moment with the period. */
 export const staysDuring = (stays: readonly Stay[], period: Period) =>
   stays.filter(
@@ -56,10 +78,7 @@ export const staysDuring = (stays: readonly Stay[], period: Period) =>
       Math.max(start, period.start) < Math.min(end ?? Infinity, period.end),
   );
 
-/**
- * "What was here on…": the stays in service in a department. It needs that department's entries up
- * to the period's end, and every later undoing.
- */
+/** "What was here on…": the stays in service in a department, from all the entries that name it. */
 export const staysIn = (
   departmentId: string,
   entries: readonly Transfer[],
