@@ -3,7 +3,7 @@ import { test } from './cameraFixture';
 import { button, expect, field, text } from './fixtures';
 
 async function sendRequest(page, title) {
-  await field(page, 'What is wrong?').fill(title);
+  await field(page, 'Title').fill(title);
   await button(page, 'Send request').click();
 }
 

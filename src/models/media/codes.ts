@@ -1,1 +1,12 @@
-export type MediaRefusal = never;
+export type MediaRefusal =
+  | 'wrongType'
+  | 'empty'
+  | 'tooBig'
+  | 'tooLong'
+  | 'unknownLength'
+  | 'workEnded'
+  | 'notYours'
+  | 'notKept'
+  | 'cameraDenied'
+  | 'noCamera'
+  | 'notPicked';

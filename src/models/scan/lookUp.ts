@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { AssetCard, Location } from '../assets/records';
 import { comparable } from '../changes/uniqueKeys';
 import { searchableText } from '../core/words';
@@ -24,7 +25,7 @@ export const labelledAmong = (
     id: asset.id,
     name: `${asset.tag} ${asset.name}`,
     tag: asset.tag,
-    codes: [asset.qrCode],
+    codes: compact([asset.qrCode, asset.stickerCode]).map(comparable),
     archived: false,
   })),
   ...locations.map(({ id, name, qrCode, archived }) => ({
@@ -32,14 +33,14 @@ export const labelledAmong = (
     id,
     name,
     tag: null,
-    codes: [qrCode],
+    codes: [comparable(qrCode)],
     archived,
   })),
 ];
 
 /** A code never matches a tag: another company's sticker may well read "P-7" too. */
 export function findByCode(labelled: readonly Labelled[], code: string) {
-  const wanted = code.trim();
+  const wanted = comparable(code);
   return labelled.find(({ codes }) => codes.includes(wanted));
 }
 

@@ -1,6 +1,6 @@
 import { ScanScreen } from '@views/scan/ScanScreen';
 import type { MediaParams } from '../params/media';
-import type { RouteTable } from '../route';
+import { onDemand, type RouteTable } from '../route';
 
 export const mediaRoutes: RouteTable<MediaParams> = {
   Scan: {
@@ -8,5 +8,25 @@ export const mediaRoutes: RouteTable<MediaParams> = {
     path: 'scan',
     title: 'scan.title',
     permission: ['asset.lookup', 'asset.read', 'request.create'],
+  },
+  OrderAttachments: {
+    screen: onDemand(
+      async () =>
+        (await import('@views/media/OrderAttachmentsScreen'))
+          .OrderAttachmentsScreen,
+    ),
+    path: 'orders/:orderId/files',
+    title: 'media.title',
+    permission: ['order.readAll', 'order.work'],
+    section: 'Orders',
+  },
+  Attachment: {
+    screen: onDemand(
+      async () =>
+        (await import('@views/media/AttachmentScreen')).AttachmentScreen,
+    ),
+    path: 'files/:ownerType/:ownerId/:attachmentId',
+    title: 'media.one',
+    permission: 'member',
   },
 };

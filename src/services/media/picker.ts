@@ -1,0 +1,105 @@
+import { stat } from '@dr.pogodin/react-native-fs';
+import {
+  errorCodes,
+  isErrorWithCode,
+  isKnownType,
+  keepLocalCopy,
+  pick,
+  type DocumentPickerResponse,
+} from '@react-native-documents/picker';
+import {
+  launchCamera,
+  launchImageLibrary,
+  type ImagePickerResponse,
+} from 'react-native-image-picker';
+import { Camera } from 'react-native-vision-camera';
+import { accepted, refused } from '@models/changes/refusal';
+import { fileLimits } from '@models/media/checkFile';
+import { fileTypes } from '@models/media/fileTypes';
+import type { FileAt, FilePicker, FileSource } from './ports';
+
+/** Sharp enough to read a nameplate, and small enough for a weak signal. */
+const CAMERA_PHOTO = { maxWidth: 2560, maxHeight: 2560, quality: 0.8 } as const;
+
+const meanings = {
+  permission: 'media.cameraDenied',
+  camera_unavailable: 'media.noCamera',
+  others: 'media.notPicked',
+} as const;
+
+const filesIn = ({ errorCode, assets = [] }: ImagePickerResponse) =>
+  errorCode
+    ? refused(meanings[errorCode])
+    : accepted(
+        assets.map((asset): FileAt => ({
+          uri: asset.uri ?? '',
+          name: asset.fileName ?? '',
+          mime: asset.type ?? '',
+          size: asset.fileSize ?? 0,
+          seconds: asset.duration ?? null,
+        })),
+      );
+
+/** iOS names types by its own identifiers, and Android by MIME type. */
+const documentTypes = () =>
+  fileTypes
+    .filter(({ kind }) => kind === 'document')
+    .map(({ extension }) =>
+      isKnownType({ kind: 'extension', value: extension }),
+    )
+    .flatMap(({ UTType, mimeType }) => UTType ?? mimeType ?? []);
+
+/** A document may live in a cloud drive, which tells its size only by handing it over. */
+async function fetchDocument(picked: DocumentPickerResponse): Promise<FileAt> {
+  const [copy] = await keepLocalCopy({
+    files: [{ uri: picked.uri, fileName: 'picked' }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') throw new Error(copy.copyError);
+  return {
+    uri: copy.localUri,
+    name: picked.name ?? '',
+    mime: picked.type ?? '',
+    size: (await stat(decodeURIComponent(copy.localUri))).size,
+    seconds: null,
+  };
+}
+
+async function pickFrom(source: FileSource) {
+  if (source === 'gallery') {
+    return filesIn(
+      await launchImageLibrary({
+        mediaType: 'mixed',
+        selectionLimit: 0,
+        assetRepresentationMode: 'compatible',
+      }),
+    );
+  }
+  if (source === 'photo' || source === 'video') {
+    // Android keeps its camera app from an app that declares the permission and has not been granted it.
+    if ((await Camera.requestCameraPermission()) !== 'granted')
+      return refused('media.cameraDenied');
+    return filesIn(
+      await launchCamera({
+        ...CAMERA_PHOTO,
+        mediaType: source,
+        durationLimit: fileLimits.seconds,
+      }),
+    );
+  }
+  const documents = await pick({
+    type: documentTypes(),
+    allowMultiSelection: true,
+  });
+  return accepted(await Promise.all(documents.map(fetchDocument)));
+}
+
+export const filePicker: FilePicker = {
+  sources: ['photo', 'video', 'gallery', 'document'],
+  pick: source =>
+    pickFrom(source).catch((error: unknown) =>
+      isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED
+        ? accepted([])
+        : refused('media.notPicked'),
+    ),
+};

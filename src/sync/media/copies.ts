@@ -1,0 +1,108 @@
+import { accepted, type Result } from '@models/changes/refusal';
+import { DAY } from '@models/core/time';
+import { checkFile, type CheckedFile } from '@models/media/checkFile';
+import { inputsThat } from '@models/media/commands';
+import type { Attachment } from '@models/media/records';
+import type { FileAt, FileFolder } from '@services/media/ports';
+import { recordAt, recordsChanged } from '@store/records';
+import type { AppStore, State } from '@store/store';
+import { signal } from '../signal';
+
+/** A copy that was never queued may be on an open form, in this tab or another. */
+const ABANDONED_AFTER = 7 * DAY;
+
+export interface KeptFile extends CheckedFile {
+  attachmentId: string;
+}
+
+export interface CopyPorts {
+  store: AppStore;
+  folder: FileFolder;
+  /** The user's own attachment of this id, asked of the server. */
+  fetchOwn(id: string): Promise<Result<Attachment[]>>;
+  now(): number;
+  newId(): string;
+}
+
+export const queuedFileIds = ({ outbox }: State) =>
+  inputsThat('attach', outbox).map(input => String(input.attachmentId));
+
+export const confirmedFile = ({ records }: State, id: string) =>
+  recordAt(records, { collection: 'attachments', id });
+
+export const filesChanged = (records: Attachment[]) =>
+  recordsChanged({
+    records: records.map(record => ({ collection: 'attachments', record })),
+  });
+
+/** The files in the app's own folder, from picking until the store has them. */
+export function openCopies({ store, folder, ...ports }: CopyPorts) {
+  const keptAt = signal<ReadonlyMap<string, number>>(new Map());
+  const everQueued = new Set<string>();
+  const unknownToServer = new Set<string>();
+  let listings = 0;
+
+  async function refresh() {
+    const listing = ++listings;
+    const copies = await folder.list();
+    if (listing === listings)
+      keptAt.set(new Map(copies.map(copy => [copy.id, copy.keptAt])));
+  }
+
+  async function drop(id: string) {
+    await folder.drop(id);
+    await refresh();
+  }
+
+  const isStray = (id: string) =>
+    !confirmedFile(store.getState(), id) &&
+    !queuedFileIds(store.getState()).includes(id);
+
+  return {
+    keptAt,
+    refresh,
+    drop,
+    uriOf: folder.uriOf,
+
+    /** Checks a picked file against the limits, and copies it in. */
+    async keep(picked: FileAt): Promise<Result<KeptFile>> {
+      const checked = checkFile(picked);
+      if (!checked.ok) return checked;
+      const attachmentId = ports.newId();
+      try {
+        await folder.keep(attachmentId, { ...picked, ...checked.value });
+        await refresh();
+      } catch {
+        const values = { name: checked.value.name };
+        return { ok: false, refusal: { code: 'media.notKept', values } };
+      }
+      return accepted({ ...checked.value, attachmentId });
+    },
+
+    noteQueue() {
+      for (const id of queuedFileIds(store.getState())) {
+        everQueued.add(id);
+        unknownToServer.delete(id);
+      }
+    },
+
+    /**
+     * Asks the server about copies that neither the queue nor the cache explains, as after a
+     * sign-out. One that left the queue and never reached the server was discarded by the user.
+     */
+    async explainStrays() {
+      for (const [id, since] of keptAt.get()) {
+        if (!isStray(id) || unknownToServer.has(id)) continue;
+        const unwanted =
+          everQueued.has(id) || ports.now() - since > ABANDONED_AFTER;
+        const found = await ports.fetchOwn(id);
+        if (!found.ok) return false;
+        store.dispatch(filesChanged(found.value));
+        if (!isStray(id)) continue;
+        if (unwanted) await drop(id);
+        else if (!everQueued.has(id)) unknownToServer.add(id);
+      }
+      return true;
+    },
+  };
+}

@@ -1,0 +1,112 @@
+import './mediaMocks';
+import { readFileSync, writeFileSync } from 'node:fs';
+import {
+  CachesDirectoryPath,
+  downloadFile,
+  mkdir,
+  TemporaryDirectoryPath,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+import { keepLocalCopy, pick } from '@react-native-documents/picker';
+import { viewDocument } from '@react-native-documents/viewer';
+import { render } from '@testing-library/react-native';
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { Camera } from 'react-native-vision-camera';
+import { accepted, refused } from '@models/changes/refusal';
+import { openFolder } from '@services/media/folder';
+import { filePicker } from '@services/media/picker';
+import { fileViewer } from '@services/media/viewer';
+import { PdfPreview } from '@ui/preview/players';
+
+const manual = { name: 'Pump manual.pdf', mime: 'application/pdf', size: 5 };
+const onDisk = `${CachesDirectoryPath}/Pump manual.pdf`;
+const pickedUri = encodeURI(`file://${onDisk}`);
+const contentsOf = uri => readFileSync(uri.replace('file://', ''), 'utf8');
+
+beforeEach(async () => {
+  await mkdir(CachesDirectoryPath);
+  writeFileSync(onDisk, 'pages');
+});
+afterEach(() => unlink(TemporaryDirectoryPath));
+
+test('a kept copy outlives the picked file, and belongs to one user', async () => {
+  const folder = openFolder('ravi');
+  await folder.keep('manual', { ...manual, uri: pickedUri });
+  await unlink(onDisk);
+
+  expect(contentsOf(await openFolder('ravi').uriOf('manual'))).toBe('pages');
+  expect(await folder.list()).toMatchObject([{ id: 'manual' }]);
+  expect(await openFolder('ana').list()).toEqual([]);
+
+  await folder.drop('manual');
+  await folder.drop('manual');
+  expect(await folder.list()).toEqual([]);
+});
+
+test('the camera stops a video at the limit, and says so when it is denied', async () => {
+  launchCamera.mockResolvedValue({
+    assets: [
+      { uri: 'file:///v', fileName: 'v.mov', fileSize: 9, duration: 12 },
+    ],
+  });
+  expect(await filePicker.pick('video')).toMatchObject(
+    accepted([{ name: 'v.mov', size: 9, seconds: 12 }]),
+  );
+  expect(launchCamera.mock.lastCall).toMatchObject([
+    { mediaType: 'video', durationLimit: 60 },
+  ]);
+
+  Camera.requestCameraPermission.mockResolvedValueOnce('denied');
+  expect(await filePicker.pick('photo')).toEqual(refused('media.cameraDenied'));
+});
+
+test('a document is measured even when its provider gives no size', async () => {
+  pick.mockResolvedValue([
+    { uri: 'content://1', name: manual.name, type: manual.mime, size: null },
+  ]);
+  keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: pickedUri }]);
+  expect(await filePicker.pick('document')).toMatchObject(accepted([manual]));
+
+  keepLocalCopy.mockResolvedValue([
+    { status: 'error', copyError: 'No signal' },
+  ]);
+  expect(await filePicker.pick('document')).toEqual(refused('media.notPicked'));
+});
+
+test('backing out of a picker is no error', async () => {
+  pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
+  launchImageLibrary.mockResolvedValue({ didCancel: true });
+  expect(await filePicker.pick('document')).toEqual(accepted([]));
+  expect(await filePicker.pick('gallery')).toEqual(accepted([]));
+});
+
+test('a stored file is fetched once for another app, and an error page is never kept as it', async () => {
+  const answer = (statusCode, body) =>
+    downloadFile.mockImplementationOnce(({ toFile }) => {
+      writeFileSync(toFile, body);
+      return { promise: Promise.resolve({ statusCode }) };
+    });
+  const bring = () =>
+    fileViewer.bring('manual', { ...manual, uri: 'http://127.0.0.1/manual' });
+
+  answer(404, 'Not found');
+  await expect(bring()).rejects.toThrow('404');
+  answer(200, 'pages');
+  await bring();
+  const { uri } = await bring();
+  await fileViewer.handOver({ ...manual, uri });
+
+  expect(downloadFile).toHaveBeenCalledTimes(2);
+  expect(contentsOf(uri)).toBe('pages');
+  expect(viewDocument.mock.lastCall).toMatchObject([
+    { uri, mimeType: manual.mime },
+  ]);
+});
+
+test('a PDF is shown with certificate checks on, which the library leaves off', () => {
+  const { toJSON } = render(<PdfPreview uri={pickedUri} />);
+  expect(toJSON().props).toMatchObject({
+    source: { uri: pickedUri },
+    trustAllCerts: false,
+  });
+});

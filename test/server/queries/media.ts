@@ -1,0 +1,4 @@
+export const samples = {
+  on: [[{ ownerType: 'order', ownerId: 'order' }]],
+  own: [['user', 'attachment']],
+};
