@@ -33,6 +33,13 @@ function tally(server, ledger) {
     let found = marks[mark] ?? 0;
     if (name === 'part.issue')
       found = receipted ? (issues[input.partRequestId] ?? 0) : 0;
+    else if (name === 'downtime.end')
+      found = Number(
+        receipted &&
+          server.downtimes.some(
+            stop => stop.id === input.downtimeId && stop.end !== null,
+          ),
+      );
     else if (/^order\.|approve/.test(name))
       found = Math.max(
         0,
