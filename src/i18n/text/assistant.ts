@@ -1,1 +1,40 @@
-export const assistantText = {};
+import { agentText } from './assistantReplies';
+
+export const assistantText = {
+  title: 'Assistant',
+  thread: 'Conversation',
+  placeholder: 'Describe a fault or ask',
+  send: 'Send',
+  thinking: 'Thinking…',
+  earlier: 'Show earlier messages',
+  suggestion: 'AI suggestion',
+  safetyFirst: 'Make safe and raise the alarm first',
+  unavailable: 'Assistant unavailable, use the form',
+  offline: 'The assistant needs a connection.',
+  openForm: 'Open the form',
+  welcome: {
+    title: 'What needs fixing?',
+    body: 'Describe a fault and I will draft the request, or ask about your equipment. Nothing is sent until you confirm it.',
+  },
+  starters: {
+    report: 'Report a fault',
+    status: 'Status of my requests',
+    next: 'What should I do next?',
+    step: 'What is the next step?',
+    fixed: 'What fixed this before?',
+    bring: 'What should I bring?',
+    serviced: 'When was it last serviced?',
+    guides: 'Show the guides',
+  },
+  draft: {
+    open: 'Draft request',
+    sent: 'Confirmed',
+    old: 'Earlier draft',
+    confirm: 'Confirm',
+    follow: 'Open the request',
+    unchosen: 'Not chosen',
+    notAllowed: 'Your profile does not allow sending requests.',
+    scan: 'Scan',
+  },
+  says: agentText,
+};

@@ -1,4 +1,15 @@
 import type { AssistantParams } from '../params/assistant';
-import type { RouteTable } from '../route';
+import { onDemand, type RouteTable } from '../route';
 
-export const assistantRoutes: RouteTable<AssistantParams> = {};
+export const assistantRoutes: RouteTable<AssistantParams> = {
+  Assistant: {
+    screen: onDemand(
+      async () =>
+        (await import('@views/assistant/AssistantScreen')).AssistantScreen,
+    ),
+    path: 'assistant',
+    title: 'assistant.title',
+    permission: ['assistant.use'],
+    menu: { icon: 'assistant', rank: 90 },
+  },
+};

@@ -1,0 +1,35 @@
+import { anyOf } from '../language/lists';
+
+const SERVICE =
+  '(?:servic~|maint~|pm|inspect~|calibrat~|overhaul~|check~|chang~|repair~|fixed|worked on|looked at)';
+
+/** In order: the first whose cues appear is the topic. */
+const TOPICS = {
+  figure: `torque(?! conv), how tight, dos(?:e|es|age), set ?point, clearance, tolerance, (?:what|which|correct|right|recommended|proper|max~) (?:\\w+ ){0,3}(?:pressure|psi|temperature|voltage|rate|speed|settings?|rating|gap|tension)(?! (?:drop|los|fall|ris)),
+    (?:pressure|temperature|voltage) should, (?:what|which) (?:(?:kind|type|grade|sort|size) (?:of )?)?(?:oil|grease|coolant|fuse|refrigerant) (?:do|does|should|to|is|for|goes), how much \\w+ (?:does|should|to|goes)`,
+  bring: `to bring, i bring, take with, (?:what|which) (?:parts?|tools?|spares?) (?:do|will|should|would|might) (?:i|we) (?:need|take)`,
+  stock: `stock(?! photo), on hand, inventory, in (?:the )?stores?(?:room)?$, (?:do|have) we (?:still )?(?:have|got|carry|keep), how many .. (?:left|have|there), (?:any|a) spares?`,
+  repairs: `what (?:fixed|solved|was done|did we do|went wrong|was wrong), (?:fix~|solv~|happen~|seen|fail~|had|did|do) .. before, (?:how|what) .. ?(?:\\w+ ){0,3}last time$, (?:past|previous|similar|earlier|recent) (?:repair|fault|failure|job|order|problem)s?, history`,
+  nextService: `next (?:\\w+ )?${SERVICE}, ${SERVICE} .. (?:due|next|coming up|scheduled), due for, when (?:should|do|does|must|will) .. ${SERVICE}, how often, next time, when to`,
+  lastService: `last (?:\\w+ )?${SERVICE}, ${SERVICE} .. (?:last|recently), when (?:was|were|did), last time, how long (?:ago|since|has it been)`,
+  requests: `my (?:\\w+ )?(?:requests?|tickets?|reports?|calls?), (?:update|news|progress|word) (?:on|about|with), i (?:reported|raised|logged|sent), been (?:approved|fixed|repaired), when will .. (?:fixed|repaired|come|done), (?:anyone|someone) (?:coming|working|looking), fixed yet`,
+  next: `(?:do|tackle|start|work on) (?:next|now|first|today), next (?:step|job|order|task), (?:whats|what is|what) next, my (?:open )?(?:orders|jobs|work|tasks), should i work on`,
+  where:
+    '^where~, location of, (?:which|what) (?:room|building|department), located',
+  state: `status, (?:is|are) .. (?:down|running|working|in service|available|back up)(?: yet| now| again)?$, open (?:orders?|work|requests?|jobs?), who is working`,
+  guides: 'guides, what can you help',
+};
+
+export type Topic = keyof typeof TOPICS;
+
+const patterns = Object.entries(TOPICS).map(
+  ([topic, cues]) => [topic as Topic, anyOf(cues)] as const,
+);
+
+const ASKS_WHY = anyOf('^why, what (?:causes|could cause|would cause|makes)');
+
+/** What a question asks for. One with no topic is a matter for the guides. */
+export const topicOf = (text: string) =>
+  ASKS_WHY.test(text)
+    ? undefined
+    : patterns.find(([, cues]) => cues.test(text))?.[0];

@@ -1,0 +1,114 @@
+import type { KindNotes } from './kind';
+
+export const buildingMachines: Record<string, KindNotes> = {
+  aircon: {
+    names: 'aircon, airhandler, fan coil',
+    called: 'climate control',
+    signs: `regas, refrigerant, condenser, evaporator, thermostat, stuffy, too hot, too cold,
+      freezing, sweltering, heater, heating, blowing warm, blowing hot, not cold, vents, drier`,
+    has: 'compressor, cabin',
+  },
+  elevator: {
+    names: 'elevator, passenger lift, goods lift, lift',
+    signs: 'between floors, call button, landing, levelling, freight',
+  },
+  door: {
+    names: 'door, gate, shutter',
+    called: 'roller door, roll up',
+    signs: 'hinge, slats',
+    has: 'roller, track',
+  },
+  toilet: {
+    names: 'toilet, urinal',
+    called: 'restroom, washroom, bathroom, gents, ladies, bog',
+    signs: 'flush, cistern, sewage, cubicle',
+  },
+  sink: { names: 'sink, basin, tap', called: 'faucet', signs: 'plughole' },
+  refrigerator: {
+    names: 'refrigerator, freezer, cold room',
+    signs: 'defrost, ice, frost, milk, not cold, thaw, degrees',
+    has: 'compressor',
+  },
+  oven: {
+    names: 'oven, cooker, stove, range',
+    called: 'hob, grill',
+    signs: 'burner, igniter, bake, cook, pilot light',
+  },
+  dishwasher: {
+    names: 'dishwasher',
+    signs: 'dishes, plates, rinse, spray arm, detergent, cutlery',
+  },
+  washer: { names: 'washer, dryer', signs: 'laundry, spin cycle, lint' },
+  microwave: { names: 'microwave', signs: 'turntable, magnetron' },
+  vacuum: {
+    names: 'vacuum',
+    called: 'dyson, roomba, henry, vax, numatic, dustbuster, carpet cleaner',
+    signs: `suction, suck, brush bar, brush, dust bag, bag, carpet, dust, beater, cordless, miele,
+      upright, cord rewind, retract`,
+    has: 'roller, stick, cylinder',
+  },
+  kettle: {
+    names: 'kettle, urn',
+    signs: 'boil, limescale, lid, spout, element, tea, descale',
+  },
+  toaster: {
+    names: 'toaster',
+    called: 'toastie, sandwich maker',
+    signs: 'toast, bread, crumb, pop, slot, stay down, lever, element, slice',
+  },
+  coffee: {
+    names: 'coffee, espresso',
+    called: 'nespresso, senseo, keurig, tassimo, gaggia, saeco, percolator',
+    signs: `capsule, pod, brew, frother, steam wand, grinder, descale, delonghi, portafilter,
+      beans, cup, water tank`,
+    has: 'boiler',
+  },
+  printer: {
+    names: 'printer, copier, scanner',
+    called: 'photocopier, inkjet, laserjet, deskjet, officejet, pixma',
+    signs: `print, ink, toner, cartridge, paper, paper jam, paper feed, scan, printhead, page,
+      tray, epson, canon`,
+    has: 'roller, computer, laptop',
+  },
+  shredder: {
+    names: 'shredder',
+    signs: 'shred, paper, cutters',
+    has: 'teeth, tooth',
+  },
+  projector: {
+    names: 'projector',
+    called: 'beamer',
+    signs: 'lens, slide, focus, image, projection, film, reel, bulb, hdmi',
+  },
+  computer: {
+    names: 'laptop, computer, notebook',
+    called: 'macbook, thinkpad, chromebook, netbook, lenovo, dell, acer, asus',
+    signs: `keyboard, trackpad, touchpad, boot, hard drive, hard disk, disk, ssd, hdd, bios, wifi,
+      software, virus, motherboard, usb, linux, operating system, os, screen, hinge, keys,
+      password, update, upgrade, memory, windows 10, windows 11, windows 7, charger, data`,
+    has: 'window, cylinder',
+  },
+  tv: {
+    names: 'tv, flatscreen',
+    signs: 'picture, screen, hdmi, channel, backlight, sound, lcd, standby',
+    has: 'remote, monitor',
+  },
+  sewing: {
+    names: 'sewing',
+    called: 'overlocker, serger, singer, janome, bernina, pfaff, elna',
+    signs: `bobbin, needle, stitch, thread, presser foot, feed dog, tension, fabric, zigzag,
+      spool, foot pedal, shuttle`,
+  },
+  iron: {
+    names: 'iron',
+    signs: 'soleplate, sole plate, steam, clothes',
+    has: 'generator, boiler',
+  },
+  foodProcessor: {
+    names: 'food processor, blender, food mixer',
+    called: `magimix, kenwood, kitchenaid, thermomix, moulinex, nutribullet, mixer, juicer,
+      chopper, liquidiser`,
+    signs: 'bowl, whisk, dough, jug, blend, chop, beater, grater',
+    has: 'gearbox',
+  },
+};

@@ -1,0 +1,40 @@
+import type { KindNotes } from './kind';
+
+export const clinicalMachines: Record<string, KindNotes> = {
+  infusion: {
+    names: 'infusion pump, syringe pump, syringe driver, volumetric pump',
+    called: 'iv pump, iv, drip pump, drip machine, alaris, infusomat',
+    signs: 'occlusion, air in line, bolus, giving set, medication, dose',
+  },
+  ventilator: {
+    names: 'ventilator, respirator, anaesthesia, anesthesia',
+    called: 'breathing machine, life support, bipap, cpap',
+    signs: 'vent, tidal volume, peep, breaths, oxygen, intubated, bagging',
+  },
+  monitor: {
+    names: 'patient monitor, vital signs, ecg',
+    called: 'obs machine, heart monitor, cardiac monitor, bedside monitor, ekg',
+    signs: 'spo 2, sats, nibp, blood pressure, cuff, vitals, heart rate, trace',
+  },
+  defibrillator: {
+    names: 'defibrillator',
+    called: 'crash cart, crash trolley, lifepak, zoll',
+    signs: 'paddles, self test, joules',
+  },
+  steriliser: {
+    names: 'autoclave, steriliser',
+    signs: 'sterilise, sterilize, bowie dick, wet packs, instruments, cycle',
+    has: 'vacuum, printer',
+  },
+  bed: {
+    names: 'bed, stretcher, gurney',
+    signs: 'mattress, side rail, headboard, castor',
+    has: 'brake, handrail, remote, lift, tilt, wheel',
+  },
+  imaging: {
+    names: 'xray, radiography, fluoroscopy',
+    called: 'c arm',
+    signs: 'collimator, exposure, detector, bucky, radiograph, imaging',
+    has: 'generator',
+  },
+};

@@ -1,0 +1,132 @@
+import type { KindNotes } from './kind';
+
+const VEHICLE_PARTS = `engine, brake, park, tyre, wheel, mirror, horn, steering, transmission, gearbox,
+  clutch, radiator, exhaust, fuel, wiper, beacon, axle, differential, turbocharger, cabin, aircon,
+  alternator, starter, windscreen, window, headlight, radio, hydraulic, cylinder, lift, tilt, mast,
+  joystick, step, coolant, puncture, heater, hoist, pto, handrail`;
+const ROAD_SIGNS =
+  'warninglight, dashboard, bumper, nearside, offside, mileage, number plate';
+
+export const vehicles: Record<string, KindNotes> = {
+  forklift: {
+    names: 'forklift, reach truck, stacker',
+    signs: 'forks, tines, sideshift, pallet',
+    has: VEHICLE_PARTS,
+  },
+  van: {
+    names: 'van, car, pickup, ute, minibus, bus',
+    called: 'vehicle',
+    signs: ROAD_SIGNS,
+    has: VEHICLE_PARTS,
+  },
+  truck: {
+    names: 'truck, lorry, tractor',
+    called: 'hgv, semi, rig, artic, wagon, vehicle',
+    signs: `tachograph, adblue, fifth wheel, ${ROAD_SIGNS}`,
+    has: VEHICLE_PARTS,
+  },
+  trailer: {
+    names: 'trailer',
+    called: 'reefer',
+    signs: 'landing leg, kingpin, tail lift',
+    has: `refrigerator, ${VEHICLE_PARTS}`,
+  },
+  ambulance: {
+    names: 'ambulance',
+    called: 'ambo',
+    signs: 'siren, blue lights, stretcher',
+    has: VEHICLE_PARTS,
+  },
+};
+
+/** Fleets and mines often register a machine's assemblies as assets of their own. */
+export const vehicleParts: Record<string, KindNotes> = {
+  engine: {
+    names: 'engine',
+    signs: `injector, rocker, crankshaft, crankcase, camshaft, piston, head gasket, cylinder head,
+      idle, stall, misfire, rpm, revs, derate, blowby, dipstick, flywheel, tappet, fan belt,
+      oil pressure, ecm, throttle, low power, black smoke`,
+  },
+  lubrication: {
+    names: 'lube, greaser',
+    called: 'grease, autogreaser',
+    signs: 'grease line, grease injector, grease nipple, grease hose, injector',
+  },
+  bucket: {
+    names: 'bucket, dipper',
+    signs: `tooth, teeth, tip, lip, shroud, adaptor, adapter, wear plate, cutting edge, heel,
+      clam, side cutter`,
+  },
+  blade: { names: 'blade', signs: 'cutting edge, mouldboard, end bit' },
+  cabin: {
+    names: 'cabin',
+    signs: `window, windscreen, glass, door, console, dash, sun visor, blind, floor mat, wiper,
+      door handle, latch`,
+  },
+  lights: {
+    names: 'light',
+    called: 'headlight, floodlight, worklight, taillight, spotlight, headlamp',
+    signs: 'bulb, globe, led, dark, fluorescent, fluoro, high beam, low beam',
+  },
+  fireSystem: {
+    names: 'fire suppression, sprinkler, fire alarm, fire protection',
+    called: 'fire system, extinguisher, ansul, fire supp, fire bottle, afff',
+    signs: 'foam, smoke detector',
+  },
+  exhaust: {
+    names: 'exhaust, induction, intake',
+    called: 'muffler, silencer, air cleaner, air filter, air intake',
+    signs: 'manifold, precleaner, lagging, dpf, tailpipe, bellows',
+  },
+  fuel: { names: 'fuel', called: 'diesel', signs: 'refuel, injector, tank' },
+  radiator: {
+    names: 'radiator',
+    signs: 'coolant, header tank, antifreeze, fan, thermostat',
+  },
+  seat: {
+    names: 'seat, chair',
+    called: 'seatbelt',
+    signs: 'armrest, arm rest, headrest, backrest, cushion, lumbar, seat belt',
+  },
+  battery: { names: 'battery', signs: 'terminal, jump start, isolator' },
+  communications: {
+    names: 'communications, radio, intercom',
+    called: 'twoway, walkie talkie, uhf, vhf',
+    signs: 'antenna, aerial, microphone, mic, handpiece, speaker, gps, stereo',
+  },
+  finalDrive: { names: 'final drive', signs: 'sprocket, travel motor, hub' },
+  tracks: {
+    names: 'track frame, undercarriage, track',
+    signs: 'idler, grouser, track pad, track shoe, track chain, tensioner',
+  },
+  roller: { names: 'roller', signs: 'carrier roller, load roller' },
+  stairs: {
+    names: 'stairs, ladder, stairway, staircase',
+    called: 'step',
+    signs: 'tread, rung, walkway, platform',
+  },
+  starting: {
+    names: 'starting, starter',
+    called: 'starter motor, start motor',
+    signs: 'crank, ignition',
+  },
+  charging: {
+    names: 'charging, alternator',
+    signs: 'overcharge, undercharge, voltage, regulator',
+  },
+  steering: { names: 'steering', signs: 'tie rod, ball joint, drag link' },
+  tyre: { names: 'tyre', signs: 'wheel, rim, puncture, tread, sidewall, flat' },
+  transmission: {
+    names: 'transmission',
+    signs: 'gear, shift, clutch, reverse, neutral',
+  },
+  brake: { names: 'brake', signs: 'caliper, retarder, pads, abs, disc' },
+  differential: { names: 'differential', signs: 'crown wheel, pinion' },
+  turbocharger: { names: 'turbocharger', signs: 'boost, wastegate' },
+  remote: { names: 'teleremote, remote control', called: 'remote, tele' },
+  horn: { names: 'horn', called: 'hooter' },
+  beacon: { names: 'beacon', called: 'strobe, flashing light, rotating light' },
+  wiper: { names: 'wiper, wiper motor' },
+  joystick: { names: 'joystick', called: 'control lever, control stick' },
+  converter: { names: 'converter', signs: 'lockup' },
+};

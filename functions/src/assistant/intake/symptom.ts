@@ -1,0 +1,72 @@
+import { capitalised } from '@i18n/format';
+import { anyOf } from '../language/lists';
+import { isNumber, isSide, plain, stem, termsOf } from '../language/terms';
+import type { Finding } from '../matching/findAssets';
+import { withoutDenials } from '../reading/hazards';
+import { hasSymptom } from '../reading/intent';
+import { withoutUrgency } from '../reading/urgency';
+import type { Register } from '../register/register';
+
+const TITLE_LENGTH = 80;
+
+const LEAD_IN =
+  /^(?:(?:hi|hey|hello|please|urgent|also|and|the|our|there(?: is|['’]?s)(?: an?)?|i think|i (?:want|need|would like) to report(?: that| an?)?)[\s,:!-]+)+/i;
+const SIGN_OFF = /(?:[\s,]+(?:asap|please|thanks))*[\s.,;:!-]*$/i;
+const ABOUT_THE_CHAT = anyOf(
+  `(?:report|raise|log|open|create|new) (?:a |an )?(?:new )?(?:fault|problem|issue|request|ticket|job), hi, hello, hey, sorry, actually, mean, meant, wrong (?=\\w+$)\\w+,
+  different, first, second, third, number, at risk, in danger, (?:is|are) (?:fine|ok), nope, yeah, ok, okay`,
+  'g',
+);
+
+const substanceOf = (text: string) =>
+  withoutDenials(withoutUrgency(text)).replace(ABOUT_THE_CHAT, '');
+
+/** Whether a message says more than which equipment it is, where, and how urgent. */
+export function describesFault(
+  text: string,
+  finding: Finding,
+  register: Register,
+) {
+  const naming = new Set([
+    ...finding.matches
+      .slice(0, 3)
+      .flatMap(({ asset }) => termsOf(`${asset.tag} ${asset.name}`)),
+    ...register.locations.flatMap(place => place.terms),
+    ...[...(finding.kind?.called ?? [])].flatMap(phrase => phrase.split(' ')),
+    stem('room'),
+  ]);
+  const substance = substanceOf(text);
+  const mended = new Set(finding.tokens.map(({ term }) => term));
+  return (
+    hasSymptom(substance, { tokens: [] }) ||
+    termsOf(substance).some(
+      term =>
+        term.length > 1 &&
+        mended.has(term) &&
+        !naming.has(term) &&
+        !isNumber(term) &&
+        !isSide(term),
+    )
+  );
+}
+
+/** A message cut down to a title: no greeting, and nothing about urgency. */
+export function symptomIn(said: string) {
+  const clauses = said.split(/(?<=[.!?;,])\s+|\n+/).filter(clause => {
+    const text = plain(clause);
+    const substance = substanceOf(text);
+    return text !== '' && (substance === text || termsOf(substance).length > 0);
+  });
+  const whole = (clauses.join(' ') || said)
+    .replace(/\s+/g, ' ')
+    .replace(LEAD_IN, '');
+  const fitting = whole.slice(0, TITLE_LENGTH + 1);
+  const title =
+    whole.length <= TITLE_LENGTH
+      ? whole
+      : (/^.{25,}(?=[.!?;,] )/.exec(fitting)?.[0] ??
+        `${fitting.replace(/\s\S*$/, '')}…`);
+  return capitalised(
+    title.replace(SIGN_OFF, '') || said.slice(0, TITLE_LENGTH),
+  );
+}

@@ -1,0 +1,20 @@
+export const wordsIn = (list: string) => list.split(/\s+/).filter(Boolean);
+
+export const phrasesIn = (list: string) =>
+  list
+    .split(',')
+    .map(phrase => phrase.trim().replace(/\s+/g, ' '))
+    .filter(Boolean);
+
+/**
+ * A pattern for any of the comma-separated cues, in text made by `plain`. In a cue, `~` is any
+ * word ending and ` .. ` is up to four other words of the same clause.
+ */
+export const anyOf = (cues: string, flags = '') =>
+  new RegExp(
+    `\\b(?:${phrasesIn(cues)
+      .join('|')
+      .replaceAll('~', '[a-z]*')
+      .replaceAll(' .. ', '(?: \\w+){0,4} ')})\\b`,
+    flags,
+  );

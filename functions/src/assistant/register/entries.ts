@@ -1,0 +1,42 @@
+export interface AssetEntry {
+  id: string;
+  tag: string;
+  name: string;
+  category: string;
+  locationId: string;
+  departmentId: string;
+}
+
+export interface PlaceEntry {
+  id: string;
+  name: string;
+  parentId: string | null;
+}
+
+/** The names by which a company's records are found. It holds no costs or quantities. */
+export interface Entries {
+  assets: Map<string, AssetEntry>;
+  locations: Map<string, PlaceEntry>;
+  departments: Map<string, PlaceEntry>;
+  items: Map<string, { id: string; sku: string; name: string }>;
+  repairs: Map<string, { assetId: string; title: string; endedAt: number }>;
+}
+
+export type Shelf = keyof Entries;
+
+export interface Summary {
+  entries: Entries;
+  /** The commit time up to which each shelf has been read. */
+  cursors: Partial<Record<Shelf, number>>;
+}
+
+export const emptySummary = (): Summary => ({
+  entries: {
+    assets: new Map(),
+    locations: new Map(),
+    departments: new Map(),
+    items: new Map(),
+    repairs: new Map(),
+  },
+  cursors: {},
+});

@@ -1,0 +1,87 @@
+import { t } from '@i18n/translate';
+import { answer } from './answers/answer';
+import { guideInHand, walk } from './guides/walk';
+import { amendIntake } from './intake/amend';
+import { beginIntake } from './intake/begin';
+import { present } from './intake/present';
+import { describesFault } from './intake/symptom';
+import { anyOf } from './language/lists';
+import { plain } from './language/terms';
+import { findAssets } from './matching/findAssets';
+import { hazardIn } from './reading/hazards';
+import { intentOf, opensWithQuestion } from './reading/intent';
+import type { Register } from './register/register';
+import type { Outcome, Turn } from './turn';
+
+const REPORT_IT = /^(?:please )?(?:report|log|raise) (?:it|this|that)$/;
+const GREETS = anyOf(
+  '^(?:hi|hiya|hello|hey|good (?:morning|afternoon|evening))(?: there)?$',
+);
+const THANKS = anyOf('thank~, thx, cheers, grateful, appreciate~');
+
+export const heard = (said: string, register: Register) => ({
+  said,
+  text: plain(said),
+  finding: findAssets(said, register),
+});
+
+function smallTalk({ text }: Turn): Outcome {
+  if (THANKS.test(text)) return { text: t('assistant.says.welcome') };
+  return {
+    text: t(`assistant.says.${GREETS.test(text) ? 'hello' : 'scope'}`),
+    replies: (['report', 'status', 'guides'] as const).map(starter =>
+      t(`assistant.starters.${starter}`),
+    ),
+  };
+}
+
+/** Turns the fault that was being discussed into a draft. */
+function reportIt(turn: Turn) {
+  const { memory, register } = turn;
+  if (memory.intake && memory.intake.draft.symptom === memory.symptom)
+    return present(turn, memory.intake);
+  const fault = memory.symptom ?? guideInHand(turn)?.title ?? '';
+  const assetId = memory.assetId ?? turn.assetId;
+  return beginIntake({ ...turn, ...heard(fault, register), assetId });
+}
+
+/** Answers the question that waited for an asset, if this message only names one. */
+function resumeQuestion(turn: Turn) {
+  const { memory, said, text, finding, register } = turn;
+  if (!memory.question || describesFault(text, finding, register)) return null;
+  const asset =
+    finding.clear ?? findAssets(`${memory.question} ${said}`, register).clear;
+  return (
+    asset && answer({ ...turn, ...heard(memory.question, register) }, asset)
+  );
+}
+
+/** The agent: one message in, one reply out. It reads through `turn.lookUp` and writes nothing. */
+export async function respond(turn: Turn): Promise<Outcome> {
+  const { said, text, finding, memory } = turn;
+  const hazard = hazardIn(text);
+  const read = intentOf(said, text, finding);
+
+  if (hazard && read === 'question' && opensWithQuestion(text)) {
+    const outcome = await answer(turn);
+    return {
+      ...outcome,
+      warning: t(`assistant.says.warnings.${hazard}`),
+      replies: [t('assistant.says.replies.report')],
+      memory: { ...outcome.memory, symptom: said },
+    };
+  }
+  if (!hazard) {
+    if (REPORT_IT.test(text)) return reportIt(turn);
+    const stepped = walk(turn);
+    if (stepped) return stepped;
+    if (read === 'question') return answer(turn);
+    const resumed = resumeQuestion(turn);
+    if (resumed) return resumed;
+  }
+
+  const isReport = hazard !== null || read === 'report';
+  const amended =
+    memory.intake && (await amendIntake(turn, memory.intake, isReport));
+  return amended ?? (isReport ? beginIntake(turn) : smallTalk(turn));
+}
