@@ -1,0 +1,39 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Bars } from '@ui/charts/Bars';
+import { shortNumber } from '@ui/charts/shortNumber';
+
+jest.useFakeTimers();
+
+const drawn = { includeHiddenElements: true };
+
+test('a bar chart draws its totals, and reads out the bar that is touched', async () => {
+  render(
+    <Bars
+      label="Cost"
+      series={['Labor', 'Parts']}
+      bars={[
+        { label: 'Jul', title: 'July', values: [9000, 5412] },
+        { label: 'Aug', values: [0, 0] },
+      ]}
+      short={shortNumber}
+      full={value => `$${value}`}
+    />,
+  );
+  fireEvent(screen.getByLabelText('Cost'), 'layout', {
+    nativeEvent: { layout: { width: 320 } },
+  });
+  expect(await screen.findByText('14.4k', drawn)).toBeTruthy();
+
+  fireEvent.press(
+    screen.getByRole('button', {
+      name: 'July: $14412 · Labor $9000 · Parts $5412',
+    }),
+  );
+  expect(screen.getByText('July: $14412', drawn)).toBeTruthy();
+});
+
+test('short numbers keep three figures', () => {
+  expect(
+    [0, 0.125, 2.5, 86.04, 999.6, 14_412, 2_500_000].map(shortNumber),
+  ).toEqual(['0', '0.125', '2.5', '86', '1k', '14.4k', '2.5M']);
+});
