@@ -8,9 +8,12 @@ import { withoutTriggers } from '../emulators/control';
 /** The emulator hangs on a write over 4 MiB. */
 const BATCH = 200;
 
-/** Copies records made in memory to the Firestore emulator. */
-export const upload = (records: Filed[]) =>
+/** Copies records made in memory to the Firestore emulator, without the receipts and notices that nothing reads again. */
+export const upload = (made: Filed[]) =>
   withoutTriggers(async () => {
+    const records = made.filter(
+      ({ collection }) => collection !== 'receipts' && collection !== 'notices',
+    );
     const firestore = getFirestore(app);
     for (let from = 0; from < records.length; from += BATCH) {
       const batch = firestore.batch();

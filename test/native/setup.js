@@ -17,4 +17,6 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+require('./mediaMocks');
+
 Object.assign(performance, { mark() {}, clearMarks() {} });

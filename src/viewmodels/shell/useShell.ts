@@ -10,6 +10,7 @@ import {
   useSignal,
   useStored,
 } from '../core/useWorkspace';
+import { useFailedFileCount } from '../media/useUnsentFiles';
 
 const CLOCK_TICK_MS = 30_000;
 
@@ -41,7 +42,8 @@ export function useCompanyFormat() {
 }
 
 export const useHeldCount = () =>
-  useStored(state => selectQueue(state).held.flat().length);
+  useStored(state => selectQueue(state).held.flat().length) +
+  useFailedFileCount();
 
 /** What the strip above every screen says, if anything. */
 export function useSyncBanner() {

@@ -16,6 +16,7 @@ import {
   Text,
   Well,
 } from '@ui';
+import { useStaleMove } from '@viewmodels/assets/useStaleMove';
 import { useChangeWords } from '@viewmodels/sync/useConflict';
 import { useHeldChain, useOutbox } from '@viewmodels/sync/useOutbox';
 import { UnsentFiles } from '../media/UnsentFiles';
@@ -25,6 +26,7 @@ function HeldCard({ chain }: { chain: HeldChain }) {
   const format = useFormat();
   const wordsOf = useChangeWords();
   const { reason, mustChoose, retry, handBack, discard } = useHeldChain(chain);
+  const moveAgain = useStaleMove(chain);
   const [choosing, setChoosing] = useState(false);
   return (
     <Card stripe="red">
@@ -53,7 +55,7 @@ function HeldCard({ chain }: { chain: HeldChain }) {
       <ButtonRow
         actions={[
           { label: t('sync.discard.action'), icon: 'remove', onPress: discard },
-          {
+          moveAgain ?? {
             label: t('common.retry'),
             icon: 'retry',
             onPress: mustChoose ? () => setChoosing(true) : retry,
