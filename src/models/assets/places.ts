@@ -36,19 +36,13 @@ export const locationKey = (location: Pick<Location, 'parentId' | 'name'>) =>
   `${location.parentId ?? ''}/${location.name}`;
 
 function saveDepartment(scene: Scene, next: Department, before?: Department) {
-  if (!tradeKey(scene, 'department', next.id, before?.name ?? null, next.name))
-    refuse('assets.nameTaken', { field: 'name' });
+  tradeKey(scene, 'department', next.id, before?.name ?? null, next.name);
   scene.save('departments', next);
 }
 
 function saveLocation(scene: Scene, next: Location, before?: Location) {
   const from = before ? locationKey(before) : null;
-  if (!tradeKey(scene, 'location', next.id, from, locationKey(next))) {
-    refuse('assets.nameTaken', {
-      field: 'name',
-      values: { context: 'location' },
-    });
-  }
+  tradeKey(scene, 'location', next.id, from, locationKey(next));
   scene.save('locations', next);
 }
 

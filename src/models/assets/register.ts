@@ -47,11 +47,6 @@ const assetEdit = newAsset
   .partial()
   .extend(onAsset.shape);
 
-function takeTag(scene: Scene, id: string, from: string | null, to: string) {
-  if (!tradeKey(scene, 'tag', id, from, to))
-    refuse('assets.tagTaken', { field: 'tag' });
-}
-
 /** One change that creates several must give each a random `qrCode` of its own. */
 export function createAsset(
   { assetId: id, ...fields }: z.output<typeof newAsset>,
@@ -61,7 +56,7 @@ export function createAsset(
   scene.prefetch(placeRefs(fields));
   openPlace(scene, 'departments', fields.departmentId, 'departmentId');
   openPlace(scene, 'locations', fields.locationId, 'locationId');
-  takeTag(scene, id, null, fields.tag);
+  tradeKey(scene, 'tag', id, null, fields.tag);
   saveAsset(scene, {
     ...fields,
     ...appendEntry(scene, { ...fields, id }, null, {
@@ -90,7 +85,7 @@ export function editAsset(
   const edited: Asset = { ...asset, ...omitBy(fields, isUndefined) };
   for (const field of ['departmentId', 'locationId'] as const)
     if (edited[field] !== asset[field]) refuse('assets.placeByLog', { field });
-  takeTag(scene, assetId, asset.tag, edited.tag);
+  tradeKey(scene, 'tag', assetId, asset.tag, edited.tag);
   if (edited.downtimeCostPerHour !== asset.downtimeCostPerHour)
     keepFormerCost(scene, asset);
   const renamed = edited.tag !== asset.tag || edited.name !== asset.name;
@@ -119,8 +114,7 @@ export const registerCommands = {
       code: requiredText(STICKER_CHARACTERS).nullable(),
     }),
     decide(asset, { code }, scene) {
-      if (!tradeKey(scene, 'sticker', asset.id, asset.stickerCode, code))
-        refuse('assets.stickerTaken', { field: 'code' });
+      tradeKey(scene, 'sticker', asset.id, asset.stickerCode, code);
       saveAsset(scene, { ...asset, stickerCode: code });
     },
   }),

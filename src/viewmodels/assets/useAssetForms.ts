@@ -1,6 +1,7 @@
 import { pick } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { refusalText, t } from '@i18n/translate';
+import { taken, takenAmong } from '@models/assets/keys';
 import { commonestFirst } from '@models/assets/listing';
 import { asSeen } from '@models/assets/moving';
 import type { Asset } from '@models/assets/records';
@@ -41,6 +42,12 @@ export function useUsualCategories() {
   );
 }
 
+function useTagCheck() {
+  const assets = useTable('assets');
+  return (id: string, tag: string) =>
+    takenAmong('tag', assets, { id, tag }, asset => asset.tag);
+}
+
 const onlyOne = ([first, second]: { value: string }[]) =>
   first && !second ? first.value : null;
 
@@ -48,7 +55,10 @@ export function useNewAsset() {
   const navigate = useNavigate();
   const departments = useDepartmentChoices();
   const locations = useLocationChoices();
-  const form = useCommandForm('asset.create', {
+  const { outbox } = useWorkspace();
+  const tagTaken = useTagCheck();
+  const form = useEntryForm({
+    schema: commands['asset.create'].input,
     initial: {
       assetId: useNewId(),
       tag: '',
@@ -61,7 +71,10 @@ export function useNewAsset() {
       installDate: null,
       downtimeCostPerHour: 0,
     },
-    onDone({ assetId, tag }) {
+    send: async input =>
+      tagTaken(input.assetId, input.tag) ??
+      outbox.submit('asset.create', input),
+    onDone(_entry, { assetId, tag }) {
       toast(t('assets.form.created', { tag }));
       navigate.replace('Asset', { assetId });
     },
@@ -74,6 +87,7 @@ export function useNewAsset() {
 export function useAssetEditor(asset: Asset) {
   const navigate = useNavigate();
   const { outbox } = useWorkspace();
+  const tagTaken = useTagCheck();
   const assetId = asset.id;
   const [initial] = useState({
     assetId,
@@ -94,7 +108,8 @@ export function useAssetEditor(asset: Asset) {
       const changed = changedFields(values, initial);
       return Object.keys(changed).length === 0
         ? accepted(null)
-        : outbox.submit('asset.edit', { ...changed, assetId });
+        : (tagTaken(assetId, changed.tag ?? asset.tag) ??
+            outbox.submit('asset.edit', { ...changed, assetId }));
     },
     onDone(_entry, { tag }) {
       toast(t('assets.form.saved', { tag }));
@@ -120,7 +135,7 @@ export function useStickerForm({ asset, onClose }: AssetTask) {
         input.code ?? '',
       );
       return opens && opens.id !== assetId
-        ? { ok: false, refusal: { code: 'assets.stickerTaken', field: 'code' } }
+        ? { ok: false, refusal: taken.sticker }
         : outbox.submit('asset.sticker', input);
     },
     onDone() {

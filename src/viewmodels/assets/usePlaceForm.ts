@@ -1,7 +1,8 @@
 import { useRef, useState } from 'react';
 import { t } from '@i18n/translate';
+import { takenAmong } from '@models/assets/keys';
 import { idsWithin } from '@models/assets/locationTree';
-import { ORDERS_PER_RENAME } from '@models/assets/places';
+import { locationKey, ORDERS_PER_RENAME } from '@models/assets/places';
 import { commands } from '@models/changes/catalogue';
 import { newId } from '@services/device/ids';
 import { toast } from '@ui/overlays/toast';
@@ -26,9 +27,10 @@ const schema = commands['location.create'].input.omit({ locationId: true });
 export function usePlaceForm(props: PlaceFormProps) {
   const { kind, id: editedId = '' } = props;
   const { outbox } = useWorkspace();
+  const departments = useTable('departments');
   const locations = useTable('locations');
   const orders = useTable('orders');
-  const edited = useTable(kind)[editedId];
+  const edited = { departments, locations }[kind][editedId];
   const [id, setId] = useState(() => editedId || newId());
   const staysOpen = useRef(false);
 
@@ -43,30 +45,32 @@ export function usePlaceForm(props: PlaceFormProps) {
       .slice(0, ORDERS_PER_RENAME)
       .map(order => order.id);
 
+  const saveDepartment = (name: string) =>
+    takenAmong('department', departments, { id, name }, one => one.name) ??
+    outbox.submit(edited ? 'department.rename' : 'department.create', {
+      departmentId: id,
+      name,
+      orderIds: ordersToRename('department', name),
+    });
+  const saveLocation = (name: string, parentId: string | null) =>
+    takenAmong('location', locations, { id, name, parentId }, locationKey) ??
+    outbox.submit(edited ? 'location.edit' : 'location.create', {
+      locationId: id,
+      name,
+      parentId,
+      orderIds: ordersToRename('location', name),
+    });
+
   const form = useEntryForm({
     schema,
     initial: {
       name: edited?.name ?? '',
       parentId: locations[editedId]?.parentId ?? props.parentId ?? null,
     },
-    send({ name, parentId }) {
-      const department = { departmentId: id, name };
-      const location = { locationId: id, name, parentId };
-      if (!edited) {
-        return kind === 'departments'
-          ? outbox.submit('department.create', department)
-          : outbox.submit('location.create', location);
-      }
-      return kind === 'departments'
-        ? outbox.submit('department.rename', {
-            ...department,
-            orderIds: ordersToRename('department', name),
-          })
-        : outbox.submit('location.edit', {
-            ...location,
-            orderIds: ordersToRename('location', name),
-          });
-    },
+    send: async ({ name, parentId }) =>
+      kind === 'departments'
+        ? saveDepartment(name)
+        : saveLocation(name, parentId),
     onDone(_entry, { name, parentId }): void {
       toast(t('assets.places.saved', { name }));
       props.onAdded?.(id);
