@@ -1,1 +1,20 @@
-export {};
+import { memoize } from 'es-toolkit';
+import { exchangeText } from '@i18n/text/exchange';
+import { importBatch } from '@models/exchange/importBatch';
+import { serve } from '../calls/serve';
+import { commit } from '../data/commit';
+import { newServerId } from '../data/database';
+
+export const exchange = serve({
+  'exchange.import': (batch, { actor, company, now }) =>
+    commit(
+      company.id,
+      importBatch(batch, {
+        actor,
+        company,
+        now,
+        idFor: memoize<(name: string) => string>(newServerId),
+        reason: exchangeText.import.reason,
+      }),
+    ),
+});

@@ -1,1 +1,9 @@
-export type ExchangeRefusal = never;
+export type ExchangeRefusal =
+  | 'fileTooLarge'
+  | 'unpacksTooLarge'
+  | 'tooManyRows'
+  | 'oldWorkbook'
+  | 'unreadable'
+  | 'brokenQuotes'
+  | 'noRows'
+  | 'mayNotAddPlace';

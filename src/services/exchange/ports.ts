@@ -9,3 +9,15 @@ export interface OutgoingFile {
 export type SaveFile = (
   file: OutgoingFile,
 ) => Promise<'downloaded' | 'shared' | 'dismissed'>;
+
+export interface IncomingFile {
+  name: string;
+  /** Known before reading, so that a huge file is refused unread. */
+  size: number;
+  read(): Promise<Uint8Array>;
+}
+
+/** Gives null if the user backs out. */
+export type PickSpreadsheet = () => Promise<IncomingFile | null>;
+
+export type FontFiles = Record<'regular' | 'bold', Uint8Array>;

@@ -1,0 +1,82 @@
+import { lineOf } from '../assets/locationTree';
+import type { Department, Location } from '../assets/records';
+import { comparable } from '../changes/uniqueKeys';
+import { importLimits } from './calls';
+import { placeNameRule } from './importFields';
+import type { CellReading } from './problems';
+import { tidy } from './table';
+
+type Locations = Readonly<Record<string, Location>>;
+
+export const pathText = (names: readonly string[]) => names.join(' > ');
+
+const namesIn = (text: string) =>
+  text
+    .split(/[>›]/)
+    .map(name => name.trim())
+    .filter(Boolean);
+
+export const placeKey = (text: string) =>
+  comparable(pathText(namesIn(tidy(text))));
+
+export const namesDownTo = (locations: Locations, id: string) =>
+  lineOf(locations, id).map(place => place.name);
+
+/** The ways to name a location: alone, or after any number of those around it. */
+export const spellingsOf = (names: string[]) =>
+  names.map((_, from) => placeKey(pathText(names.slice(from))));
+
+export interface FoundPlace {
+  path: string[];
+  /** The places on that path that do not exist yet. */
+  missing: string[];
+}
+
+/** Finds departments and locations by the names that a file gives them. */
+export function placeIndex(
+  departments: readonly Department[],
+  locations: Locations,
+) {
+  const departmentsByName = new Map(
+    departments.map(department => [placeKey(department.name), department]),
+  );
+  const byPath = new Map<string, { path: string[]; archived: boolean }>();
+  const byEnding = new Map<string, string[] | 'several'>();
+  for (const { id, archived } of Object.values(locations)) {
+    const path = namesDownTo(locations, id);
+    const [whole = '', ...endings] = spellingsOf(path);
+    byPath.set(whole, { path, archived });
+    for (const ending of archived ? [] : endings)
+      byEnding.set(ending, byEnding.has(ending) ? 'several' : path);
+  }
+
+  return {
+    department(text: string): CellReading<FoundPlace> {
+      const known = departmentsByName.get(placeKey(text));
+      if (known?.archived) return { cause: 'archivedPlace' };
+      return {
+        value: { path: [known?.name ?? text], missing: known ? [] : [text] },
+      };
+    },
+
+    location(text: string): CellReading<FoundPlace> {
+      const inner = !byPath.has(placeKey(text)) && byEnding.get(placeKey(text));
+      if (inner === 'several') return { cause: 'unclearPlace' };
+      const names = inner || namesIn(text);
+      if (names.length === 0 || names.length > importLimits.locationLevels)
+        return { cause: 'badPath' };
+
+      let found: FoundPlace = { path: [], missing: [] };
+      for (const name of names) {
+        if (!placeNameRule.safeParse(name).success) return { cause: 'badPath' };
+        const path = [...found.path, name];
+        const known = byPath.get(placeKey(pathText(path)));
+        if (known?.archived) return { cause: 'archivedPlace' };
+        found = known
+          ? { path: known.path, missing: [] }
+          : { path, missing: [...found.missing, pathText(path)] };
+      }
+      return { value: found };
+    },
+  };
+}

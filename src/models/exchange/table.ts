@@ -1,0 +1,23 @@
+/** A number only where a workbook stores one; dates are YYYY-MM-DD. */
+export type Cell = string | number;
+
+export interface TableRow {
+  line: number;
+  cells: Cell[];
+}
+
+/** A sheet without its empty rows. */
+export interface Table {
+  name: string;
+  rows: TableRow[];
+}
+
+/** One line of text, without the invisible characters that exports and pasting leave. */
+export const tidy = (text: string) =>
+  text
+    .normalize('NFC')
+    .replace(/[\u200b\ufeff]/g, '')
+    .replace(/[\p{Cc}\u00a0\u202f]+/gu, ' ')
+    .trim();
+
+export const isFilled = (cell: Cell) => cell !== '';

@@ -1,0 +1,52 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { detect } from 'chardet';
+import { maxBy } from 'es-toolkit';
+import Papa from 'papaparse';
+import { refuse } from '@models/changes/refusal';
+import type { ImportKind } from '@models/exchange/calls';
+import { findHeader, HEADER_WITHIN } from '@models/exchange/columns';
+import { unguarded } from '@models/exchange/csv';
+import { tidy } from '@models/exchange/table';
+import { rowCollector, SPREADSHEET_ROWS } from './rowCollector';
+
+const DELIMITERS = [',', ';', '\t', '|', ', ', '; '];
+const SAMPLE_CHARACTERS = 100_000;
+
+/** The parser's own guess is misled by title rows and decimal commas, so the header decides. */
+function fitOf(kind: ImportKind, sample: string, delimiter: string) {
+  const rows = Papa.parse<string[]>(sample, {
+    delimiter,
+    skipEmptyLines: 'greedy',
+  })
+    .data.slice(0, 2 * HEADER_WITHIN)
+    .map((cells, line) => ({ line, cells }));
+  const header = findHeader(kind, rows);
+  if (!header || header.filled < 2) return 0;
+  const even = rows.filter(row => row.cells.length === header.row.cells.length);
+  return header.matched + even.length / (rows.length + 1);
+}
+
+export function readDelimited(kind: ImportKind, bytes: Uint8Array) {
+  const text = legacyHookDecode(bytes, detect(bytes) ?? undefined).replace(
+    /\r\n?/g,
+    '\n',
+  );
+  const sample = text.slice(0, SAMPLE_CHARACTERS);
+  const { rows, add } = rowCollector();
+  let line = 0;
+  Papa.parse<string[]>(text, {
+    delimiter: maxBy(DELIMITERS, delimiter => fitOf(kind, sample, delimiter)),
+    newline: '\n',
+    step({ data, errors }) {
+      if (++line > SPREADSHEET_ROWS + 1) refuse('exchange.unreadable');
+      // An open quote swallows the rows after it.
+      if (errors.some(({ type }) => type === 'Quotes'))
+        refuse('exchange.brokenQuotes', { values: { line } });
+      add(
+        line,
+        data.map(cell => tidy(unguarded(cell))),
+      );
+    },
+  });
+  return [{ name: '', rows }];
+}

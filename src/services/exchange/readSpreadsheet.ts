@@ -1,0 +1,68 @@
+import { maxBy } from 'es-toolkit';
+import {
+  accepted,
+  refuse,
+  refused,
+  Refused,
+  type Result,
+} from '@models/changes/refusal';
+import { importLimits, type ImportKind } from '@models/exchange/calls';
+import { findHeader, type Columns } from '@models/exchange/columns';
+import type { Table, TableRow } from '@models/exchange/table';
+import type { IncomingFile } from './ports';
+import { readDelimited } from './readDelimited';
+import { readWorkbook } from './readWorkbook';
+import { refuseManyRows } from './rowCollector';
+
+export interface Worksheet extends Table {
+  header: TableRow;
+  /** The columns that were recognised by name. */
+  columns: Columns;
+}
+
+export interface Spreadsheet {
+  name: string;
+  sheets: Worksheet[];
+  likeliest: Worksheet;
+}
+
+function tablesIn(kind: ImportKind, bytes: Uint8Array) {
+  const signature = String.fromCharCode(...bytes.subarray(0, 4));
+  if (signature === '\xd0\xcf\x11\xe0') refuse('exchange.oldWorkbook');
+  if (/^(?:%PDF|\x89PNG|\xff\xd8)/.test(signature))
+    refuse('exchange.unreadable');
+  return signature === 'PK\x03\x04'
+    ? readWorkbook(bytes)
+    : readDelimited(kind, bytes);
+}
+
+/** Opens a CSV or XLSX file, and finds the header of each of its sheets. */
+export async function readSpreadsheet(
+  kind: ImportKind,
+  file: IncomingFile,
+): Promise<Result<Spreadsheet>> {
+  try {
+    const limit = importLimits.fileMegabytes;
+    if (file.size > limit * 2 ** 20)
+      refuse('exchange.fileTooLarge', { values: { limit } });
+
+    const tables = await tablesIn(kind, await file.read());
+    const sheets = tables.flatMap(table => {
+      const found = findHeader(kind, table.rows);
+      if (!found) return [];
+      const count = table.rows.length - table.rows.indexOf(found.row) - 1;
+      if (count > importLimits.rows) refuseManyRows();
+      return count > 0
+        ? { ...table, header: found.row, columns: found.columns }
+        : [];
+    });
+    const likeliest =
+      maxBy(sheets, sheet => Object.keys(sheet.columns).length) ??
+      refuse('exchange.noRows');
+    return accepted({ name: file.name, sheets, likeliest });
+  } catch (error) {
+    return error instanceof Refused
+      ? { ok: false, refusal: error.refusal }
+      : refused('exchange.unreadable');
+  }
+}

@@ -1,0 +1,106 @@
+import { useEffect, useRef, useState } from 'react';
+import type { WordedFinding } from '@i18n/importWords';
+import { refusalText, t } from '@i18n/translate';
+import {
+  importLimits,
+  type ImportBatch,
+  type ImportKind,
+} from '@models/exchange/calls';
+import {
+  NOT_STARTED,
+  sendImport,
+  type ImportProgress,
+} from '@models/exchange/sendImport';
+import { pickSpreadsheet } from '@services/exchange/pickSpreadsheet';
+import type { Spreadsheet } from '@services/exchange/readSpreadsheet';
+import { toast } from '@ui/overlays/toast';
+import { useCall } from '../core/useActions';
+import { templateTable } from './exportTables';
+import { useSaveCsv } from './useSaveCsv';
+
+export type PickedSpreadsheet = Spreadsheet & { turn: number };
+
+export interface ImportJob {
+  batch: ImportBatch;
+  /** The rows that the review left out. */
+  problems: WordedFinding[];
+}
+
+export interface ImportRun extends ImportJob {
+  state: 'running' | 'stopped' | 'done';
+  progress: ImportProgress;
+  problem: string | null;
+}
+
+export function useImport(kind: ImportKind) {
+  const call = useCall();
+  const saveCsv = useSaveCsv();
+  const [file, setFile] = useState<PickedSpreadsheet | null>(null);
+  const [problem, setProblem] = useState<string | null>(null);
+  const [run, setRun] = useState<ImportRun | null>(null);
+  const going = useRef(false);
+  useEffect(() => () => void (going.current = false), []);
+
+  async function choose() {
+    const complain = (text: string) =>
+      file ? toast(text, { tone: 'red' }) : setProblem(text);
+    try {
+      const picked = await pickSpreadsheet();
+      if (!picked) return;
+      const { readSpreadsheet } =
+        await import('@services/exchange/readSpreadsheet');
+      const opened = await readSpreadsheet(kind, picked);
+      if (!opened.ok) return complain(refusalText(opened.refusal));
+      setRun(null);
+      setFile({ ...opened.value, turn: (file?.turn ?? 0) + 1 });
+    } catch {
+      complain(refusalText({ code: 'exchange.unreadable' }));
+    }
+  }
+
+  async function start(job: ImportJob, from = NOT_STARTED) {
+    going.current = true;
+    const show = (progress: ImportProgress) => {
+      setRun({ ...job, state: 'running', progress, problem: null });
+      return going.current;
+    };
+    show(from);
+    const { progress, refusal } = await sendImport(job.batch, {
+      from,
+      send: batch => call('exchange.import', batch),
+      onProgress: show,
+    });
+    setRun({
+      ...job,
+      state: progress.sent === job.batch.rows.length ? 'done' : 'stopped',
+      progress,
+      problem: refusal && refusalText(refusal),
+    });
+  }
+
+  return {
+    file,
+    problem,
+    run,
+    limits: { rows: importLimits.rows, megabytes: importLimits.fileMegabytes },
+    choose,
+    start,
+    stop: () => void (going.current = false),
+    resume: () => run && void start(run, run.progress),
+    saveTemplate: () =>
+      saveCsv(
+        t('exchange.import.start.templateFile', { context: kind }),
+        templateTable(kind),
+      ),
+  };
+}
+
+export function useSaveFindings() {
+  const saveCsv = useSaveCsv();
+  const columns = ['line', 'column', 'cause'] as const;
+  return (title: string, findings: WordedFinding[]) =>
+    saveCsv(title, [
+      columns.map(column => t(`exchange.import.findingColumns.${column}`)),
+      ...findings.map(finding => columns.map(column => finding[column])),
+    ]);
+}

@@ -1,0 +1,161 @@
+import { mapValues, pickBy } from 'es-toolkit';
+import { useMemo, useState } from 'react';
+import { findingWords, usualDefaults } from '@i18n/importWords';
+import { t } from '@i18n/translate';
+import { useFormat } from '@i18n/useFormat';
+import type { ImportKind } from '@models/exchange/calls';
+import {
+  importFields,
+  keyFields,
+  placeNameRule,
+  type FieldName,
+} from '@models/exchange/importFields';
+import { planImport } from '@models/exchange/planImport';
+import type { Conventions } from '@models/exchange/readCell';
+import { readRows } from '@models/exchange/readRows';
+import { tidy } from '@models/exchange/table';
+import { fieldError } from '@i18n/fieldErrors';
+import type { Worksheet } from '@services/exchange/readSpreadsheet';
+import { useOnline } from '../core/useWorkspace';
+import {
+  columnChoices,
+  dayOrderChoices,
+  decimalMarkChoices,
+  rowWords,
+} from './reviewWords';
+import { useHoldings } from './useHoldings';
+import type { ImportJob, PickedSpreadsheet } from './useImport';
+
+const ROWS_SHOWN = 4;
+const NOT_IN_FILE = -1;
+const UNANSWERED: Conventions = { dayOrder: null, decimalMark: null };
+const DEFAULTED = {
+  assets: ['department', 'location'],
+  stock: ['unit'],
+} as const;
+
+const choicesFor = (sheet: Worksheet) => ({ ...sheet, ...UNANSWERED });
+
+/** What a file would do, worked out again at every change of the user's choices. */
+export function useImportReview(kind: ImportKind, file: PickedSpreadsheet) {
+  const format = useFormat();
+  const online = useOnline();
+  const { holdings, load } = useHoldings(kind);
+  const [sheet, setSheet] = useState(() => choicesFor(file.likeliest));
+  const [typed, setTyped] = useState(usualDefaults);
+  const [update, setUpdate] = useState(false);
+
+  const { moneyDigits } = format;
+  const defaults = useMemo(
+    () => pickBy(mapValues(typed, tidy), Boolean),
+    [typed],
+  );
+  const reading = useMemo(
+    () => readRows(sheet.rows, { ...sheet, kind, moneyDigits }),
+    [kind, moneyDigits, sheet],
+  );
+  const plan = useMemo(
+    () => planImport(reading, { kind, defaults }, holdings),
+    [defaults, holdings, kind, reading],
+  );
+  const keyed = sheet.columns[keyFields[kind]] !== undefined;
+  const findings = useMemo(
+    () => ({
+      problems: keyed ? plan.problems.map(one => findingWords(one, sheet)) : [],
+      remarks: plan.remarks.map(one => findingWords(one, sheet)),
+    }),
+    [keyed, plan, sheet],
+  );
+
+  const rows = update ? [...plan.fresh, ...plan.differing] : plan.fresh;
+  const job: ImportJob = {
+    batch: { kind, rows, defaults, update },
+    problems: findings.problems,
+  };
+  const inFile = columnChoices(sheet);
+  const { dayOrder, decimalMark } = reading.questions;
+  const unanswered = Boolean(
+    (dayOrder && !sheet.dayOrder) || (decimalMark && !sheet.decimalMark),
+  );
+  const blanks = DEFAULTED[kind]
+    .filter(field => reading.rows.some(({ values }) => !values[field]))
+    .map(field => {
+      const rule = importFields[kind].find(({ name }) => name === field)?.rule;
+      return {
+        label: t(`exchange.import.defaults.labels.${field}`),
+        value: typed[field],
+        error: (rule ?? placeNameRule).safeParse(typed[field], {
+          error: fieldError,
+        }).error?.issues[0]?.message,
+        onChange: (text: string) => setTyped({ ...typed, [field]: text }),
+      };
+    });
+  const match = (field: FieldName, column: number) =>
+    setSheet({
+      ...sheet,
+      columns: {
+        ...sheet.columns,
+        [field]: column === NOT_IN_FILE ? undefined : column,
+      },
+    });
+
+  return {
+    ...findings,
+    load,
+    job,
+    online,
+    unanswered,
+    blanks,
+    ready:
+      online &&
+      !unanswered &&
+      rows.length > 0 &&
+      !blanks.some(({ error }) => error),
+    missingKey: keyed ? null : keyFields[kind],
+    fresh: plan.fresh.length,
+    known: plan.differing.length + plan.same,
+    differing: plan.differing.length,
+    update: { value: update, onChange: setUpdate },
+    newPlaces: mapValues(plan.newPlaces, names => [...names.values()]),
+    firstRows: plan.fresh
+      .slice(0, ROWS_SHOWN)
+      .map(row => rowWords(row, defaults, format)),
+    sheets: {
+      choices: file.sheets.map(({ name }) => ({ value: name, label: name })),
+      value: sheet.name,
+      onChange: (chosen: string) =>
+        setSheet(
+          choicesFor(file.sheets.find(({ name }) => name === chosen) ?? sheet),
+        ),
+    },
+    dayOrder: dayOrder !== undefined && {
+      label: t('exchange.import.questions.dayOrder', { text: dayOrder }),
+      choices: dayOrderChoices(dayOrder),
+      value: sheet.dayOrder,
+      onChange: (order: Conventions['dayOrder']) =>
+        setSheet({ ...sheet, dayOrder: order }),
+    },
+    decimalMark: decimalMark !== undefined && {
+      label: t('exchange.import.questions.decimalMark', { text: decimalMark }),
+      choices: decimalMarkChoices(decimalMark),
+      value: sheet.decimalMark,
+      onChange: (mark: Conventions['decimalMark']) =>
+        setSheet({ ...sheet, decimalMark: mark }),
+    },
+    fields: importFields[kind].map(({ name }) => ({
+      label: t(`exchange.fields.${name}`),
+      required: name === keyFields[kind] || name === 'name',
+      choices: [
+        { value: NOT_IN_FILE, label: t('exchange.import.columns.none') },
+        ...inFile,
+      ],
+      value: sheet.columns[name],
+      onChange: (column: number) => match(name, column),
+    })),
+    unused: inFile
+      .filter(({ value }) => !Object.values(sheet.columns).includes(value))
+      .map(({ label }) => label),
+  };
+}
+
+export type ImportReview = ReturnType<typeof useImportReview>;

@@ -1,0 +1,1 @@
+export const samples = { ordersCreated: [[0, 1]] };

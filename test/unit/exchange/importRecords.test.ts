@@ -1,0 +1,338 @@
+import fc from 'fast-check';
+import { formatFor } from '@i18n/format';
+import { refused } from '@models/changes/refusal';
+import { csvBytes } from '@models/exchange/csv';
+import { sendImport } from '@models/exchange/sendImport';
+import { newId } from '@services/device/ids';
+import {
+  assetTable,
+  stockTable,
+  templateTable,
+} from '@viewmodels/exchange/exportTables';
+import { assetRegister } from '../../kit/assetRegister';
+import {
+  holdingsOf,
+  importerFor,
+  openContent,
+  reviewOf,
+} from '../../kit/importing';
+import { memoryPlant } from '../../kit/staffedPlant';
+
+const format = formatFor({ timeZone: 'UTC', currency: 'USD' }, 0);
+const named = (plant, collection, name) =>
+  plant.all(collection).find(record => record.name === name);
+
+async function importInto(
+  plant,
+  kind,
+  content,
+  { as = plant.admin, ...choices } = {},
+) {
+  const review = await reviewOf(kind, content, {
+    holdings: holdingsOf(plant, kind),
+    ...choices,
+  });
+  const { progress } = await sendImport(review.batch, {
+    send: importerFor(plant, as),
+  });
+  return { review, ...progress };
+}
+
+test('new assets get their places, a first log entry and a code each', async () => {
+  const plant = await memoryPlant();
+  const { created, review } = await importInto(
+    plant,
+    'assets',
+    'Tag,Name,Department,Location\nA,Fan,icu,BAY 3\nB,Lift,Stores,Block A > Room 1\nC,Hoist,STORES,Block A > Room 2\nD,Van,,',
+  );
+
+  expect(created).toBe(4);
+  expect([...review.newPlaces.department.values()]).toEqual([
+    'Stores',
+    'General',
+  ]);
+  expect(
+    plant
+      .all('departments')
+      .map(({ name }) => name)
+      .sort(),
+  ).toEqual(['General', 'ICU', 'Stores']);
+  expect(plant.all('locations')).toHaveLength(
+    1 + review.newPlaces.location.size,
+  );
+  expect(named(plant, 'locations', 'Room 2').parentId).toBe(
+    named(plant, 'locations', 'Block A').id,
+  );
+  expect(named(plant, 'assets', 'Fan')).toMatchObject({
+    departmentId: plant.departmentId,
+    locationId: plant.locationId,
+  });
+  expect(
+    plant.all('transfers').find(entry => entry.assetTag === 'D'),
+  ).toMatchObject({
+    seq: 1,
+    kind: 'registered',
+    toDeptName: 'General',
+    toLocationName: 'Main site',
+    userId: plant.admin.id,
+  });
+  const coded = [...plant.all('assets'), ...plant.all('locations')];
+  expect(new Set(coded.flatMap(({ id, qrCode }) => [id, qrCode])).size).toBe(
+    2 * coded.length,
+  );
+});
+
+test('carrying on after a lost answer adds nothing twice', async () => {
+  const plant = await memoryPlant();
+  const { batch } = await reviewOf('assets', assetRegister(450));
+  const send = importerFor(plant);
+  const cutOff = await sendImport(batch, {
+    async send(part) {
+      const answer = await send(part);
+      return part.rows[0] === batch.rows[0]
+        ? answer
+        : refused('common.timeout');
+    },
+  });
+  expect(cutOff).toMatchObject({
+    progress: { sent: 200 },
+    refusal: { code: 'common.timeout' },
+  });
+
+  const { progress } = await sendImport(batch, { send, from: cutOff.progress });
+  expect(progress).toEqual({
+    sent: 450,
+    created: 250,
+    updated: 0,
+    unchanged: 200,
+    refused: [],
+  });
+  expect(
+    ['assets', 'transfers', 'departments', 'locations'].map(
+      kind => plant.all(kind).length,
+    ),
+  ).toEqual([451, 451, 6, 34]);
+});
+
+test('an update changes the details that the file gives, and never where an asset is', async () => {
+  const plant = await memoryPlant();
+  const before = await plant.read('assets', plant.assetId);
+  const file =
+    'Tag,Name,Category,Department,Location,Status\np-7,Syringe pump,,Ward B,Room 12,Retired';
+
+  expect(await importInto(plant, 'assets', file)).toMatchObject({
+    unchanged: 1,
+  });
+  expect(await plant.read('assets', plant.assetId)).toEqual(before);
+
+  const { updated, review } = await importInto(plant, 'assets', file, {
+    update: true,
+  });
+  expect(updated).toBe(1);
+  expect(review.remarks).toEqual([
+    'Row 2, Department: The asset stays where it is. To put it in “Ward B”, transfer or move it.',
+    expect.stringContaining('Row 2, Location: The asset stays'),
+    expect.stringContaining('Row 2, Status: The asset keeps its status'),
+  ]);
+  expect(await plant.read('assets', plant.assetId)).toEqual({
+    ...before,
+    name: 'Syringe pump',
+    rev: before.rev + 1,
+  });
+  expect([...plant.all('transfers'), ...plant.all('departments')]).toHaveLength(
+    2,
+  );
+});
+
+test('quantities go through the ledger, and a repeat books nothing', async () => {
+  const plant = await memoryPlant();
+  const options = { as: plant.storekeeper, update: true };
+  await importInto(plant, 'stock', 'SKU,Name,Qty,Cost\nS-1,Seal,5,10', options);
+  const { review } = await importInto(
+    plant,
+    'stock',
+    'SKU,Qty\ns-1,3.5',
+    options,
+  );
+  await importerFor(plant)(review.batch);
+
+  expect(plant.all('stockItems')).toMatchObject([
+    { sku: 'S-1', name: 'Seal', unit: 'pcs', onHand: 3500, unitCost: 1000 },
+  ]);
+  expect(plant.all('stockMoves')).toMatchObject([
+    { qty: 5000 },
+    { kind: 'count', qty: -1500, balance: 3500 },
+  ]);
+});
+
+test('a row that the server refuses leaves nothing behind and stops no other', async () => {
+  const plant = await memoryPlant();
+  await plant.admin.does('asset.sticker', {
+    assetId: plant.assetId,
+    code: 'OLD-1',
+  });
+  const { batch } = await reviewOf(
+    'assets',
+    'Tag,Name,Department,Sticker\nA,Fan,Roof,OLD-1\nB,Lift,ICU,OLD-2',
+  );
+
+  expect((await importerFor(plant)(batch)).value).toMatchObject({
+    created: 1,
+    refused: [{ line: 2, refusal: { code: 'assets.stickerTaken' } }],
+  });
+  expect(plant.all('assets').map(({ tag }) => tag)).toEqual(['P-7', 'B']);
+  expect(plant.all('departments')).toHaveLength(1);
+});
+
+test('the review names what the company’s own records rule out', async () => {
+  const plant = await memoryPlant();
+  await importInto(
+    plant,
+    'assets',
+    'Tag,Name,Location,Sticker\nA,Fan,East > Roof,OLD-1\nB,Fan,West > Roof,\nC,Fan,West > Attic,',
+  );
+  await plant.admin.does('location.archive', {
+    locationId: plant.locationId,
+    archived: true,
+  });
+  const { fresh, problems } = await reviewOf(
+    'assets',
+    'Tag,Name,Location,Sticker\nD,Fan,Roof,\nE,Fan,attic,\nF,Fan,Bay 3,\nG,Fan,Cellar,\nH,Fan,West,old-1',
+    { holdings: { ...holdingsOf(plant, 'assets'), mayAddPlaces: false } },
+  );
+  expect(fresh).toMatchObject([{ path: ['West', 'Attic'] }]);
+  expect(problems).toEqual([
+    expect.stringContaining(
+      'Row 2, Location: Several locations are called “Roof”',
+    ),
+    expect.stringContaining('Row 4, Location: “Bay 3” is archived'),
+    expect.stringContaining('Row 5, Location: “Cellar” does not exist'),
+    'Row 6, Sticker: “old-1” is already on another asset.',
+  ]);
+});
+
+test('an import can do no more than its user’s profile', async () => {
+  const plant = await memoryPlant();
+  const { batch } = await reviewOf(
+    'assets',
+    'Tag,Name,Department,Location\nA,Fan,ICU,Bay 3\nB,Lift,Stores,Bay 3',
+  );
+
+  await expect(importerFor(plant, plant.storekeeper)(batch)).rejects.toThrow(
+    'common.notAllowed',
+  );
+  expect((await importerFor(plant, plant.planner)(batch)).value).toMatchObject({
+    created: 1,
+    refused: [{ line: 3, refusal: { code: 'exchange.mayNotAddPlace' } }],
+  });
+});
+
+test.each(['assets', 'stock'])(
+  'every column of the %s template is recognised',
+  async kind => {
+    const [header] = templateTable(kind);
+    const { value } = await openContent(kind, csvBytes([header, ['A']]));
+    expect(Object.values(value.likeliest.columns)).toEqual(
+      header.map((_, at) => at),
+    );
+  },
+);
+
+describe('an export imports back unchanged', () => {
+  const text = fc
+    .string({
+      unit: fc.constantFrom(...'=+-@\'",; 0aÉ泵'),
+      minLength: 1,
+      maxLength: 8,
+    })
+    .filter(value => value.trim() !== '');
+  const several = (key, fields) =>
+    fc.uniqueArray(fc.record({ [key]: text, name: text, ...fields }), {
+      minLength: 1,
+      maxLength: 5,
+      selector: record => record[key].trim().toLowerCase(),
+    });
+  const runs = { seed: 8, numRuns: 25 };
+
+  async function expectRoundTrip(plant, kind, exportOf) {
+    const file = csvBytes(exportOf(plant));
+    const home = await reviewOf(kind, file, {
+      holdings: holdingsOf(plant, kind),
+    });
+    expect([
+      home.batch.rows,
+      home.problems,
+      home.remarks,
+      home.questions,
+    ]).toEqual([[], [], [], {}]);
+
+    const elsewhere = await memoryPlant();
+    await importInto(elsewhere, kind, file);
+    const withoutCodes = rows => rows.map(row => row.slice(0, 11));
+    expect(withoutCodes(exportOf(elsewhere))).toEqual(
+      withoutCodes(exportOf(plant)),
+    );
+  }
+
+  test('for assets', () =>
+    fc.assert(
+      fc.asyncProperty(
+        several('tag', {
+          serial: text,
+          installDate: fc.constantFrom(null, '2021-03-04'),
+          downtimeCostPerHour: fc.nat(),
+          retired: fc.boolean(),
+        }),
+        text,
+        async (assets, room) => {
+          const plant = await memoryPlant();
+          const { admin, departmentId } = plant;
+          const locationId = newId();
+          await admin.does('location.create', {
+            locationId,
+            name: room,
+            parentId: plant.locationId,
+          });
+          for (const { retired, ...fields } of assets) {
+            const assetId = newId();
+            await admin.does('asset.create', {
+              ...fields,
+              assetId,
+              departmentId,
+              locationId,
+            });
+            if (retired)
+              await admin.does('asset.retire', { assetId, reason: 'Worn out' });
+          }
+          await expectRoundTrip(plant, 'assets', from =>
+            assetTable(from.all('assets'), holdingsOf(from, 'assets'), format),
+          );
+        },
+      ),
+      runs,
+    ));
+
+  test('for stock', () =>
+    fc.assert(
+      fc.asyncProperty(
+        several('sku', {
+          unit: text,
+          onHand: fc.nat(999_999),
+          minLevel: fc.nat(9999),
+          unitCost: fc.nat(999_999),
+        }),
+        async items => {
+          const plant = await memoryPlant();
+          for (const item of items)
+            await plant.admin.does('stock.create', {
+              ...item,
+              itemId: newId(),
+            });
+          await expectRoundTrip(plant, 'stock', from =>
+            stockTable(from.all('stockItems'), format),
+          );
+        },
+      ),
+      runs,
+    ));
+});
