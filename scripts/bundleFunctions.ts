@@ -10,7 +10,7 @@ const INSTALLED_BY_FIREBASE = ['firebase-admin', 'firebase-functions'] as const;
 export async function bundleFunctions(
   folder: string,
   region: string,
-  watch = false,
+  { watch = false, entry = 'functions/src/index.ts' } = {},
 ) {
   writeJson(path.join(folder, 'package.json'), {
     name: 'wrenchwell-functions',
@@ -22,7 +22,7 @@ export async function bundleFunctions(
     ),
   });
   const options: BuildOptions = {
-    entryPoints: [path.join(root, 'functions/src/index.ts')],
+    entryPoints: [path.join(root, entry)],
     outfile: path.join(folder, 'index.js'),
     bundle: true,
     platform: 'node',

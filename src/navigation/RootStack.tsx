@@ -1,5 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useNavigationState, useRoute } from '@react-navigation/native';
+import {
+  useNavigationState,
+  usePreventRemoveContext,
+  useRoute,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { t } from '@i18n/translate';
@@ -13,16 +17,16 @@ const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 const NO_HEADER = { headerShown: false };
 
-/** A day at the desk piles up hundreds of screens. Only the latest few keep their state and listeners. */
+/** A day at the desk piles up hundreds of screens. Only the latest few, and forms with unsaved typing, stay mounted. */
 const SCREENS_KEPT = 4;
 
 function WhileRecent({ children }: { children: ReactNode }) {
   const { key } = useRoute();
-  return useNavigationState(({ routes }) =>
+  const old = useNavigationState(({ routes }) =>
     routes.slice(0, -SCREENS_KEPT).some(route => route.key === key),
-  )
-    ? null
-    : children;
+  );
+  const unsaved = usePreventRemoveContext().preventedRoutes[key]?.preventRemove;
+  return old && !unsaved ? null : children;
 }
 
 function Tabs({ routes }: { routes: NamedRoute[] }) {

@@ -38,7 +38,7 @@ async function serveRelease() {
  */
 export async function withStack(
   words: string[],
-  { browser }: { browser: boolean },
+  { browser, functions }: { browser: boolean; functions?: string },
   work: (otherWords: string[]) => Promise<unknown>,
 ) {
   for (const signal of ['SIGINT', 'SIGTERM'])
@@ -51,7 +51,7 @@ export async function withStack(
     ...(attached
       ? []
       : [
-          startEmulators({ name: 'test' }),
+          startEmulators({ name: 'test', functions }),
           startMediaServer(addresses().ports.media, outPath('test/media')),
         ]),
     ...(browser ? [serveRelease()] : []),

@@ -25,6 +25,8 @@ interface Options {
   dataFolder?: string;
   /** Follow edits to the functions and the rules. */
   watch?: boolean;
+  /** Another entry point for the functions. */
+  functions?: string;
 }
 
 export const emulatorLog = (name: string) => outPath(name, 'emulators.log');
@@ -33,11 +35,14 @@ export const writeLocalSettings = (name: string) =>
   writeJson(outPath('settings', `${name}.json`), localSettings());
 
 /** The CLI refuses rules outside the folder of its firebase.json, so everything is laid out in one. */
-async function layOut(folder: string, watch: boolean) {
+async function layOut(folder: string, { watch, functions }: Options) {
   const { web, preview, media, websocket, ...ports } = addresses().ports;
   for (const port of [websocket, ...Object.values(ports)])
     await requireFreePort(port);
-  await bundleFunctions(path.join(folder, 'functions'), REGION, watch);
+  await bundleFunctions(path.join(folder, 'functions'), REGION, {
+    watch,
+    entry: functions,
+  });
   const modules = path.join(folder, 'functions/node_modules');
   if (!existsSync(modules))
     symlinkSync(path.join(root, 'node_modules'), modules, 'junction');
@@ -83,18 +88,15 @@ async function layOut(folder: string, watch: boolean) {
 }
 
 /** Starts Auth, Firestore and Functions on loopback, and gives the function that stops them. */
-export async function startEmulators({
-  name,
-  dataFolder,
-  watch = false,
-}: Options) {
+export async function startEmulators(options: Options) {
+  const { name, dataFolder } = options;
   if (!which.sync('java', { nothrow: true }))
     throw new Error(
       'The Firestore emulator needs Java 17 or later on the PATH.',
     );
 
   const folder = outPath(name);
-  await layOut(folder, watch);
+  await layOut(folder, options);
 
   const cli: [string, ...string[]] = which.sync('firebase', { nothrow: true })
     ? ['firebase']

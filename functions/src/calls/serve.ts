@@ -24,6 +24,7 @@ import {
 } from '@models/changes/refusal';
 import { readRecords } from '../data/database';
 import { metered } from '../data/usage';
+import { keepPace } from './pace';
 
 export interface Caller {
   userId: string;
@@ -78,6 +79,7 @@ export function serve(handlers: { [Name in CallName]?: Handler<Name> }) {
       now: Date.now(),
     };
     try {
+      await keepPace(auth.uid);
       const { name, input } = checkedInput(envelope, data);
       if (!Object.hasOwn(handlers, name)) refuse('common.unknownCommand');
       const call: Call = calls[name as CallName];

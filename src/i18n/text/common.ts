@@ -109,6 +109,7 @@ export const commonText = {
     notFound: 'Something that this needs no longer exists.',
     invalid: 'Some of what was entered is not valid.',
     tooLarge: 'This is too large to save in one go.',
+    tooFast: 'That was too many requests at once. Try again in a minute.',
     unknownCommand: 'The server does not know this action. Update the app.',
     idTaken: 'This has already been saved.',
     conflict: 'Changed by someone else',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idField, limits } from '../core/fields';
-import { MINUTE } from '../core/time';
+import { DAY, MINUTE } from '../core/time';
 import type { Filed } from '../records';
 import type { Refusal } from './refusal';
 
@@ -44,6 +44,9 @@ export type Outcome = { id: string } & (
 /** A smaller gap between the clocks cannot be told from time spent on the network. */
 const CLOCK_TOLERANCE = MINUTE / 2;
 
+/** Anything older was stamped by a clock that had been reset, and has since been put right. */
+const LONGEST_OFFLINE = 365 * DAY;
+
 export function correctedTime(
   deviceAt: number,
   deviceNow: number,
@@ -52,5 +55,7 @@ export function correctedTime(
   const offset = serverNow - deviceNow;
   const corrected =
     Math.abs(offset) > CLOCK_TOLERANCE ? deviceAt + offset : deviceAt;
-  return Math.min(corrected, serverNow);
+  return serverNow - corrected > LONGEST_OFFLINE
+    ? serverNow
+    : Math.min(corrected, serverNow);
 }

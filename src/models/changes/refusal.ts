@@ -16,6 +16,7 @@ export type CommonRefusal =
   | 'notFound'
   | 'invalid'
   | 'tooLarge'
+  | 'tooFast'
   | 'unknownCommand'
   | 'idTaken'
   | 'conflict'

@@ -6,6 +6,7 @@ export const limits = {
   text: 5000,
   steps: 100,
   laborEntries: 500,
+  callsPerMinute: 600,
   changesPerCall: 25,
   changeCharacters: 200_000,
   money: 1e12,

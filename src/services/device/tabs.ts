@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import type { JoinTabs } from './ports';
+import type { AskBeforeClosing, JoinTabs } from './ports';
 
 export const joinTabs: JoinTabs = () => {
   const turn = new Mutex();
@@ -9,3 +9,5 @@ export const joinTabs: JoinTabs = () => {
     close() {},
   };
 };
+
+export const askBeforeClosing: AskBeforeClosing = () => () => {};
