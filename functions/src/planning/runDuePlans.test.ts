@@ -5,6 +5,7 @@ import { answer, sortOrder } from '@models/queries/query';
 import { memoryDatabase } from '../../../test/kit/memoryDatabase';
 import { foundPlant, ZONE } from '../../../test/kit/plant';
 import { june, memoryPlant, staff } from '../../../test/kit/staffedPlant';
+import { weeklyPlan } from '../../../test/kit/weeklyPlan';
 import { runDuePlans } from './runDuePlans';
 
 const runAt = ({ transact, all }, at, report = jest.fn()) =>
@@ -22,19 +23,6 @@ const runAt = ({ transact, all }, at, report = jest.fn()) =>
         ),
       ),
   });
-
-async function weeklyPlan(plant, key = 'plan', fields = {}) {
-  const planId = plant.id(key);
-  await plant.planner.does('plan.create', {
-    planId,
-    assetIds: [plant.assetId],
-    title: 'Check the seals',
-    intervalDays: 7,
-    nextDue: '2027-06-01',
-    ...fields,
-  });
-  return planId;
-}
 
 async function closeOpenOrders(plant) {
   for (const { id: orderId } of plant.all('orders').filter(one => one.open)) {

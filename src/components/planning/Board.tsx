@@ -7,8 +7,9 @@ import {
   type ReactElement,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { longDay } from '@i18n/planningWords';
 import type { Lane } from '@models/planning/lanes';
-import { corner, elevation, palette } from '@ui';
+import { corner, elevation, palette, space, Text } from '@ui';
 import {
   laneLook,
   useArrangement,
@@ -75,7 +76,19 @@ export function Board({
   return (
     <View style={styles.board}>
       <View style={[laneLook.sideBySide, { maxWidth: rowWidth }]}>
-        {wide && <View style={laneLook.sideHead} />}
+        {wide &&
+          (shownDay ? (
+            <Text
+              role="heading"
+              aria-level={2}
+              kind="heading"
+              style={styles.dayTitle}
+            >
+              {longDay(shownDay)}
+            </Text>
+          ) : (
+            <View style={laneLook.sideHead} />
+          ))}
         <DayStrip
           days={days}
           shownDay={shownDay}
@@ -133,4 +146,6 @@ const styles = StyleSheet.create({
     ...elevation.card,
   },
   rows: { flex: 1 },
+  // Pushes the dates aside, so that they do not read as the heads of columns.
+  dayTitle: { width: '30%', alignSelf: 'center', paddingLeft: space.lg },
 });

@@ -28,6 +28,7 @@ import { Spotlight } from './drag/Spotlight';
 const TRAY: Spot = { kind: 'tray' };
 const SHOW_NEW_ORDERS = { disabled: true };
 const SHARE_OF_WINDOW = 0.3;
+const SHARE_WHEN_EMPTY = 0.08;
 const SLIDE = { duration: 200 };
 
 interface Props extends CardSetting {
@@ -103,12 +104,13 @@ export function SideTray(props: Props) {
 export function SlidingTray(props: Props) {
   const [open, setOpen] = useState(false);
   const dragging = useContext(CarriedId) !== null;
-  const full = Math.round(useWindowDimensions().height * SHARE_OF_WINDOW);
+  const count = props.orders.length;
+  const share = count > 0 ? SHARE_OF_WINDOW : SHARE_WHEN_EMPTY;
+  const full = Math.round(useWindowDimensions().height * share);
   const height = open && !dragging ? full : 0;
   const sliding = useAnimatedStyle(() => ({
     height: withTiming(height, SLIDE),
   }));
-  const count = props.orders.length;
 
   return (
     <View

@@ -39,8 +39,8 @@ export const laneLook = StyleSheet.create({
   lane: { borderTopWidth: 1, borderTopColor: palette.border },
   sideBySide: { flexDirection: 'row' },
   sideHead: {
-    width: 92,
-    padding: space.xs,
+    width: 96,
+    padding: space.sm,
     gap: space.xs,
     alignItems: 'center',
     justifyContent: 'center',

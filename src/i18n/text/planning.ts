@@ -27,6 +27,9 @@ export const planningText = {
     earlier: '{{count}} open orders are left in earlier weeks.',
     earlier_one: '1 open order is left in an earlier week.',
     showEarlier: 'Show',
+    noOrders:
+      'There is nothing to schedule. Approved requests and preventive orders arrive in the tray.',
+    noOrders_own: 'Orders show here once a planner gives them to you.',
     empty: {
       title: 'Nobody to schedule yet',
       body: 'Each person whose profile may work on orders gets a row here.',

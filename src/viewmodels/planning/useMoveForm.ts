@@ -3,12 +3,7 @@ import { loadChange } from '@i18n/planningWords';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import { isHandOver } from '@models/orders/scheduling';
-import {
-  isOverloaded,
-  sameShift,
-  shiftOf,
-  startOn,
-} from '@models/planning/board';
+import { isOverloaded, sameShift, shiftOf } from '@models/planning/board';
 import { useActions } from '../core/useActions';
 import { useCommandForm } from '../core/useCommandForm';
 import { useNavigate } from '../core/useNavigate';
@@ -33,13 +28,10 @@ export function useMoveForm({
   const navigate = useNavigate();
   const { may } = useActions();
 
-  const plannedDay = shiftOf(order, timeZone)?.day ?? today;
   const initial = {
     orderId: order.id,
     assigneeId: wish.assigneeId ?? order.assigneeId,
-    scheduledStart:
-      wish.scheduledStart ??
-      startOn(order, plannedDay < today ? today : plannedDay, timeZone),
+    scheduledStart: wish.scheduledStart ?? order.scheduledStart,
     reason: '',
   };
   const form = useCommandForm('order.schedule', {

@@ -3,6 +3,8 @@ import { useFormat } from '@i18n/useFormat';
 import { addDays, dayOf, startOfDay, type Day } from '@models/core/time';
 import {
   mondayOf,
+  shiftOf,
+  startOn,
   startsLeftBefore,
   trayOf,
   WEEK_DAYS,
@@ -63,10 +65,19 @@ export function useSchedule(cramped: boolean) {
       if (spot.kind === 'turn') turn(spot.weeks);
       if (spot.kind === 'day') setPicked(spot.day);
     },
-    select: order =>
-      movable && order.open
-        ? setTask({ order })
-        : navigate.to('Order', { orderId: order.id }),
+    select(order) {
+      if (!movable || !order.open)
+        return navigate.to('Order', { orderId: order.id });
+      const likely = shiftOf(order, timeZone)?.day ?? day;
+      setTask({
+        order,
+        scheduledStart: startOn(
+          order,
+          likely < today ? today : likely,
+          timeZone,
+        ),
+      });
+    },
   };
 
   return {
@@ -82,6 +93,7 @@ export function useSchedule(cramped: boolean) {
       onChange: setTyped,
     },
     tray: seesAll && tray,
+    hasOrders: orders.length > 0,
     /** Open work planned for an earlier week, which this one would hide. */
     earlier: left.length > 0 && {
       count: left.length,

@@ -94,6 +94,20 @@ export function ScheduleScreen() {
             style={desk ? styles.deskPage : styles.phonePage}
           >
             {!wide && finder}
+            {!schedule.hasOrders && (
+              <Note
+                tone="blue"
+                text={t('planning.board.noOrders', {
+                  context: tray ? undefined : 'own',
+                })}
+                action={
+                  navigate.mayOpen('NewOrder') && {
+                    label: t('orders.actions.create'),
+                    onPress: () => navigate.to('NewOrder'),
+                  }
+                }
+              />
+            )}
             {earlier && (
               <Note
                 tone="amber"

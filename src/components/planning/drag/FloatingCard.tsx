@@ -8,7 +8,7 @@ import { outlookTones } from './context';
 import type { Hand } from './useHand';
 
 const NARROWEST = 132;
-const WIDEST = 180;
+const WIDEST = 150;
 
 /** The order in the air, under a line on what letting go would do. */
 export function FloatingCard({
