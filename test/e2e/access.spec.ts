@@ -1,5 +1,6 @@
 import { newId } from '@services/device/ids';
 import { signIn, storedForOffline } from '../browser/visit';
+import { addresses } from '../emulators/addresses';
 import { tokenFor } from '../kit/accounts';
 import { followResetLink } from '../kit/mailbox';
 import {
@@ -88,11 +89,17 @@ test('an outside provider finishes their own order and sees nothing else, and ea
   await expect(menuOf(provider)).toHaveText([
     /Home/,
     /Orders/,
+    /Schedule/,
     /Notifications/,
     /Support/,
     /Sync/,
     /Provider/,
   ]);
+  await link(provider, 'Schedule').click();
+  await expect(
+    provider.getByRole('heading', { name: /schedule/i }).first(),
+  ).toBeVisible();
+  await expect(text(provider, /Seal is leaking|Ana M/)).toBeHidden();
   await link(provider, 'Orders').click();
   await button(provider, /Service the lift/).click();
   await expect(text(provider, 'Seal is leaking')).toBeHidden();
@@ -187,4 +194,30 @@ test('a wrong password keeps the form, a reset link replaces it, and so does the
   await button(page, 'Save').click();
   await expect(text(page, 'Password changed')).toBeVisible();
   expect(await tokenFor(email, password)).toBeTruthy();
+});
+
+test('a first load that cannot finish offers a way out, stale claims mend, and a member can leave', async ({
+  plant,
+  open,
+}) => {
+  // As if the function had died before it set the claims.
+  await plant.hire(plant.requester.name, 'manager');
+  const page = await open(null, { size: 'desk' });
+  await page.route(`${addresses().firestore}/**`, route => route.abort());
+  await signIn(page, plant.requester);
+  await expect(text(page, 'Still opening')).toBeVisible();
+  await button(page, 'Sign out').click();
+  await page.unrouteAll();
+
+  await signIn(page, plant.requester);
+  await expect(link(page, 'Dashboards')).toBeVisible();
+  await link(page, /account/i).click();
+  await button(page, /^Leave the company/).click();
+  await field(page, 'Password').fill(plant.requester.password);
+  await button(page, 'Leave for good').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  expect(await plant.read('users', plant.requester.id)).toMatchObject({
+    active: false,
+    left: true,
+  });
 });

@@ -45,7 +45,7 @@ shots([
     },
   },
   { name: 'admin-profiles', as, path: '/admin/profiles' },
-  { name: 'admin-profile', as, path: profile('technician') },
+  { name: 'admin-profile', as, path: profile('requester') },
   { name: 'admin-profile-root', as, path: profile('admin') },
   { name: 'admin-profile-new', as, path: '/admin/profiles/new' },
   {

@@ -24,14 +24,14 @@ export const adminText = {
     title: 'Set up {{company}}',
     progress: '{{done}} of {{all}} done',
     next: 'Continue',
-    import: 'Import',
+    import: 'Import assets',
     department: {
       title: 'Add a department',
-      hint: 'Who owns equipment, such as Production',
+      hint: 'Such as Production or Surgery',
     },
     location: {
       title: 'Add a location',
-      hint: 'Where it stands, such as Boiler room',
+      hint: 'Such as Boiler room or Line 2',
     },
     asset: {
       title: 'Add an asset',
@@ -48,11 +48,10 @@ export const adminText = {
     hint: 'These apply to everyone in it.',
     name: 'Company name',
     timeZone: 'Time zone',
-    timeZoneHint: 'Decides when each day starts, for deadlines and plans',
+    timeZoneHint: 'Decides when each day starts and ends',
     currency: 'Currency',
     laborRate: 'Labor rate per hour',
-    laborRateHint:
-      'What an hour of work adds to an order’s cost. It is not pay.',
+    laborRateHint: 'For costing orders. It is not anyone’s pay.',
     saved: 'Company settings saved',
     relabel: {
       title: 'Nothing is converted',
@@ -101,8 +100,7 @@ export const adminText = {
       'They get a password reset e-mail, choose a password, sign in and accept. Tell them to expect it.',
     wayHint_login: 'You get a login and a one-time password to hand over.',
     departments: 'Departments',
-    departmentsHint:
-      'Decides which alerts reach them, and presets their filters',
+    departmentsHint: 'Decides which alerts reach them',
     rate: 'Own labor rate per hour',
     rateHint:
       'Leave empty to use the company’s {{rate}}. Past work keeps its rate.',
@@ -130,7 +128,7 @@ export const adminText = {
     renewTitle: 'Issue a new password for {{name}}?',
     renewBody: 'Their present password stops working, and they are signed out.',
     title: 'Login for {{name}}',
-    body: 'Hand these over now: the password is not shown again. They choose their own when they first sign in.',
+    body: 'Hand these over now: the password is not shown again. They then choose their own.',
     email: 'Login, typed as the e-mail',
     password: 'One-time password',
     copy: 'Copy',
@@ -142,7 +140,7 @@ export const adminText = {
   profiles: {
     one: 'Profile',
     add: 'New profile',
-    intro: 'A profile can never do more than the one above it.',
+    intro: 'A profile can never do more than its parent.',
     users_zero: 'No users',
     users_one: '1 user',
     users: '{{count}} users',
@@ -159,9 +157,9 @@ export const adminText = {
     neededBy: 'Needed for {{count}} others, which turn off with it',
     saved: '{{name}} was saved',
     losses: {
-      title_one: 'Take this from 1 profile?',
-      title: 'Take this from {{count}} profiles?',
-      body: 'It takes effect at once. Giving it back later restores it only to the profile that you edit.',
+      title_one: '1 profile loses permissions',
+      title: '{{count}} profiles lose permissions',
+      body: 'This takes effect at once. Giving them back later restores them only to the profile that you edit.',
       releases:
         'Their scheduled orders go back to the tray, and running ones are paused.',
       confirm: 'Take away and save',

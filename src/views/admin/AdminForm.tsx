@@ -8,11 +8,13 @@ interface Props {
   form: { problem: string | null; submit(): unknown };
   /** In place of a plain Save. */
   submit?: Partial<Action>;
+  /** Beside it. */
+  other?: Action | false;
   children: ReactNode;
 }
 
 /** A form that the server must answer, so it says before the typing when there is no connection. */
-export function AdminForm({ title, form, submit, children }: Props) {
+export function AdminForm({ title, form, submit, other, children }: Props) {
   const online = useOnline();
   return (
     <Screen
@@ -20,6 +22,7 @@ export function AdminForm({ title, form, submit, children }: Props) {
       width="form"
       problem={form.problem}
       actions={[
+        other,
         {
           label: t('common.save'),
           icon: 'confirm',

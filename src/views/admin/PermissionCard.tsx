@@ -37,7 +37,7 @@ export function PermissionCard({ group: { area, rows }, onToggle }: Props) {
       title={t(`admin.areas.${area}`)}
       hint={t('admin.profiles.held', { held, all: rows.length })}
     >
-      <Column gap="hair">
+      <Column gap="xs">
         {rows.map(({ permission, label, on, lock, hint }) =>
           onToggle && lock ? (
             <Row key={permission} accessible gap="md" style={styles.locked}>

@@ -3,7 +3,7 @@ import { dotted } from '@i18n/format';
 import { t } from '@i18n/translate';
 import type { User } from '@models/admin/records';
 import {
-  ButtonRow,
+  Button,
   ChipsField,
   Empty,
   FormCard,
@@ -84,7 +84,17 @@ function UserEditor({ user }: { user: User }) {
     );
   }
   return (
-    <AdminForm title={t('admin.users.one')} form={form}>
+    <AdminForm
+      title={t('admin.users.one')}
+      form={form}
+      other={
+        deactivate && {
+          label: t('admin.users.deactivate'),
+          icon: 'deactivate',
+          onPress: deactivate,
+        }
+      }
+    >
       {!user.active && (
         <Note
           tone="amber"
@@ -107,22 +117,14 @@ function UserEditor({ user }: { user: User }) {
         />
         <PostFields form={form} isSelf={editor.isSelf} />
       </FormCard>
-      <ButtonRow
-        actions={[
-          renewPassword && {
-            label: t('admin.login.renew'),
-            icon: 'key',
-            kind: 'soft',
-            onPress: renewPassword,
-          },
-          deactivate && {
-            label: t('admin.users.deactivate'),
-            icon: 'deactivate',
-            kind: 'soft',
-            onPress: deactivate,
-          },
-        ]}
-      />
+      {renewPassword && (
+        <Button
+          kind="soft"
+          icon="key"
+          label={t('admin.login.renew')}
+          onPress={renewPassword}
+        />
+      )}
       {issued && <LoginDialog login={issued} onDone={editor.forgetIssued} />}
     </AdminForm>
   );

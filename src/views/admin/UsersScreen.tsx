@@ -13,12 +13,14 @@ import {
   Row,
   Screen,
   SearchBox,
+  useDesk,
   type Tool,
 } from '@ui';
 import { useUsers } from '@viewmodels/admin/useUsers';
 
 export function UsersScreen() {
   const { view, invitation, ...users } = useUsers();
+  const showsEmail = useDesk() || view === 'invited';
   const add: Tool = {
     label: t('admin.users.add'),
     icon: 'invite',
@@ -67,7 +69,7 @@ export function UsersScreen() {
             <ListRow
               lead={<Avatar name={label} size={42} />}
               title={label}
-              detail={dotted(profileName, email)}
+              detail={dotted(profileName, showsEmail && email)}
               aside={<UserBadge mark={mark} />}
               onPress={open}
             />
