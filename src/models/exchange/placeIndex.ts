@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { lineOf } from '../assets/locationTree';
 import type { Department, Location } from '../assets/records';
 import { comparable } from '../changes/uniqueKeys';
@@ -19,6 +20,10 @@ const namesIn = (text: string) =>
 export const placeKey = (text: string) =>
   comparable(pathText(namesIn(tidy(text))));
 
+/** "Utilities." and "UTILITIES" are one department. */
+const looseKey = (name: string) =>
+  placeKey(name.normalize('NFKC')).replace(/[.\s]/g, '');
+
 export const namesDownTo = (locations: Locations, id: string) =>
   lineOf(locations, id).map(place => place.name);
 
@@ -37,9 +42,17 @@ export function placeIndex(
   departments: readonly Department[],
   locations: Locations,
 ) {
-  const departmentsByName = new Map(
-    departments.map(department => [placeKey(department.name), department]),
-  );
+  const departmentsBy = (keyOf: (name: string) => string) =>
+    new Map(
+      departments.map(department => [keyOf(department.name), department]),
+    );
+  const [byName, byLooseName] = [
+    departmentsBy(placeKey),
+    departmentsBy(looseKey),
+  ];
+  const firstSpelling = memoize((name: string) => name, {
+    getCacheKey: looseKey,
+  });
   const byPath = new Map<string, { path: string[]; archived: boolean }>();
   const byEnding = new Map<string, string[] | 'several'>();
   for (const { id, archived } of Object.values(locations)) {
@@ -52,11 +65,11 @@ export function placeIndex(
 
   return {
     department(text: string): CellReading<FoundPlace> {
-      const known = departmentsByName.get(placeKey(text));
+      const known =
+        byName.get(placeKey(text)) ?? byLooseName.get(looseKey(text));
       if (known?.archived) return { cause: 'archivedPlace' };
-      return {
-        value: { path: [known?.name ?? text], missing: known ? [] : [text] },
-      };
+      const name = known?.name ?? firstSpelling(text);
+      return { value: { path: [name], missing: known ? [] : [name] } };
     },
 
     location(text: string): CellReading<FoundPlace> {

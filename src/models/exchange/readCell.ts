@@ -27,7 +27,10 @@ function readValue(
     case 'money':
       return readNumber(cell, moneyDigits, decimalMark);
     case 'quantity':
-      return readNumber(cell, QUANTITY_DECIMALS, decimalMark);
+      // In "2 DOZ" the letters are no currency to pass over.
+      return /\p{L}{2}/u.test(text)
+        ? { cause: 'notNumber' }
+        : readNumber(cell, QUANTITY_DECIMALS, decimalMark);
     case 'lifecycle':
       return { value: RETIRED.test(text) ? 'retired' : 'active' };
     case 'code':

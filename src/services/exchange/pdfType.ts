@@ -38,8 +38,8 @@ async function embedFace(pdf: PDFDocument, name: string, file: Uint8Array) {
     let used = 0;
     for (const letter of lettersOf(text.trim())) {
       const width = letterWidth(letter) * size;
-      if (line && letter !== ' ' && used + width > room) {
-        const cut = line.lastIndexOf(' ') + 1 || line.length;
+      while (line && letter !== ' ' && used + width > room) {
+        const cut = line.search(/[ /-][^ /-]*$/) + 1 || line.length;
         lines.push(line.slice(0, cut).trimEnd());
         line = line.slice(cut);
         used = widthOf(line, size);
@@ -52,13 +52,13 @@ async function embedFace(pdf: PDFDocument, name: string, file: Uint8Array) {
 
   return {
     widthOf,
-    /** Breaks at spaces, and inside a word too long for a line. What does not fit in `most` lines ends in "…". */
+    /** Breaks after a space, hyphen or slash, and inside a word too long for a line. What does not fit in `most` lines ends in "…". */
     wrap(text: string, size: number, room: number, most = Infinity) {
       const lines = text
         .split('\n')
         .flatMap(paragraph => wrapParagraph(paragraph, size, room));
       if (lines.length <= most || most < 1) return lines.slice(0, most);
-      let last = lines.slice(most - 1, most + 1).join(' ');
+      let last = lines[most - 1] ?? '';
       while (last && widthOf(`${last}…`, size) > room) last = last.slice(0, -1);
       return [...lines.slice(0, most - 1), `${last.trimEnd()}…`];
     },

@@ -43,7 +43,7 @@ test('new assets get their places, a first log entry and a code each', async () 
   const { created, review } = await importInto(
     plant,
     'assets',
-    'Tag,Name,Department,Location\nA,Fan,icu,BAY 3\nB,Lift,Stores,Block A > Room 1\nC,Hoist,STORES,Block A > Room 2\nD,Van,,',
+    'Tag,Name,Department,Location\nA,Fan,icu,BAY 3\nB,Lift,Stores,Block A > Room 1\nC,Hoist,STORES.,Block A > Room 2\nD,Van,,',
   );
 
   expect(created).toBe(4);

@@ -207,6 +207,12 @@ describe('numbers', () => {
     });
   });
 
+  test('a quantity with a unit beside it is reported, and not taken as pieces', async () => {
+    expect(
+      (await reviewOf('stock', 'SKU,Name,Qty\nA,Bolt,2 DOZ')).problems,
+    ).toEqual(['Row 2, Qty: “2 DOZ” is not a number.']);
+  });
+
   test('where nothing shows the decimal mark, the user is asked', async () => {
     expect(await costs(['1,250', '40'])).toMatchObject({
       values: [{ unitCost: 4000 }],
