@@ -24,6 +24,10 @@ const sourceIcons: Record<Source['kind'], Glyph> = {
   guide: 'guide',
 };
 
+export const DangerNote = ({ text }: { text: ChatMessage['warning'] }) => (
+  <Note icon="danger" title={t('assistant.safetyFirst')} text={text} />
+);
+
 interface Props {
   message: ChatMessage;
   onOpen(source: Source): unknown;
@@ -33,7 +37,7 @@ export function ReplyBubble({ message, onOpen }: Props) {
   const { text, warning, intent, sources = [] } = message;
   return (
     <>
-      <Note icon="danger" title={t('assistant.safetyFirst')} text={warning} />
+      <DangerNote text={warning} />
       <Bubble
         text={text}
         lead={
@@ -56,14 +60,16 @@ export function ReplyBubble({ message, onOpen }: Props) {
                 style={styles.source}
               >
                 <Icon name={sourceIcons[source.kind]} size={18} />
-                <Text
-                  kind="strong"
-                  color={palette.accent}
-                  lines={1}
-                  style={styles.label}
-                >
-                  {source.label}
-                </Text>
+                <Column gap="none" style={styles.label}>
+                  <Text kind="strong" color={palette.accent} lines={1}>
+                    {source.label}
+                  </Text>
+                  {source.detail ? (
+                    <Text kind="caption" lines={2}>
+                      {source.detail}
+                    </Text>
+                  ) : null}
+                </Column>
                 <Icon name="next" size={18} color={palette.muted} />
               </Touch>
             ))}
@@ -81,6 +87,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
+    paddingVertical: space.xs,
     borderTopWidth: 1,
     borderTopColor: palette.border,
   },

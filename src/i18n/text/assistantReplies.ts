@@ -101,11 +101,11 @@ export const agentText = {
     noMatch: 'I found no such item in stock. Try its name or SKU.',
   },
   repairs: {
-    similar: 'Similar repairs on {{asset}}:',
-    latest: 'The latest repairs on {{asset}}:',
-    elsewhere: 'Similar repairs in your company:',
+    similar: 'The closest past repair on {{site}} is {{order}}:',
+    latest: 'The latest repair on {{site}} was {{order}}, {{title}}:',
+    elsewhere: 'The closest past repair is {{order}}, on {{site}}:',
     none: 'I found no past repair like this.',
-    line: '{{order}} {{title}} ({{when}}): {{notes}}',
+
     parts: 'Parts: {{parts}}.',
     bring: 'Earlier repairs used: {{parts}}.',
     noParts: 'No parts are recorded on similar repairs, so I cannot say.',

@@ -27,6 +27,7 @@ export interface Source {
   kind: 'order' | 'request' | 'asset' | 'item' | 'plan' | 'guide';
   id: string;
   label: string;
+  detail?: string;
 }
 
 export type Intent = 'report' | 'question' | 'other';

@@ -116,7 +116,8 @@ export function useChat({ orderId, assetId }: Routes['Assistant']) {
     const shows = draft && !shown.has(draft.requestId) && !draft.discarded;
     if (draft) shown.add(draft.requestId);
     return {
-      message,
+      // The latest warning is pinned above the thread, where it cannot scroll away.
+      message: message === last ? { ...message, warning: null } : message,
       draft: shows ? { ...draft, ...picks[message.id] } : null,
     };
   });
@@ -129,6 +130,7 @@ export function useChat({ orderId, assetId }: Routes['Assistant']) {
     subject,
     messages: messages.reverse(),
     lastId: sending?.messageId ?? last?.id,
+    warning: last?.warning,
     followUp: prompt?.followUp,
     replies: prompt?.replies?.length ? prompt.replies : opening ? starters : [],
     sending: sending && {

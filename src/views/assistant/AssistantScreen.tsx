@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { ReplyBubble } from '@components/assistant/ReplyBubble';
+import { DangerNote, ReplyBubble } from '@components/assistant/ReplyBubble';
 import { t } from '@i18n/translate';
 import type { Routes } from '@navigation/params';
 import {
@@ -34,6 +34,7 @@ export function AssistantScreen(about: Routes['Assistant']) {
           </Row>
         )
       }
+      controls={chat.warning && <DangerNote text={chat.warning} />}
       foot={
         <>
           {offline && (

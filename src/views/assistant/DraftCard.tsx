@@ -131,7 +131,13 @@ export function DraftCard(props: DraftProps) {
         />
       )}
       {finding === 'scan' && (
-        <CodeScanner onFound={pick} onClose={stopFinding} />
+        <CodeScanner
+          onFound={found => {
+            pick(found);
+            stopFinding();
+          }}
+          onClose={stopFinding}
+        />
       )}
     </>
   );

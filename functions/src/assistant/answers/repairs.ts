@@ -9,7 +9,7 @@ import type { Profile } from '../register/register';
 import { paragraphs, sentences, type Outcome, type Turn } from '../turn';
 import { notYours } from './assetFacts';
 import { similarRepairs } from './similarRepairs';
-import { assetLabel, naming, orderSource } from './sources';
+import { naming, orderSource } from './sources';
 import { stockOf } from './stock';
 
 const NOTES_QUOTED = { length: 240, separator: ' ', omission: '…' };
@@ -28,12 +28,24 @@ const partList = ({ format }: Turn, orders: OrderSummary[]) =>
     )
     .join(', ');
 
+const endedOn = ({ format }: Turn, order: OrderSummary) =>
+  format.date(order.endedAt ?? order.createdAt);
+
 async function withStock(turn: Turn, text: string, orders: OrderSummary[]) {
   const ids = partsOf(orders).map(({ itemId }) => itemId);
   const stock = await stockOf(turn, ids);
+  const repairs = orders.map(order => {
+    const notes = truncate(order.notes, NOTES_QUOTED);
+    const detail = dotted(
+      order.assetTag,
+      endedOn(turn, order),
+      !text.includes(notes) && notes,
+    );
+    return { ...orderSource(order), detail };
+  });
   return {
     text: paragraphs(text, stock.text),
-    sources: [...orders.map(orderSource), ...stock.sources],
+    sources: [...repairs, ...stock.sources],
   };
 }
 
@@ -43,25 +55,18 @@ export async function pastRepairs(
 ): Promise<Outcome> {
   if (!readsAll(turn.actor, 'orderSummaries')) return notYours();
   const { kind, orders } = await similarRepairs(turn, asset);
-  if (orders.length === 0) return { text: t('assistant.says.repairs.none') };
-  const lines = orders.map(order => {
-    const parts = partList(turn, [order]);
-    return sentences(
-      t('assistant.says.repairs.line', {
-        ...naming(order),
-        when: dotted(
-          kind === 'elsewhere' && order.assetTag,
-          turn.format.date(order.endedAt ?? order.createdAt),
-        ),
-        notes: truncate(order.notes, NOTES_QUOTED),
-      }),
-      parts && t('assistant.says.repairs.parts', { parts }),
-    );
-  });
-  const heading = t(`assistant.says.repairs.${kind}`, {
-    asset: asset && assetLabel(asset),
-  });
-  return withStock(turn, paragraphs(heading, ...lines), orders);
+  const [best] = orders;
+  if (!best) return { text: t('assistant.says.repairs.none') };
+  const parts = partList(turn, [best]);
+  const text = sentences(
+    t(`assistant.says.repairs.${kind}`, {
+      ...naming(best),
+      site: best.assetTag ?? best.locationName,
+    }),
+    `“${truncate(best.notes, NOTES_QUOTED)}”`,
+    parts && t('assistant.says.repairs.parts', { parts }),
+  );
+  return withStock(turn, text, orders);
 }
 
 export async function whatToBring(

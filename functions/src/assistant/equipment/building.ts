@@ -5,12 +5,13 @@ export const buildingMachines: Record<string, KindNotes> = {
     names: 'aircon, airhandler, fan coil',
     called: 'climate control',
     signs: `regas, refrigerant, condenser, evaporator, thermostat, stuffy, too hot, too cold,
-      freezing, sweltering, heater, heating, blowing warm, blowing hot, not cold, vents, drier`,
+      freezing, sweltering, roasting, boiling in, hot in, cold in, heater, heating, blowing warm, blowing hot, not cold, vents, drier`,
     has: 'compressor, cabin',
   },
   elevator: {
-    names: 'elevator, passenger lift, goods lift, lift',
-    signs: 'between floors, call button, landing, levelling, freight',
+    names: 'elevator, lift',
+    signs: 'between floors, call button, landing, levelling',
+    has: 'car, cabin',
   },
   door: {
     names: 'door, gate, shutter',

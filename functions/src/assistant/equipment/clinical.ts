@@ -3,7 +3,7 @@ import type { KindNotes } from './kind';
 export const clinicalMachines: Record<string, KindNotes> = {
   infusion: {
     names: 'infusion pump, syringe pump, syringe driver, volumetric pump',
-    called: 'iv pump, iv, drip pump, drip machine, alaris, infusomat',
+    called: 'iv pump, iv, alaris, infusomat',
     signs: 'occlusion, air in line, bolus, giving set, medication, dose',
   },
   ventilator: {

@@ -15,13 +15,14 @@ export const vehicles: Record<string, KindNotes> = {
   },
   van: {
     names: 'van, car, pickup, ute, minibus, bus',
-    called: 'vehicle',
+    called: 'vehicle, ford, transit, sprinter, vivaro, ducato, crafter, hilux',
     signs: ROAD_SIGNS,
     has: VEHICLE_PARTS,
   },
   truck: {
     names: 'truck, lorry, tractor',
-    called: 'hgv, semi, rig, artic, wagon, vehicle',
+    called:
+      'hgv, semi, rig, artic, wagon, vehicle, volvo, scania, daf, kenworth',
     signs: `tachograph, adblue, fifth wheel, ${ROAD_SIGNS}`,
     has: VEHICLE_PARTS,
   },

@@ -2,7 +2,7 @@ import type { Intake } from '@models/assistant/records';
 import { clinicalMachines } from '../equipment/clinical';
 import { anyOf } from '../language/lists';
 import type { Finding } from '../matching/findAssets';
-import { hazardIn, withoutDenials } from '../reading/hazards';
+import { hazardIn, isUnsettling, withoutDenials } from '../reading/hazards';
 import { impliedPriority, statedPriority } from '../reading/urgency';
 import type { Profile, Register } from '../register/register';
 import type { Turn } from '../turn';
@@ -57,17 +57,20 @@ export function beginIntake(turn: Turn) {
   const riskDenied = withoutDenials(text) !== text;
   const treatsPatients = kindId in clinicalMachines && kindId !== 'bed';
 
+  const unsettling = !hazard && !riskDenied && isUnsettling(text);
+  const lacking = riskDenied ? 'urgency' : 'risk';
+
   const intake: Intake = {
     cardId: turn.replyId,
     hazard,
-    unknown: priority ? null : riskDenied ? 'urgency' : 'risk',
+    unknown: priority && !unsettling ? null : lacking,
     ruledOutIds: finding.clearedIds,
     draft: {
       ...siteFrom(finding, register, asset),
       requestId: turn.requestId,
       symptom: described ? symptomIn(said) : '',
       description: described || finding.namesEquipment ? said : '',
-      priority: priority ?? (treatsPatients ? 'high' : 'medium'),
+      priority: priority ?? (treatsPatients || unsettling ? 'high' : 'medium'),
       discarded: false,
     },
   };

@@ -1,4 +1,5 @@
 import type { Intake } from '@models/assistant/records';
+import { wordsOf } from '@models/core/words';
 import { anyOf } from '../language/lists';
 import { findAssets, type Finding } from '../matching/findAssets';
 import type { Profile } from '../register/register';
@@ -20,7 +21,7 @@ export interface Correction {
 /** Reads a message as saying which asset the draft is about: "the one on line 2", "no, the other pump". */
 export function correctionIn(turn: Turn, intake: Intake): Correction | null {
   const { text, register } = turn;
-  const { assetId, candidates, description } = intake.draft;
+  const { assetId, assetName, candidates, description } = intake.draft;
   const refused = [
     ...turn.finding.clearedIds,
     ...(OTHER_ONE.test(text) && assetId ? [assetId] : []),
@@ -30,7 +31,15 @@ export function correctionIn(turn: Turn, intake: Intake): Correction | null {
   ];
   const ruledOutIds = [...new Set([...intake.ruledOutIds, ...refused])];
   const open = ({ id }: Profile) => !ruledOutIds.includes(id);
-  const original = findAssets(description, register, open);
+  // After a tag alone, only the asset's name says what "the other one" is another of.
+  const sort = wordsOf(assetName ?? candidates[0]?.assetName ?? '')
+    .filter(word => /^\D{3}/.test(word))
+    .at(-1);
+  const told =
+    assetId || ruledOutIds.length > 0
+      ? `${description}, ${sort ?? ''}`
+      : description;
+  const original = findAssets(told, register, open);
   const alone = findAssets(
     turn.said,
     register,
@@ -70,5 +79,5 @@ export function correctionIn(turn: Turn, intake: Intake): Correction | null {
     !alone.locationId
   )
     return null;
-  return { ruledOutIds, finding: contenders.size > 0 ? narrowed : alone };
+  return { ruledOutIds, finding: original.namesEquipment ? narrowed : alone };
 }

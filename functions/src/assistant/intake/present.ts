@@ -84,7 +84,8 @@ export async function present(
   else if (site) {
     text = sentences(
       t('assistant.says.intake.drafted', { site }),
-      draft.assetId &&
+      !hazard &&
+        draft.assetId &&
         (await hasOpenWork(turn, draft.assetId)) &&
         t('assistant.says.intake.openWork'),
     );

@@ -1,9 +1,16 @@
 import { capitalised } from '@i18n/format';
+import { phrasesOf } from '../equipment/kinds';
 import { anyOf } from '../language/lists';
-import { isNumber, isSide, plain, stem, termsOf } from '../language/terms';
+import {
+  faultTerms,
+  isNumber,
+  isSide,
+  plain,
+  termsOf,
+} from '../language/terms';
 import type { Finding } from '../matching/findAssets';
 import { withoutDenials } from '../reading/hazards';
-import { hasSymptom } from '../reading/intent';
+import { saysItFails } from '../reading/intent';
 import { withoutUrgency } from '../reading/urgency';
 import type { Register } from '../register/register';
 
@@ -27,22 +34,31 @@ export function describesFault(
   finding: Finding,
   register: Register,
 ) {
+  const terms = finding.tokens.map(({ term }) => term);
+  const asset = finding.matches[0]?.asset;
+  const places = [finding.locationId, ...(asset?.within ?? [])];
   const naming = new Set([
-    ...finding.matches
-      .slice(0, 3)
-      .flatMap(({ asset }) => termsOf(`${asset.tag} ${asset.name}`)),
-    ...register.locations.flatMap(place => place.terms),
-    ...[...(finding.kind?.called ?? [])].flatMap(phrase => phrase.split(' ')),
-    stem('room'),
+    ...termsOf(
+      [asset?.tag, asset?.name, ...places.map(register.placeName)].join(' '),
+    ),
+    ...termsOf(
+      finding.clearedIds.map(id => register.byId.get(id)?.tag).join(' '),
+    ),
+    ...phrasesOf(terms)
+      .filter(({ phrase }) => finding.kind?.called.has(phrase))
+      .flatMap(({ phrase }) => phrase.split(' ')),
   ]);
   const substance = substanceOf(text);
-  const mended = new Set(finding.tokens.map(({ term }) => term));
+
   return (
-    hasSymptom(substance, { tokens: [] }) ||
+    saysItFails(substance) ||
+    finding.tokens.some(
+      ({ word, term }) => faultTerms.has(term) && !text.includes(word),
+    ) ||
     termsOf(substance).some(
       term =>
         term.length > 1 &&
-        mended.has(term) &&
+        terms.includes(term) &&
         !naming.has(term) &&
         !isNumber(term) &&
         !isSide(term),

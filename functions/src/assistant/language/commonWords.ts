@@ -47,3 +47,6 @@ export const vagueWords = `
 access air arm box charge cold control cool drive electric fire frame gas goods high line low main
 maker cleaner oil operator paper power raise standby start water food patient hospital passenger screw split
 `;
+
+/** Parts of so many machines that they seldom name the asset. */
+export const commonPartWords = 'filter hose motor valve';

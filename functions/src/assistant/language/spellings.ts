@@ -14,7 +14,7 @@ cabin: cab
 car: automobile
 chiller: chlr
 communications: comms, comm
-compressor: comp, compr, cmpr
+compressor: compresser, comp, compr, cmpr
 computer: pc, desktop
 conveyor: conveyer, cnvyr, cvyr
 converter: convertor
@@ -71,6 +71,27 @@ xray: x ray
 dogbone: dog bone
 teleremote: tele remote
 flatscreen: flat screen
+iv pump: drip pump, drip machine
+leak: drip, weep, seep, leakage, leaky
+noise: noisy
+overheat: running hot, over heat
+goods: freight, cargo
+lpg: propane
+lpg forklift: gas forklift, gas truck, gas fork lift
+ground floor: downstairs
+line 1: line one
+number 1: number one
+2: two
+3: three
+4: four
+5: five
+6: six
+7: seven
+8: eight
+9: nine
+10: ten
+11: eleven
+12: twelve
 first: 1 st
 second: 2 nd
 third: 3 rd

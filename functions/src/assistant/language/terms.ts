@@ -1,6 +1,7 @@
 import { stemmer } from '@orama/stemmers/english';
 import { fold } from '@models/core/words';
 import {
+  commonPartWords,
   faultWords,
   fillerWords,
   hollowWords,
@@ -117,6 +118,7 @@ const termSet = (list: string) => new Set(wordsIn(list).map(stem));
 export const faultTerms = termSet(faultWords);
 export const workTerms = termSet(workWords);
 export const hollowTerms = termSet(hollowWords);
+export const commonParts = termSet(commonPartWords);
 export const vagueTerms = termSet(vagueWords);
 
 export const isSide = (term: string) => term === 'left' || term === 'right';

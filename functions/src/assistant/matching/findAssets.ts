@@ -18,6 +18,10 @@ const POINTS = {
   onlyPlace: 0.8,
   saidFirst: 0.5,
 };
+/** What is left of the points of an asset that is not where the message says. */
+const ELSEWHERE = 0.75;
+/** What is left of past wording when the message names another machine. */
+const OVERSHADOWED = 0.4;
 const ENOUGH = 2.3;
 const CLEAR_MARGIN = 1.3;
 
@@ -45,7 +49,8 @@ function isClear([first, ...rivals]: Match[]) {
   if (!first || first.points < ENOUGH || first.clashes) return false;
   if (first.points - (rivals[0]?.points ?? 0) < CLEAR_MARGIN) return false;
   // "The fridge" fits "Fridge" better than "Vaccine fridge", but could mean either.
-  const isTwin = ({ asset, explains, clashes }: Match) =>
+  const isTwin = ({ asset, explains, named, clashes }: Match) =>
+    first.named.every(at => named.includes(at)) &&
     !clashes &&
     asset.naming.readings[0]?.at(-1) ===
       first.asset.naming.readings[0]?.at(-1) &&
@@ -57,7 +62,7 @@ function isClear([first, ...rivals]: Match[]) {
 const BY_TAG = -10;
 const BY_PLACE = -20;
 
-/** Ranks a company's assets by how well a message fits each. A tag overrides `admits`. */
+/** Ranks a company's assets by how well a message fits each. */
 export function findAssets(
   text: string,
   register: Register,
@@ -101,15 +106,19 @@ export function findAssets(
     let fromPast = 0;
     for (const { points, at } of past.get(asset.id) ?? [])
       fromPast += points * fitter.weightAt(at, asset.naming);
-    const elsewhere = fitter.machines.length > 0 && fit.points < ENOUGH;
+    const overshadowed = fitter.machines.length > 0 && fit.points < ENOUGH;
     match.points +=
-      Math.min(fromPast, POINTS.mostFromPast) * (elsewhere ? 0.4 : 1);
+      Math.min(fromPast, POINTS.mostFromPast) *
+      (overshadowed ? OVERSHADOWED : 1);
     if (match.points > 0) fitter.addMarks(match, asset.naming.marks);
 
     const there = placePoints(asset);
     if (there > 0) match.explains.add(BY_PLACE - there);
     match.points += fit.points > 0 ? there : there && POINTS.onlyPlace;
-    match.clashes ||= places.named.size > 0 && there < POINTS.place;
+    if (places.named.size > 0 && there < POINTS.place) {
+      match.clashes = true;
+      match.points *= ELSEWHERE;
+    }
 
     if (inSeries.has(asset)) match.points += POINTS.tagSeries;
     if (!tagged.has(asset)) return match;
@@ -118,8 +127,7 @@ export function findAssets(
   }
 
   const matches = register.assets
-    .filter(asset => !cleared.includes(asset))
-    .filter(asset => tagged.has(asset) || admits(asset))
+    .filter(asset => admits(asset) && !cleared.includes(asset))
     .map(matchOf)
     .filter(({ points }) => points > 0.3)
     .sort(

@@ -1,16 +1,25 @@
 import { sumOf } from '@models/core/numbers';
 import { kinds, phrasesOf, type Kind } from '../equipment/kinds';
-import { isNumber, isSide, vagueTerms, type Token } from '../language/terms';
+import {
+  commonParts,
+  isNumber,
+  isSide,
+  vagueTerms,
+  type Token,
+} from '../language/terms';
 import type { Naming, Register } from '../register/register';
-import { emphasisOf } from './emphasis';
+import { emphasisOf, isCleared } from './emphasis';
 
 /** Points, on a scale where a whole name, said plainly, earns about four. */
 const POINTS = {
   vagueWord: 0.6,
+  commonPart: 1,
   lastWord: 0.6,
   wholeName: 2,
   wordOrder: 0.8,
   otherName: 3.2,
+  makeInName: 2,
+  machine: 0.6,
   category: 1,
   sign: 2.4,
   mark: 1.6,
@@ -22,6 +31,8 @@ export interface Fit {
   points: number;
   /** The positions of the words that it accounts for. */
   explains: Set<number>;
+  /** Those of them that are words of its own name. */
+  named: number[];
   /** The message gives another side or number than its name does. */
   clashes: boolean;
 }
@@ -30,9 +41,12 @@ export interface Fit {
 export function nameFitter(tokens: Token[], register: Register) {
   const terms = tokens.map(({ term }) => term);
   const emphasis = emphasisOf(tokens);
+  const cleared = tokens.map((_, at) => isCleared(tokens, at));
   const phrases = phrasesOf(terms);
   const spansOf = (list: Set<string>) =>
-    phrases.filter(({ phrase }) => list.has(phrase));
+    phrases
+      .filter(({ phrase }) => list.has(phrase))
+      .sort((a, b) => a.end - a.start - (b.end - b.start));
   const machines = kinds
     .filter(kind => kind.whole)
     .flatMap(kind =>
@@ -54,7 +68,9 @@ export function nameFitter(tokens: Token[], register: Register) {
   const worth = (term: string) =>
     vagueTerms.has(term)
       ? POINTS.vagueWord
-      : 1 + (register.namesUsing.get(term)?.size ?? 1) ** -0.5;
+      : commonParts.has(term)
+        ? POINTS.commonPart
+        : 1 + (register.namesUsing.get(term)?.size ?? 1) ** -0.5;
 
   function byReading(reading: string[], naming: Naming) {
     const found = reading.flatMap((term, place) => {
@@ -65,7 +81,8 @@ export function nameFitter(tokens: Token[], register: Register) {
     });
     const whole = Math.max(1.2, sumOf(reading, worth));
     const points = sumOf(found, ({ term, place, at }) => {
-      const last = place === reading.length - 1 && !vagueTerms.has(term);
+      const last =
+        place === reading.length - 1 && worth(term) > POINTS.commonPart;
       const inOrder = place > 0 && terms[at - 1] === reading[place - 1];
       return (
         weightAt(at, naming) *
@@ -93,7 +110,15 @@ export function nameFitter(tokens: Token[], register: Register) {
         (points * sumOf(fresh, at => weightAt(at, naming))) / positions.length;
       fresh.forEach(at => fit.explains.add(at));
     };
-    for (const span of spansOf(kind.called)) add(span, POINTS.otherName);
+    const called = spansOf(kind.called);
+    // "The Transit" says that it is a van, and also which van.
+    const make = called.find(({ start }) => fit.named.includes(start));
+    const noun = called.find(({ phrase }) => kind.names.has(phrase));
+    if (noun && kind.whole)
+      fit.points += POINTS.machine * weightAt(noun.start, naming);
+    if (make && !noun && make.end === make.start + 1)
+      fit.points += POINTS.makeInName * weightAt(make.start, naming);
+    for (const span of called) add(span, POINTS.otherName);
     for (const span of spansOf(kind.signs)) add(span, signWorth(span.phrase));
   }
 
@@ -110,7 +135,7 @@ export function nameFitter(tokens: Token[], register: Register) {
     ];
     for (const [isSort, counts] of sorts) {
       const said = [...terms.keys()].filter(
-        at => isSort(terms[at] ?? '') && counts(at) && emphasis[at] !== 0.4,
+        at => isSort(terms[at] ?? '') && counts(at) && !cleared[at],
       );
       if (said.length === 0 || !marks.some(isSort)) continue;
       const match = said.find(at => marks.includes(terms[at] ?? ''));
@@ -131,6 +156,7 @@ export function nameFitter(tokens: Token[], register: Register) {
     const fit = {
       points: best?.points ?? 0,
       explains: new Set([...terms.keys()].filter(at => said.has(terms[at]))),
+      named: best?.positions ?? [],
       clashes: false,
     };
     if (naming.kind) addKind(fit, naming.kind, naming);

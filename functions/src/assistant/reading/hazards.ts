@@ -1,5 +1,6 @@
 import type { Hazard } from '@models/assistant/records';
 import { anyOf } from '../language/lists';
+import { body, dangerScenes, PERSON, safetyDevice } from './dangerScenes';
 
 /** Names of safety equipment and figures of speech, which sound like danger and are not. */
 const HARMLESS = anyOf(
@@ -7,27 +8,23 @@ const HARMLESS = anyOf(
   smoke (?:alarm~|detector~|test~), (?:black|blue|white|exhaust|blowing) smoke(?! .. from), spark plug~, shock absorber~, shock mount~,
   fir(?:e|es|ing) up, (?:wont|doesnt|not) fire, gas strut~, burn(?:t|ed) out, arc weld~, trapped air, air trapped,
   (?:brake|stop) (?:light|lamp)~, flame (?:sensor|failure|rod|goes out), bleed~ .. (?:brake|air|radiator|system)~,
-  (?:emergency stop|guard|interlock) (?:sticker|label|sign|paint)~`,
+  (?:emergency stop|guard|interlock) (?:sticker|label|sign|paint|bolt|bracket)~, stop (?:beep|alarm|flash|drip|leak|buzz|ring|squeak)~, (?:belly|mud|stone|rock|track|cylinder|splash) guard~`,
   'g',
 );
 
 const DANGERS =
-  '(?:smok~|fire|flames?|spark~|gas|smell~|burning|shock~|hurt|injur~|trapped|stuck|inside|in it|on it|fumes|danger~|risk|hazard~|patients?|unsafe|safety)';
+  '(?:smok~|fire|flames?|spark~|gas|smell~|burning|shock~|hurt|injur~|trapped|stuck|inside|in it|on it|fumes|danger~|risk|hazard~|patients?|unsafe|safety (?:issue|risk|problem|concern))';
 const DENIED = anyOf(
-  `(?:no|not|nobody|no one|noone|nothing|without|never|isnt|wasnt|cant|dont|doesnt)(?: (?:is|was|a|an|any|on|in|at|got|see|sign of|signs of|been|one|longer|connected to|attached to|in use on))* ${DANGERS}(?: (?:of |or |and |any )?${DANGERS})*(?: leak~)?`,
+  `(?:no|not|nobody|no one|noone|nothing|without|never|isnt|wasnt|cant|dont|doesnt)(?: (?:is|was|a|an|any|on|in|at|got|see|sign of|signs of|been|one|longer|leaking|connected to|attached to|in use on))* ${DANGERS}(?: (?:of |or |and |any )?${DANGERS})*(?: leak~)?`,
   'g',
 );
 
-const PERSON =
-  '(?:someone|somebody|people|persons?|man|woman|lady|guy|child|kids?|colleagues?|workers?|operators?|drivers?|visitors?|patients?|passengers?|residents?|nurses?|porters?|cleaners?|staff|customers?|he|she|hes|shes|him|im|i am|we are|us|me)';
-const LIMB =
-  '(?:(?:his|her|my|their|\\w+s) (?:hand|arm|foot|leg|hair|head|glove)s?|fingers?|sleeve)';
 const GUARD =
   '(?:guard~|interlock~|light curtain|safety (?:switch|gate|edge|sensor|beam|cover|relay|mat)|emergency stop~|pull cord|dead ?man~|(?:big )?red (?:stop )?button|stop button)';
 const RUNS =
   '(?:runs?|running|spin~|turn~|mov~|start~|going|cycl~|rotat~|operat~)';
 
-/** People describe a danger more often than they name it, so each kind lists how it looks, smells and feels. */
+/** How each kind of danger looks, smells and feels. */
 const SIGNS: [Hazard, RegExp][] = [
   [
     'gas',
@@ -52,7 +49,7 @@ const SIGNS: [Hazard, RegExp][] = [
   [
     'trapped',
     anyOf(`${PERSON} .. (?:trapped|pinned|crushed|wedged), ${PERSON}(?: \\w+)?(?: \\w+)? (?:stuck|locked|shut|caught) (?:in|inside|under|between|behind), (?:trapped|pinned) (?:inside|under),
-      (?:cant|cannot|unable to|can not) get out, ${LIMB} .. (?:caught|stuck|pulled|dragged|jammed|trapped), (?:caught|pulled|dragged|grabbed) ${LIMB}, with .. ${PERSON} (?:in|inside|on board),
+      (?:cant|cannot|unable to|can not) get out,  with .. ${PERSON} (?:in|inside|on board),
       ${PERSON} (?:is |are )?(?:still )?(?:inside|in there), (?:shouting|screaming|yelling|calling|banging|knocking) (?:for help|from inside|on the door~), (?:hear|heard) .. (?:shout~|voices?|yell~|crying), (?:stuck|stopped) between .. ?floors, (?:stuck|stopped) between floors`),
   ],
   [
@@ -66,7 +63,7 @@ const SIGNS: [Hazard, RegExp][] = [
   [
     'brakes',
     anyOf(`(?:no|lost|lost the|losing) (?:brakes|braking|steering), (?:brakes?|steering) (?:have |has |are |is |just |completely )*(?:fail(?:ed|ing|s|ure)|gone|went|not (?:work|hold)~|(?:dont|doesnt|wont|arent|isnt) (?:work|hold)~|locked|spongy|soft|feel~ (?:soft|spongy)),
-      pedal .. (?:floor|spongy|soft|sinks?|nothing), (?:forklift|truck|van|vehicle|lorry|car|bus|ambulance|flt|trailer) .. (?:wont|wouldnt|doesnt|didnt|cant|couldnt|barely|hardly|not|ages to|longer to|forever to) (?:stop~|slow~),
+      (?<!foot )pedal .. (?:floor|spongy|soft|sinks?|nothing), (?:forklift|truck|van|vehicle|lorry|car|bus|ambulance|flt|trailer) .. (?:wont|wouldnt|doesnt|didnt|cant|couldnt|barely|hardly|not|ages to|longer to|forever to) (?:stop~|slow~),
       (?:barely|hardly|couldnt) stop~, roll(?:s|ed|ing) (?:away|back~|down|off|forward), runaway, wheel .. (?:came|coming|fell|falling) off, wheel nuts .. (?:loose|missing)`),
   ],
   [
@@ -88,26 +85,33 @@ const LIFE_SUPPORT = new Set(['ventilator', 'defibrillator']);
 const AT_THE_BEDSIDE = new Set(['infusion', 'monitor']);
 const ON_A_PATIENT =
   anyOf(`patients?(?! monitor), baby, in use, mid \\w+, too (?:fast|much), over ?(?:dos|infus|deliver)~, free ?flow~,
-  wrong (?:rate|dose), (?:no|not|didnt|doesnt|never|isnt) .. ?alarm~, (?:no|not|didnt|doesnt|never) alarm~, alarm~ .. (?:silent|sound~), double, faster`);
+  wrong (?:rate|dose), (?:no|not|didnt|doesnt|never|isnt) .. ?alarm~, (?:no|not|didnt|doesnt|never) alarm~, alarm~ .. (?:silent|sound~), double, faster, instead of, emptied, ran through, on bed`);
 const PATIENT_FAILING =
   anyOf(`life support, (?:sats|saturation|oxygen) .. (?:dropping|falling), desat~, (?:turning|going) blue, not breathing,
   bagging (?:the|him|her|by|a), no oxygen, oxygen (?:supply|pressure) .. (?:fail~|low|off|lost)`);
+const LETS_DOWN =
+  anyOf(`fail~, wont, doesnt, isnt, not (?!urgent|a |an )\\w+, no (?!rush|hurry)\\w+, alarm~, error~, fault~, dead, died, broken, cut~, off, down,
+  stop~, battery, leak~, low, drop~, reboot~, restart~, froze~, freez~, blank, black, beep~, stuck`);
 const NOT_IN_USE =
   anyOf(`spare, in storage, not in use, out of (?:use|service), swapped, sticker, label, scratch~, scuff~, cosmetic, castor, wheel,
   due, bracket, holder, strap, no patient`);
 
+const claimsIn = (text: string) =>
+  text.replace(HARMLESS, 'thing').replace(DENIED, 'none');
+
 /** The kind of danger that a plain text describes, if any. */
 export function hazardIn(text: string, kindId = ''): Hazard | null {
-  const claimed = text.replace(HARMLESS, 'thing').replace(DENIED, 'none');
-  const found = SIGNS.find(
-    ([, signs]) =>
-      signs.test(claimed) ||
-      signs.test(claimed.replace(/ \| (?=it |and )/g, ' ')),
-  );
+  const claimed = claimsIn(text);
+  // The kind stands in for a make or a tag: "the Transit" is a van.
+  const scene = `${claimed} | ${kindId}`;
+  const found =
+    SIGNS.find(([, signs]) => signs.test(claimed)) ??
+    dangerScenes.find(([, ...parts]) => parts.every(part => part.test(scene)));
   if (found) return found[0];
-  const vital =
-    LIFE_SUPPORT.has(kindId) ||
-    (AT_THE_BEDSIDE.has(kindId) && ON_A_PATIENT.test(claimed));
+  const onPatient = ON_A_PATIENT.test(claimed);
+  const vital = LIFE_SUPPORT.has(kindId)
+    ? onPatient || LETS_DOWN.test(claimed)
+    : onPatient && AT_THE_BEDSIDE.has(kindId);
   return PATIENT_FAILING.test(claimed) || (vital && !NOT_IN_USE.test(text))
     ? 'lifeSupport'
     : null;
@@ -115,3 +119,11 @@ export function hazardIn(text: string, kindId = ''): Hazard | null {
 
 /** Drops assurances such as "nobody is hurt". */
 export const withoutDenials = (text: string) => text.replace(DENIED, '');
+
+const UNSETTLING =
+  anyOf(`brakes, braking, brake pedal, (?:nearly|almost) \\w+ed, unsafe, not safe, scar(?:y|ed), frighten~, worried, accident, slippery, hazard~, trip risk,
+  by itself, on its own, burn(?:t|ed|ing|s), melt~, bulg~, swollen, (?:very|too|really|extremely) hot, (?:funny|strange|odd|strong|weird) smell, (?:loud|a) bang, gave way, collaps~, sharp edges?, broken glass`);
+
+/** Whether a plain text touches on safety, though it shows no danger for certain. */
+export const isUnsettling = (text: string) =>
+  [UNSETTLING, body, safetyDevice].some(cues => cues.test(claimsIn(text)));

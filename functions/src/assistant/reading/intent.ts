@@ -15,8 +15,8 @@ const ASKS =
   (?:status|history|location) (?:of|for|on), help me, troubleshoot~ (?:the|a|my), (?:at|after|in|on|for) (?:what|which|how)`);
 const ASKS_WITHIN =
   anyOf(`how (?:to|do i|do you|do we|can i|should i|often|long (?:ago|since|until|has|before)|many|much), (?:want|need|like|love|have) to (?:know|learn|find out|see when), (?:wonder|wondering|curious),
-  (?:know|remember|recall|check|see|forgot|forget) (?:when|how|what (?:kind|type|day|date)), instructions? (?:for|on|to|about), (?:steps|directions|procedure|tutorial|checklist|tips|advice) (?:for|on|to) (?:chang|check|replac|fix|do|how|the|a|my)~,
-  need (?:help|instructions|directions) \\w+ing, the last time (?:i|we|my|the), in stock$`);
+  (?:anyone|anybody|you) know, (?:service|repair|maintenance) (?:history|record)~$, (?:next|last) \\w+ date, ^(?:steps|directions|procedure|way) (?:to|for), (?:know|remember|recall|^check|forgot|forget) (?:when|how|what (?:kind|type|day|date)), instructions? (?:for|on|to|about), (?:steps|directions|procedure|tutorial|checklist|tips|advice) (?:for|on|to) (?:chang|check|replac|fix|do|how|the|a|my)~,
+  need (?:help|instructions|directions) \\w+ing, the last time (?:i|we|my|the), in stock$, (?:instructions|procedure|interval)$, (?:need|want|find|get) the date, (?:time|due) for .. (?:change|service) yet`);
 const ASKS_FOR_WORK =
   anyOf(`(?:can|could|would|will) (?:you|someone|somebody|anyone|maintenance|we|i) (?:please )?(?:send|come|fix|repair|replace|look at|have a look|take a look|check (?:the|on the|out)|sort|log|raise|report|get (?:some|a tech|an eng|the \\w+ (?:fixed|looked))~|open a),
   (?:want|like|need) to (?:report|log|raise), report a, (?:raise|open|log|create|new) (?:a )?(?:request|ticket|job|fault)$`);
@@ -29,10 +29,12 @@ const FAILS =
   no (?:power|heat|water|sound|display|signal|pressure|flow|light|air)~, out of (?:order|service|action|date), (?:is|went|gone|are) (?:down|out|off), playing up, acting up, (?:cuts?|cutting) out, (?:turns|switches|shuts) (?:itself )?(?:off|down), packed (?:up|in), (?:came|come|fallen|hanging) off`);
 const CHATS =
   anyOf(`i, im, me, my, you, your, youre, yours, youve, hi, hiya, hello, hey, howdy, yo, greetings, thanks, thank, thx, cheers, appreciate~, bye, goodbye, farewell, later,
-  good (?:morning|afternoon|evening|night|day|job), ok, okay, yes, yeah, yep, nope, ^no$, cool$, great, nice, awesome, perfect, lol, haha, joke, weather, song, music, recipe, ^test~$, ^help$`);
+  good (?:morning|afternoon|evening|night|day|job), ok, okay, yes, yeah, yep, nope, ^no$, cool$, great, nice, awesome, perfect, lol, haha, joke, weather, song, music, recipe, ^test~$, ^help$, ^(?:set an?|play|sing|book|translate|convert)`);
+
+export const saysItFails = (text: string) => FAILS.test(text);
 
 /** Whether a message says that something is wrong or needs work. */
-export const hasSymptom = (text: string, { tokens }: Pick<Finding, 'tokens'>) =>
+const hasSymptom = (text: string, { tokens }: Finding) =>
   FAILS.test(text) ||
   tokens.some(
     token =>
@@ -50,7 +52,7 @@ export function intentOf(
 ): Intent {
   if (ASKS_FOR_WORK.test(text)) return 'report';
   const symptom = hasSymptom(text, finding);
-  const ours = finding.namesEquipment || UPKEEP.test(text);
+  const ours = finding.namesEquipment || UPKEEP.test(text) || /#\d/.test(typed);
   const [firstClause = ''] = text.split(' | ');
   const marked = /\?\s*$/.test(typed);
   const asks =
@@ -67,6 +69,6 @@ export function intentOf(
   }
   if (text === '') return 'other';
   if (finding.namesEquipment || FAILS.test(text)) return 'report';
-  const thanks = /^(?:thank|cheers|thx|many thanks)/.test(text);
-  return CHATS.test(text) && (!symptom || thanks) ? 'other' : 'report';
+  const aside = /^(?:thank|cheers|thx|many thanks|set an? )/.test(text);
+  return CHATS.test(text) && (!symptom || aside) ? 'other' : 'report';
 }

@@ -25,15 +25,21 @@ const MEDIUM = anyOf(
 const LOW =
   anyOf(`low priority, low prio, (?:make it|set it to) low, ^low$, can wait, whenever (?:you|someone|somebody|its|there|convenient|suits|possible), whenever$,
   when (?:you|someone|somebody) .. (?:chance|time|moment|minute|passing|free|can), when convenient, next (?:service|visit|shutdown|pm|month|week|time .. (?:here|passing|around)),
-  at some point, sometime, eventually, cosmetic, just (?:so you know|fyi|a note), fyi, minor`);
+  at some point, sometime, eventually, cosmetic, no biggie, take your time, at your (?:leisure|convenience), nothing major, no (?:panic|stress), when (?:you|youre|someone)(?: is| are)? (?:next|passing|around|nearby), next (?:planned|scheduled|routine) \\w+, leave it (?:for|until|till), just (?:so you know|fyi|a note), fyi, minor`);
 
 /** What a fault is costing, when the writer does not say how urgent it is. */
 const COSTLY =
   anyOf(`(?:line|production|plant|site|work|packing|dispatch|kitchen|theatre|everything)(?: \\d+)? (?:is |has |are |was )?(?:down|stopped|halted|stood|standing|held up|idle), standstill,
   (?:stopp~|holding up|halt~|losing|blocking) (?:the |all )?(?:line|production|work|product|deliveries|orders), (?:cant|cannot|unable to) (?:run|work|load|unload|ship|produce|operate|deliver|cook|serve|sterili[sz]e),
   (?:patients?|trucks?|lorries|customers?|drivers?|people|orders|deliveries|surgery|surgeries) .. (?:waiting|queu~|backing up|cancel~|delayed), waiting room, piling up, backing up, only one we have, no (?:backup|spare),
-  flood~, overflow~, gush~, pouring, burst, everywhere, all over the floor, (?:water|level) .. rising, getting worse, stranded, broken down, (?:side of the|on the) (?:road|motorway|highway),
-  no (?:heating|hot water|air pressure|compressed air), (?:vaccines?|insulin|blood|samples|stock|food|load) .. (?:warm~|spoil~|thaw~|risk|degrees|alarm~), temp~ .. (?:rising|climbing|going up), unsafe, hazard~, trip risk`);
+  flood~, overflow~, gush~, pouring, burst, everywhere, all over the floor, (?:water|level) .. rising, filling (?:up )?with water, getting worse, stranded, broken down, (?:side of the|on the) (?:road|motorway|highway),
+  no (?:heating|hot water|air pressure|compressed air), (?:vaccines?|insulin|blood|samples|stock|food|load) .. (?:warm~|spoil~|thaw~|risk|degrees|alarm~), temp~ .. (?:rising|climbing|going up)`);
+const STOPPED = anyOf(
+  `dead, died, down, fail~, stuck, seized, broke~, stopp~, off, jam~, trip~, packed (?:up|in), wont, not \\w+ing, out of (?:order|action|service)`,
+);
+const NEEDED =
+  anyOf(`wait~, queu~, in (?:an|half an|\\d+|ten|twenty) (?:hours?|min~), (?:starts?|due|leaves?|opens?) (?:in|at|out), full (?:load|of), on board, loaded, road, motorway, highway,
+  power (?:cut|outage), (?:lorries|trucks|drivers|customers|patients) outside, need~ (?:it|this), deadline, lunch, (?:whole|entire) \\w+, (?:we|nobody|no one) (?:cant|can), our only, shift`);
 const SLIGHT = anyOf(
   'scratch~, scuff~, faded, peeling, paint~, sticker, stain~, small dent, chipped',
 );
@@ -54,7 +60,8 @@ export function statedPriority(text: string): Priority | null {
 /** The priority that its consequences suggest. */
 export function impliedPriority(text: string): Priority | null {
   const claimed = text.replace(/\b(?:not|isnt|no) (?:flood|overflow)\w*/g, '');
-  if (COSTLY.test(claimed)) return 'high';
+  if (COSTLY.test(claimed) || (STOPPED.test(claimed) && NEEDED.test(claimed)))
+    return 'high';
   return SLIGHT.test(text) ? 'low' : null;
 }
 
