@@ -26,6 +26,8 @@ import type { Look } from '../orders/badges';
 import { SyncBadge } from '../sync/SyncBadge';
 import { lifecycleLooks } from './LifecycleBadge';
 
+const NO_BREAK = '\u00a0';
+
 const entryLooks: Record<Transfer['kind'], Look> = {
   registered: { icon: 'add', tone: 'slate' },
   transferred: { icon: 'transfer', tone: 'blue' },
@@ -73,7 +75,7 @@ export function TimelineEntry(
         length >= MINUTE &&
           t(stay?.end ? 'assets.log.stayed' : 'assets.log.here', {
             length: durationText(length),
-          }),
+          }).replace(/ /g, NO_BREAK),
       )}
       badge={<Marks {...props} />}
       last={last}

@@ -4,6 +4,8 @@ export const downtimeText = {
   end: 'End downtime',
   record: 'Add past downtime',
   stops: 'Stops',
+  keepAsPast: 'Add as past downtime',
+  seeStops: 'See its downtime',
   forOrder: 'For order #{{number}}',
   correct: 'Correct downtime',
   correctOne: 'Correct the downtime of {{when}}',
@@ -30,8 +32,8 @@ export const downtimeText = {
   },
   causes: {
     breakdown: {
-      mechanical: 'Mechanical fault',
-      electrical: 'Electrical fault',
+      mechanical: 'Mechanical',
+      electrical: 'Electrical',
       leak: 'Leak',
       jam: 'Jam',
     },

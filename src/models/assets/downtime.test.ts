@@ -1,5 +1,6 @@
 import { memoryDevice } from '../../../test/kit/memoryDevice';
 import { june, memoryPlant } from '../../../test/kit/staffedPlant';
+import { pastStopIn } from './heldStop';
 
 let plant;
 beforeEach(async () => {
@@ -166,4 +167,25 @@ test('a stop logged offline shows at once, and arrives with its own times', asyn
     start: june(10, '12:00'),
     end: june(10, '13:30'),
   });
+});
+
+test('a whole stop logged offline can still be added after someone has logged a later one', async () => {
+  const device = await memoryDevice(plant, plant.t2);
+  const ids = { assetId: plant.assetId, downtimeId: 'early' };
+  await device.submit('downtime.start', { ...ids, cause: 'Jam' });
+  plant.setClock(june(10, '13:00'));
+  await device.submit('downtime.end', ids);
+  plant.setClock(june(10, '15:00'));
+  await start('later');
+  await device.sync();
+
+  const [chain] = device.queue().held;
+  expect(pastStopIn(chain.slice(0, 1))).toBeNull();
+  await plant.t2.does('downtime.record', pastStopIn(chain).input);
+  expect(await stop('early')).toMatchObject({
+    cause: 'Jam',
+    start: june(10, '12:00'),
+    end: june(10, '13:00'),
+  });
+  expect((await asset()).openDowntime.id).toBe('later');
 });

@@ -88,7 +88,7 @@ export function useAssetLinks(
       },
     plan: inService &&
       mayOpen('NewPlan') && {
-        icon: 'add',
+        icon: 'plan',
         label: t('assets.detail.addPlan'),
         onPress: () => to('NewPlan', { assetId }),
       },

@@ -6,7 +6,7 @@ import { lengthOf, spansAmong } from '@models/assets/downtimeBook';
 import { assetQueries } from '@models/assets/queries';
 import type { Asset, Downtime } from '@models/assets/records';
 import { sumOf } from '@models/core/numbers';
-import type { Tool } from '@ui';
+import type { Action } from '@ui';
 import { useActions } from '../core/useActions';
 import { usePagedQuery } from '../core/usePagedQuery';
 import { useQuery } from '../core/useRecords';
@@ -40,12 +40,11 @@ export function useDowntimeActions(asset: Asset, orderId?: string) {
       onPress: () => setTask({ kind: 'record' }),
     },
     repair: may('asset.repair', asset) && {
-      icon: 'tool',
       label: t(`assets.downtime.${inRepair ? 'markDown' : 'markInRepair'}`),
       onPress: () =>
         run('asset.repair', { assetId: asset.id, inRepair: !inRepair }),
     },
-  } satisfies Record<string, Tool | false>;
+  } satisfies Record<string, Action | false>;
   return {
     ...actions,
     correct: (downtime: Downtime) =>

@@ -125,9 +125,10 @@ export function useTransfer(params: Routes['Transfer']) {
       const sent = [];
       for (const asset of assets) {
         const shown = asSeen(seen.get(asset.id) ?? asset);
-        sent.push({ asset, result: await submitMove(outbox, shown, to) });
+        const result = await submitMove(outbox, shown, to);
+        sent.push({ asset, result });
         // Once told of someone else's move, the user may go on from there.
-        seen.delete(asset.id);
+        if (!result.ok) seen.delete(asset.id);
       }
       const [first, second] = sent;
       return first && !second && !first.result.ok
@@ -206,6 +207,7 @@ export function useTransfer(params: Routes['Transfer']) {
     takeScan: ({ kind, id }: Scanned) =>
       kind === 'asset' ? add(id) : form.set('toLocationId', id),
     tryAgain(assetIds: string[]) {
+      seen.clear();
       setIds(assetIds);
       setBatch(null);
     },

@@ -4,21 +4,13 @@ import { ShowMore } from '@components/ShowMore';
 import { dotted } from '@i18n/format';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
-import {
-  ButtonRow,
-  Card,
-  Empty,
-  ListRow,
-  Loaded,
-  Note,
-  SectionTitle,
-} from '@ui';
+import { ButtonRow, Card, Empty, ListRow, Loaded, SectionTitle } from '@ui';
 import {
   useDowntimes,
   type DowntimeActions,
 } from '@viewmodels/assets/useDowntime';
 import { useSyncMarks } from '@viewmodels/core/useRecords';
-import { useOnline } from '@viewmodels/core/useWorkspace';
+import { CachedOnlyNote } from './CachedOnlyNote';
 
 /** Whether an asset runs now, and the stops of the asset or of one of its orders. */
 export function DowntimePanel({ actions }: { actions: DowntimeActions }) {
@@ -26,7 +18,7 @@ export function DowntimePanel({ actions }: { actions: DowntimeActions }) {
   const { asset, orderId } = actions.sheet;
   const format = useFormat();
   const marks = useSyncMarks();
-  const online = useOnline();
+
   const history = useDowntimes(asset, orderId);
   const open = asset.openDowntime;
   const next = start || end;
@@ -81,13 +73,7 @@ export function DowntimePanel({ actions }: { actions: DowntimeActions }) {
             body={t('assets.downtime.empty.body')}
           />
         )}
-        {!online && (
-          <Note
-            tone="slate"
-            icon="offline"
-            text={t('assets.detail.cachedOnly')}
-          />
-        )}
+        <CachedOnlyNote />
         <ShowMore {...history} />
       </Loaded>
     </>

@@ -1,11 +1,11 @@
 import { OrderCard } from '@components/orders/OrderCard';
 import { ShowMore } from '@components/ShowMore';
 import { t } from '@i18n/translate';
-import { Empty, Loaded, Note, SectionTitle, type Action } from '@ui';
+import { Empty, Loaded, SectionTitle, type Action } from '@ui';
 import { useAssetOrders } from '@viewmodels/assets/useAsset';
 import { useNavigate } from '@viewmodels/core/useNavigate';
 import { useSyncMarks } from '@viewmodels/core/useRecords';
-import { useOnline } from '@viewmodels/core/useWorkspace';
+import { CachedOnlyNote } from './CachedOnlyNote';
 
 export function OrdersTab({
   assetId,
@@ -16,7 +16,7 @@ export function OrdersTab({
 }) {
   const navigate = useNavigate();
   const marks = useSyncMarks();
-  const online = useOnline();
+
   const history = useAssetOrders(assetId);
   if (history.orders.length === 0) {
     return (
@@ -42,14 +42,10 @@ export function OrdersTab({
           onPress={() => navigate.to('Order', { orderId: order.id })}
         />
       ))}
-      {!online && (
-        <Note
-          tone="slate"
-          icon="offline"
-          text={t('assets.detail.cachedOnly')}
-        />
-      )}
-      <ShowMore {...history} />
+      <Loaded load={history.load}>
+        <CachedOnlyNote />
+        <ShowMore {...history} />
+      </Loaded>
     </>
   );
 }

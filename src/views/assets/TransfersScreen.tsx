@@ -20,6 +20,7 @@ import {
 } from '@ui';
 import { useCompanyLog } from '@viewmodels/assets/useCompanyLog';
 import { useNavigate } from '@viewmodels/core/useNavigate';
+import { CachedOnlyNote } from './CachedOnlyNote';
 import { LogFilterSheet } from './FilterSheets';
 
 export function TransfersScreen() {
@@ -60,6 +61,7 @@ export function TransfersScreen() {
         />
       </Row>
       <ActiveFilters filters={filters.active} />
+      {log.rows.length > 0 && <CachedOnlyNote />}
     </>
   );
 
