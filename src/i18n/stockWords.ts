@@ -22,13 +22,23 @@ export function moveWords(move: StockMove, format: Format) {
       number: move.orderNumber,
       cost: format.money(move.unitCost),
     }),
-    detail: dotted(format.stamp(move.at), move.userName, move.note),
+    detail: dotted(format.dateTime(move.at), move.userName, move.note),
   };
 }
 
+export const returnedText = (
+  { returnedQty, unit }: PartRequest,
+  format: Format,
+) =>
+  returnedQty > 0
+    ? t('stock.requests.returned', {
+        quantity: quantityText(returnedQty, unit, format),
+      })
+    : null;
+
 /** What became of a part request, where its status alone does not say. */
 export function outcomeText(request: PartRequest, format: Format) {
-  const { status, qty, issuedQty, returnedQty, unit } = request;
+  const { status, qty, issuedQty, unit } = request;
   if (status === 'rejected')
     return request.reason ?? t('stock.requests.lapsed');
   if (status !== 'issued') return '';
@@ -37,9 +47,6 @@ export function outcomeText(request: PartRequest, format: Format) {
       t('stock.requests.issuedOnly', {
         quantity: quantityText(issuedQty, unit, format),
       }),
-    returnedQty > 0 &&
-      t('stock.requests.returned', {
-        quantity: quantityText(returnedQty, unit, format),
-      }),
+    returnedText(request, format),
   );
 }

@@ -93,7 +93,7 @@ shots([
     name: 'consumption-year',
     as: 'manager',
     path: '/consumption',
-    act: page => choice(page, '12 months').click(),
+    act: page => choice(page, '1 year').click(),
   },
   {
     name: 'consumption-order',

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { quantityText } from '@i18n/stockWords';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
@@ -76,7 +77,7 @@ export function ItemFacts({ item, mark }: Props) {
     <Card>
       <ItemBadges item={item} mark={mark} />
       <Row wrap justify="space-between">
-        <Text role="heading" aria-level={2} kind="heading">
+        <Text role="heading" aria-level={2} kind="heading" style={styles.name}>
           {item.name}
         </Text>
         <Text kind="caption">
@@ -111,3 +112,5 @@ export function ItemFacts({ item, mark }: Props) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ name: { maxWidth: '100%' } });

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { dotted } from '@i18n/format';
 import { orderNumber } from '@i18n/orderWords';
-import { outcomeText, quantityText } from '@i18n/stockWords';
+import { outcomeText, quantityText, returnedText } from '@i18n/stockWords';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import type {
@@ -62,8 +62,8 @@ export function PartBadges({
   );
 }
 
-/** What is asked for, beside what there is and where to fetch it. */
-export function PickingBoxes({ request, item }: Wanted) {
+/** What was asked for, beside what there is to fetch or, once answered, what became of it. */
+export function QuantityBoxes({ request, item }: Wanted) {
   const format = useFormat();
   return (
     <FactGrid>
@@ -72,7 +72,20 @@ export function PickingBoxes({ request, item }: Wanted) {
         value={quantityText(request.qty, request.unit, format)}
         detail={request.sku}
       />
-      {item && (
+      {request.status === 'issued' && (
+        <FactBox
+          label={t('stock.requests.status.issued')}
+          value={quantityText(request.issuedQty, request.unit, format)}
+          detail={returnedText(request, format)}
+        />
+      )}
+      {request.status === 'rejected' && (
+        <FactBox
+          label={t('orders.fields.reason')}
+          value={outcomeText(request, format)}
+        />
+      )}
+      {isWaiting(request) && item && (
         <FactBox
           label={t('stock.fields.onHand')}
           value={quantityText(item.onHand, item.unit, format)}
@@ -105,16 +118,7 @@ export function PartRequestCard({
             {dotted(request.assetTag, request.orderTitle)}
           </Text>
         </Column>
-        {isWaiting(request) ? (
-          <PickingBoxes {...shown} />
-        ) : (
-          <Text kind="strong" lines={2}>
-            {dotted(
-              quantityText(request.qty, request.unit, format),
-              outcomeText(request, format),
-            )}
-          </Text>
-        )}
+        <QuantityBoxes {...shown} />
         <Text kind="caption" lines={2}>
           {dotted(
             request.requestedByName,

@@ -13,7 +13,7 @@ export interface BarPlotProps {
   slot: number;
   /** With no axis, each bar has its value above it. */
   axisWidth: number;
-  short(value: number): string;
+  valueText(value: number): string;
 }
 
 const WIDEST_BAR = 44;
@@ -33,40 +33,43 @@ export default function BarPlot({
   headroom,
   slot,
   axisWidth,
-  short,
+  valueText,
 }: BarPlotProps) {
-  const top = Math.max(...stacks.map(values => sum(values))) || 1;
-  const step = axisWidth ? axisStep(top) : top;
-  const sections = Math.ceil(top / step);
+  const top = Math.max(...stacks.map(values => sum(values)));
+  const step = top > 0 ? (axisWidth ? axisStep(top) : top) : 1;
+  const sections = Math.max(1, Math.ceil(top / step));
   const barWidth = Math.min(WIDEST_BAR, slot * 0.64);
   const spacing = slot - barWidth;
   const rounding = Math.min(6, barWidth / 3);
+  // An empty bar makes the first gap, since a browser applies `initialSpacing` twice.
+  const lead = { stacks: [{ value: 0, barWidth: spacing / 2 }], spacing: 0 };
+  const bars = stacks.map(values => ({
+    stacks: values.map((value, index) => ({
+      value,
+      color: colours[index],
+    })),
+    topLabelContainerStyle: {
+      width: slot,
+      left: -spacing / 2,
+      height: headroom,
+      top: -headroom,
+    },
+    topLabelComponent: () =>
+      !axisWidth && (
+        <Text kind="small" lines={1} maxFontSizeMultiplier={1.2}>
+          {valueText(sum(values))}
+        </Text>
+      ),
+  }));
 
   return (
     <BarChart
-      stackData={stacks.map(values => ({
-        stacks: values.map((value, index) => ({
-          value,
-          color: colours[index],
-        })),
-        topLabelContainerStyle: {
-          width: slot,
-          left: -spacing / 2,
-          height: headroom,
-          top: -headroom,
-        },
-        topLabelComponent: () =>
-          !axisWidth && (
-            <Text kind="small" lines={1} maxFontSizeMultiplier={1.2}>
-              {short(sum(values))}
-            </Text>
-          ),
-      }))}
+      stackData={[lead, ...bars]}
       width={slot * stacks.length}
       height={height}
       barWidth={barWidth}
       spacing={spacing}
-      initialSpacing={spacing / 2}
+      initialSpacing={0}
       endSpacing={0}
       stackBorderTopLeftRadius={rounding}
       stackBorderTopRightRadius={rounding}
@@ -76,7 +79,7 @@ export default function BarPlot({
       hideYAxisText={!axisWidth}
       yAxisLabelWidth={axisWidth}
       yAxisLabelTexts={Array.from({ length: sections + 1 }, (_, rule) =>
-        short(rule * step),
+        top > 0 || rule === 0 ? valueText(rule * step) : ' ',
       )}
       yAxisTextStyle={styles.axis}
       yAxisExtraHeight={headroom}

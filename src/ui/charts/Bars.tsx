@@ -35,6 +35,8 @@ const HEIGHT = 140;
 const HEADROOM = 22;
 const AXIS_WIDTH = 44;
 const VALUE_WIDTH = 42;
+const FULL_VALUE_WIDTH = 96;
+const WIDEST_HIGHLIGHT = 84;
 const LETTER_WIDTH = 7;
 
 /** A bar chart, stacked if it has series. Touching or pointing at a bar reads out its exact values. */
@@ -59,6 +61,7 @@ export function Bars({
     ? Math.ceil((longest * LETTER_WIDTH + space.sm) / slot)
     : 1;
   const labelWidth = slot * labelEvery;
+  const highlightWidth = Math.min(slot, WIDEST_HIGHLIGHT);
 
   const totalText = (bar: Bar) =>
     `${bar.title ?? bar.label}: ${full(sum(bar.values))}`;
@@ -79,7 +82,13 @@ export function Bars({
             <View
               style={[
                 styles.highlight,
-                { width: slot, left: axisWidth + slot * bars.indexOf(current) },
+                {
+                  width: highlightWidth,
+                  left:
+                    axisWidth +
+                    slot * (bars.indexOf(current) + 0.5) -
+                    highlightWidth / 2,
+                },
               ]}
             />
             <View aria-hidden pointerEvents="none">
@@ -88,7 +97,8 @@ export function Bars({
                   stacks={bars.map(bar => bar.values)}
                   height={HEIGHT}
                   headroom={HEADROOM}
-                  {...{ colours, slot, axisWidth, short }}
+                  valueText={slot < FULL_VALUE_WIDTH ? short : full}
+                  {...{ colours, slot, axisWidth }}
                 />
               </Suspense>
             </View>

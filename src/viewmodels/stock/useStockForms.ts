@@ -93,17 +93,15 @@ export function useNewPartRequest(
     item,
     available: item && onHandText(item, format),
     short: item !== undefined && (form.values.qty ?? 0) > item.onHand,
+    // Plain numbers, since formatting thousands of them is slow on a phone.
     choices: useMemo(() => {
       const onHand = t('stock.fields.onHand');
       return all.map(one => ({
         value: one.id,
         label: one.name,
-        hint: dotted(
-          one.sku,
-          `${onHand} ${quantityText(one.onHand, one.unit, format)}`,
-        ),
+        hint: dotted(one.sku, `${onHand} ${one.onHand / UNIT} ${one.unit}`),
       }));
-    }, [all, format]),
+    }, [all]),
   };
 }
 

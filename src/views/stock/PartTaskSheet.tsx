@@ -1,5 +1,5 @@
 import { ReasonField } from '@components/fields';
-import { PickingBoxes } from '@components/stock/PartRequestCard';
+import { QuantityBoxes } from '@components/stock/PartRequestCard';
 import { QuantityField } from '@components/stock/QuantityField';
 import { dotted } from '@i18n/format';
 import { orderNumber } from '@i18n/orderWords';
@@ -32,7 +32,7 @@ function IssueSheet(task: Task) {
       form={form}
       submit={{ label: t('stock.actions.issue'), icon: 'issue' }}
     >
-      <PickingBoxes {...task} />
+      <QuantityBoxes {...task} />
       <QuantityField
         required
         label={t('stock.fields.qty')}
