@@ -114,9 +114,14 @@ export function kpiWords(format: Format) {
     const last = whole ? to - 1 : to;
     const full = (at: number) => format.pattern(at, `${date} YYYY${time}`);
     if (full(from) === full(last)) return full(from);
-    const oneYear = format.pattern(from, 'Y') === format.pattern(last, 'Y');
+    const same = (pattern: string) =>
+      format.pattern(from, pattern) === format.pattern(last, pattern);
+    if (same('Y M D'))
+      return t('kpi.scope.span', { from: full(from), to: format.time(last) });
+    const year = same('Y') ? '' : ' YYYY';
+    const firstTime = format.time(from) === '00:00' ? '' : time;
     return t('kpi.scope.span', {
-      from: oneYear ? format.pattern(from, date + time) : full(from),
+      from: format.pattern(from, date + year + firstTime),
       to: full(last),
     });
   }

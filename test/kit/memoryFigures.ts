@@ -48,8 +48,11 @@ export function memoryFigures(plant) {
   const asking = question =>
     async function ask(scope) {
       const { timeZone } = await plant.read('companies', plant.companyId);
-      const found = await answerFrom(store, timeZone, plant.now(), accounts =>
-        question(accounts, { departmentId: null, assetId: null, ...scope }),
+      const found = await answerFrom(
+        store,
+        { timeZone, now: plant.now() },
+        accounts =>
+          question(accounts, { departmentId: null, assetId: null, ...scope }),
       );
       return found ?? ask(scope);
     };

@@ -53,6 +53,17 @@ test('a trigger that repeats or comes late counts an order once', async () => {
   expect(await totals()).toMatchObject({ closed: 1, openOrders: 0 });
 });
 
+test('the records behind a figure add up to it while clocks keep running', async () => {
+  const { value: dashboard } = await plant.manager.call('kpi.dashboard', range);
+  const { value: records } = await plant.manager.call('kpi.records', {
+    ...range,
+    asOf: dashboard.asOf,
+    measure: 'serviceMs',
+    limit: 1,
+  });
+  expect(records.total).toBe(dashboard.totals.serviceMs);
+});
+
 test('figures need their permission and a real range, and records need their own', async () => {
   const { manager, t1 } = plant;
   expect(await refusalOf(t1.call('kpi.dashboard', range))).toBe(

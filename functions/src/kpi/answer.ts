@@ -22,10 +22,13 @@ export async function onceCaughtUp<Value>(
 /** Answers a question from figures that include every change saved before it was asked. */
 export const answerFrom = <Answer>(
   store: Store,
-  timeZone: string,
-  now: number,
+  {
+    timeZone,
+    now,
+    asOf = now,
+  }: { timeZone: string; now: number; asOf?: number },
   question: (accounts: Accounts) => Promise<Answer>,
 ) =>
   onceCaughtUp(store, now, async digest =>
-    question(await accountsIn(store, digest, timeZone, now)),
+    question(await accountsIn(store, digest, timeZone, Math.min(asOf, now))),
   );

@@ -8,15 +8,17 @@ import { serve, type Caller } from '../calls/serve';
 import { answerFrom } from './answer';
 import { storeOf } from './storeOf';
 
-function answer<Asked extends Scope, Answer>(
+function answer<Asked extends Scope & { asOf?: number }, Answer>(
   question: (accounts: Accounts, asked: Asked) => Promise<Answer>,
   asked: Asked,
   { company, now }: Caller & Member,
 ) {
   const fault = faultIn(asked, now);
   if (fault) throw new Refused(fault);
-  return answerFrom(storeOf(company.id), company.timeZone, now, accounts =>
-    question(accounts, asked),
+  return answerFrom(
+    storeOf(company.id),
+    { timeZone: company.timeZone, now, asOf: asked.asOf },
+    accounts => question(accounts, asked),
   );
 }
 

@@ -11,7 +11,7 @@ export const kpiText = {
   noValue: '—',
   percent: '{{value}}%',
   points: '{{value}} pt',
-  hours: '{{value}} h',
+  hours: '{{value}}\u00a0h',
   thousands: '{{value}}k',
   millions: '{{value}}M',
   asOf: 'As of {{time}}. Changes are against {{previous}}.',
@@ -63,8 +63,10 @@ export const kpiText = {
     availability: {
       name: 'Availability',
       meaning: 'The share of time in service that assets were not down.',
-      formula: '(period hours − downtime hours) ÷ period hours × 100%',
-      working: '({{serviceMs}} − {{downMs}}) ÷ {{serviceMs}} × 100%',
+      formula:
+        '(period hours − downtime hours) ÷ period hours\u00a0×\u00a0100%',
+      working:
+        '({{serviceMs}} − {{downMs}}) ÷\u00a0{{serviceMs}}\u00a0×\u00a0100%',
       rule: 'Period hours add up every asset’s time in service, up to now. Planned stops count as downtime, and an open one runs to now.',
     },
     mtbf: {
@@ -91,8 +93,8 @@ export const kpiText = {
     onTime: {
       name: 'Closed on time',
       meaning: 'The share of closed orders that met their deadline.',
-      formula: '(closed orders − closed late) ÷ closed orders × 100%',
-      working: '({{closed}} − {{closedLate}}) ÷ {{closed}} × 100%',
+      formula: '(closed orders − closed late) ÷ closed orders\u00a0×\u00a0100%',
+      working: '({{closed}} − {{closedLate}}) ÷ {{closed}}\u00a0×\u00a0100%',
       rule: 'An order is judged by the deadline that it had when it closed. Editing the deadline afterwards changes nothing here.',
     },
     cost: {
@@ -139,6 +141,8 @@ export const kpiText = {
     none: 'No records add to this in the range.',
     denied: 'Your profile shows the total, but not the records behind it.',
     since: 'Since {{time}}',
+    tooMany:
+      'A file holds at most {{most}} records. Choose a shorter range or one department.',
     rest: 'Export the CSV to see the other {{records}}.',
   },
   csv: {
@@ -171,7 +175,5 @@ export const kpiText = {
     backwards: 'The end must be after the start.',
     future: 'The range must start in the past.',
     tooLong: 'Choose a range of at most {{years}} years.',
-    tooMany:
-      'A file holds at most {{limit}} records. Choose a shorter range or one department.',
   } satisfies Wording<KpiRefusal>,
 };

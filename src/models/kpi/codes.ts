@@ -1,1 +1,1 @@
-export type KpiRefusal = 'backwards' | 'future' | 'tooLong' | 'tooMany';
+export type KpiRefusal = 'backwards' | 'future' | 'tooLong';

@@ -12,13 +12,9 @@ const words = kpiWords(formatFor({ timeZone: ZONE, currency: 'USD' }, now));
 test.each([
   ['lastMonth', 'May 2027', 'Apr 2027'],
   ['lastYear', 'Jan – Dec 2026', 'Jan – Dec 2025'],
-  ['thisMonth', 'Jun 2027', '1 May, 00:00 – 7 May 2027, 14:30'],
-  ['last7Days', '1 Jun – 7 Jun 2027', '25 May, 00:00 – 31 May 2027, 14:30'],
-  [
-    'last12Months',
-    'Jul 2026 – Jun 2027',
-    '1 Jul 2025, 00:00 – 7 Jun 2026, 14:30',
-  ],
+  ['thisMonth', 'Jun 2027', '1 May – 7 May 2027, 14:30'],
+  ['last7Days', '1 Jun – 7 Jun 2027', '25 May – 31 May 2027, 14:30'],
+  ['last12Months', 'Jul 2026 – Jun 2027', '1 Jul 2025 – 7 Jun 2026, 14:30'],
 ])('%s is %s, and is compared with %s', (preset, range, previous) => {
   const span = presetSpan(preset, ZONE, now);
   expect(words.span(span)).toBe(range);

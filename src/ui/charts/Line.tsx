@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range, uniqBy } from 'es-toolkit';
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Column, Row } from '../layout';
@@ -29,8 +29,9 @@ const RULES = 4;
 /** Round values that enclose the data. They need not start at zero, or 99% and 99.9% would look alike. */
 function scaleFor(values: number[]) {
   const high = Math.max(0, ...values);
-  const low = Math.min(high, ...values);
-  const rough = Math.max(high - low, high / 1000) / RULES || 1;
+  const least = Math.min(...values);
+  const low = least < high ? least : 0;
+  const rough = Math.max(high - low, high / 10_000) / RULES || 1;
   const power = 10 ** Math.floor(Math.log10(rough));
   const gap = power * ([1, 2, 5].find(size => size * power >= rough) ?? 10);
   const last = Math.max(1, Math.ceil(high / gap));
@@ -72,7 +73,7 @@ export function Line({ label, steps, short, full }: Props) {
         </Row>
         {width > 0 && (
           <View aria-hidden style={[StyleSheet.absoluteFill, styles.drawing]}>
-            {rules.map(rule => (
+            {uniqBy(rules, rule => short(rule)).map(rule => (
               <View key={rule} style={[styles.rule, { top: y(rule) }]}>
                 <Text kind="small" allowFontScaling={false} style={styles.axis}>
                   {short(rule)}

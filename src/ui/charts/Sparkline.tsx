@@ -38,4 +38,6 @@ export function Sparkline({ values }: { values: readonly (number | null)[] }) {
   );
 }
 
-const styles = StyleSheet.create({ spark: { height: HEIGHT } });
+const styles = StyleSheet.create({
+  spark: { height: HEIGHT, marginTop: INSET },
+});

@@ -4,7 +4,6 @@ import { kpiWords, unitOf } from '@i18n/kpiWords';
 import { orderNumber } from '@i18n/orderWords';
 import { refusalText, t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
-import type { Refusal } from '@models/changes/refusal';
 import { mayList } from '@models/kpi/access';
 import { MOST_ENTRIES, type Entry } from '@models/kpi/evidence';
 import { measuresBehind, type Figure } from '@models/kpi/figures';
@@ -21,8 +20,12 @@ const FIRST_SHOWN = 10;
 /** Beyond this the export is the better way to read them. */
 const MOST_SHOWN = 250;
 
-/** The records behind each measure of a figure. */
-export function useEvidence(figure: Figure, filters: Filters, ready: boolean) {
+/** The records behind each measure of a figure, as of the moment that it was worked out. */
+export function useEvidence(
+  figure: Figure,
+  filters: Filters,
+  asOf: number | undefined,
+) {
   const { actor } = useMember();
   const navigate = useNavigate();
   const format = useFormat();
@@ -37,7 +40,7 @@ export function useEvidence(figure: Figure, filters: Filters, ready: boolean) {
   const subject = { ...filters.scope, measure };
   const { answer, load } = useAnswer(
     'kpi.records',
-    ready && allowed ? { ...subject, limit } : null,
+    asOf && allowed ? { ...subject, asOf, limit } : null,
     subject,
   );
 
@@ -63,19 +66,19 @@ export function useEvidence(figure: Figure, filters: Filters, ready: boolean) {
     return end === start ? time : words.span({ from: start, to: end });
   }
 
-  async function save(): Promise<unknown> {
-    const decline = (refusal: Refusal) =>
-      toast(refusalText(refusal), { tone: 'red' });
-    const tooMany = (count = 0) => count > MOST_ENTRIES;
-    const all = tooMany(answer?.count)
-      ? null
-      : await call('kpi.records', { ...subject, limit: MOST_ENTRIES });
-    if (all && !all.ok) return decline(all.refusal);
-    if (!all || tooMany(all.value?.count)) {
-      const values = { limit: format.number(MOST_ENTRIES) };
-      return decline({ code: 'kpi.tooMany', values });
+  async function save(count: number): Promise<unknown> {
+    if (count > MOST_ENTRIES) {
+      const most = format.number(MOST_ENTRIES);
+      return toast(t('kpi.records.tooMany', { most }), { tone: 'red' });
     }
-    if (!all.value) return save();
+    const all = await call('kpi.records', {
+      ...subject,
+      asOf,
+      limit: MOST_ENTRIES,
+    });
+    if (!all.ok) return toast(refusalText(all.refusal), { tone: 'red' });
+    if (!all.value || all.value.count > MOST_ENTRIES)
+      return save(all.value?.count ?? count);
     const sheets = sheetsFor(format, filters);
     return saveCsv(
       sheets.fileName(t(`kpi.measures.${measure}`)),
@@ -122,7 +125,7 @@ export function useEvidence(figure: Figure, filters: Filters, ready: boolean) {
       unlisted > 0 && full
         ? t('kpi.records.rest', { records: format.number(unlisted) })
         : null,
-    save: answer !== null && answer.count > 0 && save,
+    save: answer !== null && answer.count > 0 && (() => save(answer.count)),
   };
 }
 

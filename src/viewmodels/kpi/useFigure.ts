@@ -29,8 +29,11 @@ export function useFigure({ figure: name, ...params }: KpiParams['Figure']) {
     title: t(`kpi.figures.${figure}.name`),
     filters,
     asking,
-    // Asked second, so that the two calls never race to catch up.
-    evidence: useEvidence(figure, filters, answer !== null && !asking.pending),
+    evidence: useEvidence(
+      figure,
+      filters,
+      asking.pending ? undefined : answer?.asOf,
+    ),
     explained: answer && {
       reading: readingOf(figure, answer, words),
       current: working(answer.totals),
