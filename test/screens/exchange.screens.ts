@@ -69,5 +69,12 @@ shots([
     path: '/admin/labels',
     act: page => choice(page, 'Locations').click(),
   },
+  { name: 'labels-assets', as: 'admin', path: '/admin/labels' },
+  {
+    name: 'label-sheet',
+    as: 'admin',
+    path: id => `/assets/${id('P-101')}`,
+    act: page => button(page, 'Print its QR label').click(),
+  },
   { name: 'labels-empty', as: 'admin', path: '/admin/labels', empty: true },
 ]);

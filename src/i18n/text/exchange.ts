@@ -85,11 +85,8 @@ export const exchangeText = {
     title: 'QR labels',
     hint: 'Scanning a label opens its asset or location',
     scope: 'Labels for',
-    scopes: {
-      assets: 'All assets',
-      department: 'A department',
-      locations: 'Locations',
-    },
+    scopes: { assets: 'Assets', locations: 'Locations' },
+    everyDepartment: 'All departments',
     count_zero: 'No labels',
     count_one: '1 label',
     count: '{{count, number}} labels',

@@ -89,7 +89,7 @@ export const importText = {
   },
   run: {
     running: 'Importing',
-    runningBody: 'Keep this screen open until it is done.',
+    runningBody: 'Keep the app open until it is done.',
     stopped: 'The import has stopped',
     stoppedBody: 'What was saved stays. Carrying on adds nothing twice.',
     done: 'Import finished',

@@ -149,7 +149,7 @@ export const importFields: Record<ImportKind, ImportField[]> = {
       'shelf',
       'text',
       item.shelf,
-      `shelf bin binlocation binnumber storagelocation rack`,
+      `shelf bin binlocation binnumber storagelocation rack location locationname`,
     ),
   ],
 };

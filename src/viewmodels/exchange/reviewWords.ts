@@ -26,8 +26,8 @@ export const dayOrderChoices = (text: string) =>
 /** Both readings of a number such as 1,250. */
 export const decimalMarkChoices = (text: string) =>
   (['.', ','] as const).map(value => {
-    const read = readNumber(text, 1, value);
-    const figure = 'value' in read ? read.value / 10 : text;
+    const read = readNumber(text, 2, value);
+    const figure = 'value' in read ? read.value / 100 : text;
     const wording = text.includes(value) ? 'fraction' : 'whole';
     return {
       value,

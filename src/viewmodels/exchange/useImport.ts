@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { dotted } from '@i18n/format';
 import type { WordedFinding } from '@i18n/importWords';
 import { refusalText, t } from '@i18n/translate';
 import {
@@ -39,7 +40,11 @@ export function useImport(kind: ImportKind) {
   const [problem, setProblem] = useState<string | null>(null);
   const [run, setRun] = useState<ImportRun | null>(null);
   const going = useRef(false);
-  useEffect(() => () => void (going.current = false), []);
+  const onScreen = useRef(true);
+  useEffect(() => {
+    onScreen.current = true;
+    return () => void (onScreen.current = false);
+  }, []);
 
   async function choose() {
     const complain = (text: string) =>
@@ -70,12 +75,24 @@ export function useImport(kind: ImportKind) {
       send: batch => call('exchange.import', batch),
       onProgress: show,
     });
+    const total = job.batch.rows.length;
+    const state = progress.sent === total ? 'done' : 'stopped';
     setRun({
       ...job,
-      state: progress.sent === job.batch.rows.length ? 'done' : 'stopped',
+      state,
       progress,
       problem: refusal && refusalText(refusal),
     });
+    if (onScreen.current) return;
+
+    const sent = progress.sent - progress.refused.length;
+    toast(
+      dotted(
+        t(`exchange.import.run.${state}`),
+        t('exchange.import.run.progress', { sent, total }),
+      ),
+      { tone: sent === total ? 'green' : 'red' },
+    );
   }
 
   return {

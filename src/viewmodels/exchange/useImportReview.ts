@@ -1,8 +1,10 @@
 import { mapValues, pickBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
+import { fieldError } from '@i18n/fieldErrors';
 import { findingWords, usualDefaults } from '@i18n/importWords';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
+import { naturalKey, sortedBy } from '@models/assets/listing';
 import type { ImportKind } from '@models/exchange/calls';
 import {
   importFields,
@@ -14,7 +16,6 @@ import { planImport } from '@models/exchange/planImport';
 import type { Conventions } from '@models/exchange/readCell';
 import { readRows } from '@models/exchange/readRows';
 import { tidy } from '@models/exchange/table';
-import { fieldError } from '@i18n/fieldErrors';
 import type { Worksheet } from '@services/exchange/readSpreadsheet';
 import { useOnline } from '../core/useWorkspace';
 import {
@@ -78,7 +79,11 @@ export function useImportReview(kind: ImportKind, file: PickedSpreadsheet) {
     (dayOrder && !sheet.dayOrder) || (decimalMark && !sheet.decimalMark),
   );
   const blanks = DEFAULTED[kind]
-    .filter(field => reading.rows.some(({ values }) => !values[field]))
+    .filter(
+      field =>
+        typed[field] !== usualDefaults()[field] ||
+        reading.rows.some(({ values }) => !values[field]),
+    )
     .map(field => {
       const rule = importFields[kind].find(({ name }) => name === field)?.rule;
       return {
@@ -116,7 +121,9 @@ export function useImportReview(kind: ImportKind, file: PickedSpreadsheet) {
     known: plan.differing.length + plan.same,
     differing: plan.differing.length,
     update: { value: update, onChange: setUpdate },
-    newPlaces: mapValues(plan.newPlaces, names => [...names.values()]),
+    newPlaces: mapValues(plan.newPlaces, names =>
+      sortedBy([...names.values()], naturalKey),
+    ),
     firstRows: plan.fresh
       .slice(0, ROWS_SHOWN)
       .map(row => rowWords(row, defaults, format)),

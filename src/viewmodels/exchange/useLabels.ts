@@ -16,7 +16,7 @@ import { namesDownTo, pathText } from '@models/exchange/placeIndex';
 import { useCatalogue, useTable } from '../core/useRecords';
 import { useAssetCards, useDepartmentChoices } from '../core/useSiteChoices';
 import { useMember, useOnline, useWorkspace } from '../core/useWorkspace';
-import { useSaveFile } from './useSaveFile';
+import { saveAs } from './saveAs';
 
 export interface Labelled {
   assetIds?: readonly string[];
@@ -80,7 +80,6 @@ function useLabelsOf({ assetIds, locationIds }: Labelled): Label[] {
 export function useLabelPrint(chosen: Labelled) {
   const { company } = useMember();
   const { storage } = useWorkspace();
-  const saveAs = useSaveFile();
   const labels = useLabelsOf(chosen);
   const [paperName, setPaperName] = useState(usualPaper(company.currency));
   const [first, setFirst] = useState<number | null>(1);
@@ -157,9 +156,7 @@ export function useLabelScope() {
   const { records, load } = useCatalogue(assetCatalogue(useMember().actor));
   const locations = useTable('locations');
   const departments = useDepartmentChoices();
-  const [scope, setScope] = useState<'assets' | 'department' | 'locations'>(
-    'assets',
-  );
+  const [scope, setScope] = useState<'assets' | 'locations'>('assets');
   const [departmentId, setDepartmentId] = useState<string | null>(null);
 
   const chosen = useMemo((): Labelled => {
@@ -171,7 +168,7 @@ export function useLabelScope() {
       };
     const wanted = (asset: AssetCard) =>
       asset.lifecycle !== 'retired' &&
-      (scope === 'assets' || asset.departmentId === departmentId);
+      (!departmentId || asset.departmentId === departmentId);
     return { assetIds: records.filter(wanted).map(({ id }) => id) };
   }, [departmentId, locations, records, scope]);
 
@@ -183,7 +180,10 @@ export function useLabelScope() {
     catchingUp: online && !load.live,
     scope: { value: scope, onChange: setScope },
     department: {
-      choices: departments,
+      choices: [
+        { value: null, label: t('exchange.labels.everyDepartment') },
+        ...departments,
+      ],
       value: departmentId,
       onChange: setDepartmentId,
     },

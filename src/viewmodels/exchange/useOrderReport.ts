@@ -10,7 +10,7 @@ import { tableOf } from '@store/records';
 import { selectView } from '@store/view';
 import type { Workspace } from '@sync/context';
 import { useMember, useWorkspace } from '../core/useWorkspace';
-import { useSaveFile } from './useSaveFile';
+import { saveAs } from './saveAs';
 
 /** The history on the device and, if that has gaps, what the server can add. */
 async function eventsOf(
@@ -32,7 +32,6 @@ async function eventsOf(
 export function useOrderReport() {
   const workspace = useWorkspace();
   const member = useMember();
-  const saveAs = useSaveFile();
 
   return async (orderId: string) => {
     const { tables, marks } = selectView(workspace.store.getState());

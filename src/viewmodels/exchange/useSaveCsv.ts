@@ -1,9 +1,8 @@
 import type { CsvRows } from '@models/exchange/csv';
-import { useSaveFile } from './useSaveFile';
+import { saveAs } from './saveAs';
 
 /** Gives the function that saves rows, the first being the header, as a spreadsheet-safe CSV file. */
 export function useSaveCsv() {
-  const saveAs = useSaveFile();
   return (fileName: string, rows: CsvRows) =>
     saveAs(fileName, 'csv', async () =>
       (await import('@models/exchange/csv')).csvBytes(rows),

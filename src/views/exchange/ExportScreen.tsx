@@ -13,6 +13,7 @@ import {
   Screen,
   Text,
 } from '@ui';
+import { useNavigate } from '@viewmodels/core/useNavigate';
 import { useOnline } from '@viewmodels/core/useWorkspace';
 import {
   useCatalogueExport,
@@ -104,6 +105,8 @@ function CatalogueCard({
   online: boolean;
 }) {
   const { count, save } = useCatalogueExport(kind);
+  const { imports } = useExchangeRights();
+  const navigate = useNavigate();
   const waiting = t(online ? 'common.loading' : 'common.states.offline.title');
   return (
     <FormCard
@@ -115,13 +118,22 @@ function CatalogueCard({
           : t('exchange.export.count', { context: kind, count })
       }
     >
-      <Button
-        kind="soft"
-        icon="download"
-        label={t('exchange.export.action', { context: kind })}
-        disabled={!online || !count}
-        onPress={save}
-      />
+      {count === 0 && imports.includes(kind) ? (
+        <Button
+          kind="soft"
+          icon="upload"
+          label={t('exchange.import.title', { context: kind })}
+          onPress={() => navigate.to('Import', { kind })}
+        />
+      ) : (
+        <Button
+          kind="soft"
+          icon="download"
+          label={t('exchange.export.action', { context: kind })}
+          disabled={!online || !count}
+          onPress={save}
+        />
+      )}
     </FormCard>
   );
 }

@@ -5,7 +5,7 @@ import { useNavigate } from '@viewmodels/core/useNavigate';
 import { useLabelPrint, useLabelScope } from '@viewmodels/exchange/useLabels';
 import { PaperFields } from './PaperFields';
 
-const SCOPES = ['assets', 'department', 'locations'] as const;
+const SCOPES = ['assets', 'locations'] as const;
 
 export function LabelsScreen() {
   const navigate = useNavigate();
@@ -65,11 +65,10 @@ export function LabelsScreen() {
           }))}
           {...scope}
         />
-        {scope.value === 'department' && (
+        {scope.value === 'assets' && (
           <SelectField
             label={t('exchange.fields.department')}
             icon="department"
-            required
             {...department}
           />
         )}

@@ -13,7 +13,7 @@ function fileName(title: string, ending: string) {
 }
 
 /** Makes a file and hands it to the user. Gives whether they took it. */
-async function saveAs(
+export async function saveAs(
   title: string,
   ending: keyof typeof mimes,
   make: () => Promise<Uint8Array>,
@@ -32,5 +32,3 @@ async function saveAs(
     return false;
   }
 }
-
-export const useSaveFile = () => saveAs;
