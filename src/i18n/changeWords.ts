@@ -26,9 +26,10 @@ export function changeWords(
   nameOf: (id: string) => string | undefined,
 ) {
   const { deadline, scheduledStart, priority, estimatedHours, steps } = input;
+  const quantity = input.qty ?? input.counted;
   const moment = scheduledStart ?? deadline;
   const value = dotted(
-    typeof input.qty === 'number' && format.number(input.qty / 1000),
+    typeof quantity === 'number' && format.number(quantity / 1000),
     ...NAMED.map(key => nameOf(String(input[key]))),
     typeof moment === 'number' && format.dateTime(moment),
   );

@@ -1,6 +1,5 @@
 import { adminSync } from './admin';
 import { assetSync } from './assets';
-import { assistantSync } from './assistant';
 import { mediaSync } from './media';
 import { notificationSync } from './notifications';
 import { orderSync } from './orders';
@@ -12,7 +11,6 @@ import { supportSync } from './support';
 export const syncedAreas = [
   adminSync,
   assetSync,
-  assistantSync,
   mediaSync,
   notificationSync,
   orderSync,

@@ -55,5 +55,10 @@ export const table = {
   receipts: {},
   uniqueKeys: {},
   counters: {},
+  downtimeBooks: {},
+  kpiDigests: {},
+  kpiPages: {},
   kpiSummaries: {},
+  assistantIndex: {},
+  assistantTalks: {},
 };

@@ -14,6 +14,13 @@ interface Props extends Omit<TextFieldProps, 'value' | 'onChange'> {
   onChange(value: number | null): void;
 }
 
+/** Cents are written in full. So is a fourth decimal, since "1.125" alone could mean thousands. */
+function plainly(value: number, decimals: number) {
+  const given = String(value).split('.')[1]?.length ?? 0;
+  if (given === 3) return value.toFixed(4);
+  return given > 0 && decimals === 2 ? value.toFixed(2) : String(value);
+}
+
 /** A number as people type it, with a comma or a point. */
 export function NumberField({
   value = null,
@@ -31,7 +38,7 @@ export function NumberField({
   const written =
     value === null || Number.isNaN(value)
       ? ''
-      : String(scaled ? value / scale : value);
+      : plainly(scaled ? value / scale : value, decimals);
   const text = typed && Object.is(typed.value, value) ? typed.text : written;
   const reading = readTypedNumber(text, decimals);
   const cause =

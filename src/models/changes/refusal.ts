@@ -1,6 +1,5 @@
 import type { AdminRefusal } from '../admin/codes';
 import type { AssetRefusal } from '../assets/codes';
-import type { AssistantRefusal } from '../assistant/codes';
 import type { ExchangeRefusal } from '../exchange/codes';
 import type { KpiRefusal } from '../kpi/codes';
 import type { MediaRefusal } from '../media/codes';
@@ -31,7 +30,6 @@ export type RefusalCode =
   | `common.${CommonRefusal}`
   | `admin.${AdminRefusal}`
   | `assets.${AssetRefusal}`
-  | `assistant.${AssistantRefusal}`
   | `exchange.${ExchangeRefusal}`
   | `kpi.${KpiRefusal}`
   | `media.${MediaRefusal}`

@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { statusLooks } from '@components/orders/badges';
 import { EventTimeline } from '@components/orders/EventTimeline';
 import { dotted } from '@i18n/format';
@@ -11,12 +10,12 @@ import {
   Column,
   ListRow,
   Note,
-  Row,
   Text,
   Tile,
   TileGrid,
   useDesk,
 } from '@ui';
+import { Halves } from '@ui/Halves';
 import { useNavigate } from '@viewmodels/core/useNavigate';
 import { useLaborSoFar, useOrderHistory } from '@viewmodels/orders/useOrder';
 import { DowntimeTile } from '../assets/DowntimeTile';
@@ -100,8 +99,8 @@ export function OrderBody({
   const labor = useLaborSoFar(order.labor);
 
   return (
-    <Row wrap gap="xl" align="flex-start">
-      <Column style={styles.half}>
+    <Halves>
+      <Column>
         <Story order={order} />
         <TileGrid>
           <Tile
@@ -179,7 +178,7 @@ export function OrderBody({
         </Card>
       </Column>
       {desk && (
-        <Card style={styles.half}>
+        <Card>
           <Text kind="heading">{t('orders.history.short')}</Text>
           <EventTimeline
             events={history.events.slice(0, EVENTS_AT_DESK)}
@@ -187,10 +186,6 @@ export function OrderBody({
           />
         </Card>
       )}
-    </Row>
+    </Halves>
   );
 }
-
-const styles = StyleSheet.create({
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
-});

@@ -16,7 +16,7 @@ import {
   Text,
   Well,
 } from '@ui';
-import { useStaleMove } from '@viewmodels/assets/useStaleMove';
+import { useAssetWayOn } from '@viewmodels/assets/useAssetWayOn';
 import { useChangeWords } from '@viewmodels/sync/useConflict';
 import { useHeldChain, useOutbox } from '@viewmodels/sync/useOutbox';
 import { UnsentFiles } from '../media/UnsentFiles';
@@ -26,7 +26,7 @@ function HeldCard({ chain }: { chain: HeldChain }) {
   const format = useFormat();
   const wordsOf = useChangeWords();
   const { reason, mustChoose, retry, handBack, discard } = useHeldChain(chain);
-  const moveAgain = useStaleMove(chain);
+  const wayOn = useAssetWayOn(chain);
   const [choosing, setChoosing] = useState(false);
   return (
     <Card stripe="red">
@@ -55,7 +55,7 @@ function HeldCard({ chain }: { chain: HeldChain }) {
       <ButtonRow
         actions={[
           { label: t('sync.discard.action'), icon: 'remove', onPress: discard },
-          moveAgain ?? {
+          wayOn ?? {
             label: t('common.retry'),
             icon: 'retry',
             onPress: mustChoose ? () => setChoosing(true) : retry,

@@ -1,3 +1,0 @@
-import type { AreaSync } from '../context';
-
-export const assistantSync: AreaSync = {};
