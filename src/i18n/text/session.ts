@@ -72,9 +72,9 @@ export const sessionText = {
   },
   leave: {
     action: 'Leave the company',
-    hint: 'Deletes your sign-in and frees your address',
+    hint: 'Deletes your sign-in for good',
     title: 'Leave the company?',
-    body: 'Your sign-in is deleted for good, and work that is not sent by now never will be. The company keeps your name and address with your past work. You can then join or create another company.',
+    body: 'Your sign-in is deleted for good, and any unsent work is lost. The company keeps your name and address with your past work. You can then join or create another company.',
     submit: 'Leave for good',
     done: 'You have left the company',
     done_invited:
