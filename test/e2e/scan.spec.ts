@@ -33,7 +33,10 @@ test('a foreign code is not registered, and a room’s label starts a request wi
   const page = await camera.open(plant.requester);
   await button(page, 'Scan').click();
   await expect(page.getByRole('alert')).toContainText('Code not registered');
-  await button(page, 'Close the scanner').click();
+  await field(page, 'Tag').fill(' p7 ');
+  await button(page, 'Find').click();
+  await expect(page).toHaveURL(new RegExp(`/assets/${plant.assetId}`));
+  await button(page, 'Back').click();
 
   await storedForOffline(page);
   await page.context().setOffline(true);

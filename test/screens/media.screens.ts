@@ -82,6 +82,8 @@ shots([
     name: 'file-pdf',
     as: 'planner',
     path: file('asset', 'P-101', 'Seal change procedure.pdf'),
+    // The browser's PDF viewer gives no sign of having drawn.
+    act: page => page.waitForTimeout(4000),
   },
   {
     name: 'file-office',

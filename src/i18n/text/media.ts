@@ -9,6 +9,8 @@ export const mediaText = {
   limits:
     'Photos, PDF and office files up to 25 MB. Videos up to 60 s and 100 MB.',
   none: 'No files yet',
+  firstFile:
+    'Add a photo of the fault or the repair, a short video or a document. It works with no signal too.',
   noneBody: 'Nobody has attached a photo, video or document here.',
   onOrder: 'On this order',
   fromRequest: 'From the request',

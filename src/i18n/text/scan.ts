@@ -32,12 +32,12 @@ export const scanText = {
     unknown: {
       title: 'Code not registered',
       text: 'No asset or location here has this label.',
-      text_offline:
-        'If the label is new, it will work once you are back online.',
+      text_stale:
+        'If the label is new, it will work once this device has synced.',
     },
     loading: {
-      title: 'Not found yet',
-      text: 'The equipment list is still loading. Try again in a moment.',
+      title: 'Looking it up',
+      text: 'The equipment list is still loading.',
     },
     archived: {
       title: '{{name}} is archived',

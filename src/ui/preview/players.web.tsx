@@ -11,7 +11,13 @@ const filling: CSSProperties = {
 };
 
 export const PdfPreview: Preview = navigator.pdfViewerEnabled
-  ? ({ uri, label }) => <iframe src={uri} title={label} style={filling} />
+  ? ({ uri, label }) => (
+      <iframe
+        src={`${uri}#navpanes=0&view=FitH`}
+        title={label}
+        style={filling}
+      />
+    )
   : null;
 
 export const VideoPreview: Preview = ({ uri, label, onError }) => (

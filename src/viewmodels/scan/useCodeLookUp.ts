@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { t } from '@i18n/translate';
 import { readsAll } from '@models/access/reads';
 import { assetCatalogue } from '@models/assets/catalogue';
@@ -28,8 +28,9 @@ export interface ScanHandlers {
 }
 
 interface Outcome {
-  kind: 'found' | 'unknown' | 'loading' | 'archived' | 'barred';
+  kind: 'found' | 'unknown' | 'archived' | 'barred';
   name?: string;
+  byTyping?: boolean;
 }
 
 function useLabelled() {
@@ -75,9 +76,8 @@ export function useCodeLookUp({ onFound, onCode }: ScanHandlers) {
   const [outcome, setOutcome] = useState<Outcome | null>(null);
   const lastSeen = useRef(new Map<string, number>());
 
-  function settle(thing: Labelled | undefined) {
-    if (!thing)
-      return setOutcome({ kind: online && !upToDate ? 'loading' : 'unknown' });
+  function settle(thing: Labelled | undefined, byTyping = false) {
+    if (!thing) return setOutcome({ kind: 'unknown', byTyping });
     const { kind, id, name, archived } = thing;
     if (archived) return setOutcome({ kind: 'archived', name });
     setTyped('');
@@ -85,12 +85,25 @@ export function useCodeLookUp({ onFound, onCode }: ScanHandlers) {
     setOutcome({ kind: taken ? 'found' : 'barred', name });
   }
 
-  const values = { name: outcome?.name, context: online ? null : 'offline' };
+  const settleTyped = () => settle(findByTyping(labelled, typed), true);
+
+  // A tag that was typed before its asset reached the device is found when it does.
+  useEffect(() => {
+    if (outcome?.byTyping && findByTyping(labelled, typed)) settleTyped();
+  });
+
+  const loading = online && !upToDate && labelled.length === 0;
+  const kind =
+    outcome?.kind === 'unknown' && loading ? 'loading' : outcome?.kind;
+  const values = {
+    name: outcome?.name,
+    context: online && upToDate ? null : 'stale',
+  };
   return {
     read(code: string) {
       const thing = findByCode(labelled, code);
-      // A code held in view is looked at again once the catalogue has arrived.
-      const key = thing?.id ?? `${upToDate} ${code}`;
+      // So a code held in view counts as new once its asset reaches the device.
+      const key = thing?.id ?? code;
       const seenAt = lastSeen.current.get(key) ?? 0;
       lastSeen.current.set(key, Date.now());
       if (Date.now() - seenAt < FORGET_AFTER_MS) return;
@@ -109,17 +122,18 @@ export function useCodeLookUp({ onFound, onCode }: ScanHandlers) {
       onSubmit() {
         if (!typed.trim()) setError(t('common.field.required'));
         else if (onCode) onCode(typed.trim());
-        else settle(findByTyping(labelled, typed));
+        else settleTyped();
       },
     },
     suggestions: useSuggestions(labelled, onCode ? '' : typed),
     choose: settle,
-    lastFound: outcome?.kind === 'found' ? t('scan.scanned', values) : null,
+    lastFound: kind === 'found' ? t('scan.scanned', values) : null,
     miss:
-      outcome && outcome.kind !== 'found'
+      kind && kind !== 'found'
         ? {
-            title: t(`scan.misses.${outcome.kind}.title`, values),
-            text: t(`scan.misses.${outcome.kind}.text`, values),
+            tone: kind === 'loading' ? ('blue' as const) : ('red' as const),
+            title: t(`scan.misses.${kind}.title`, values),
+            text: t(`scan.misses.${kind}.text`, values),
           }
         : null,
   };

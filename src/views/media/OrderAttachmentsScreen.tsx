@@ -53,7 +53,7 @@ export function OrderAttachmentsScreen({ orderId }: { orderId: string }) {
           <Empty
             icon="attachment"
             title={t('media.none')}
-            body={t(add ? 'media.limits' : 'media.noneBody')}
+            body={t(add ? 'media.firstFile' : 'media.noneBody')}
           />
         </Loaded>
       ) : (
