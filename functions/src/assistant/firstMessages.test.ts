@@ -86,6 +86,7 @@ test.each([
   ['when is the van due for a service', 'question'],
   ['I’d like to know how to bleed a pump', 'question'],
   ['could you send someone to look at the printer?', 'report'],
+  ['ka9 last service', 'question'],
   ['No heat. Element?', 'report'],
   ['what is the tallest mountain', 'other'],
   ['cheers, that was quick', 'other'],

@@ -13,6 +13,7 @@ import { intentOf, opensWithQuestion } from './reading/intent';
 import type { Register } from './register/register';
 import type { Outcome, Turn } from './turn';
 
+const SENTENCE_WORDS = 5;
 const REPORT_IT = /^(?:please )?(?:report|log|raise) (?:it|this|that)$/;
 const GREETS = anyOf(
   '^(?:hi|hiya|hello|hey|good (?:morning|afternoon|evening))(?: there)?$',
@@ -60,12 +61,14 @@ function resumeQuestion(turn: Turn) {
 export async function respond(turn: Turn): Promise<Outcome> {
   const { said, text, finding, memory } = turn;
   const hazard = hazardIn(text);
-  const read = intentOf(said, text, finding);
+  const inView = memory.intake ?? memory.assetId ?? turn.order ?? turn.assetId;
+  const read = intentOf(said, text, finding, inView !== null);
 
   if (hazard && read === 'question' && opensWithQuestion(text)) {
     const outcome = await answer(turn);
     return {
       ...outcome,
+      text: outcome.sources ? outcome.text : t('assistant.says.ifNow'),
       warning: t(`assistant.says.warnings.${hazard}`),
       replies: [t('assistant.says.replies.report')],
       memory: { ...outcome.memory, symptom: said },
@@ -81,7 +84,13 @@ export async function respond(turn: Turn): Promise<Outcome> {
   }
 
   const isReport = hazard !== null || read === 'report';
+  // While a draft is open, "ask for me at the gate" is a detail of it.
+  const isDetail =
+    text.split(' ').length >= SENTENCE_WORDS &&
+    !opensWithQuestion(text) &&
+    !THANKS.test(text);
   const amended =
-    memory.intake && (await amendIntake(turn, memory.intake, isReport));
+    memory.intake &&
+    (await amendIntake(turn, memory.intake, isReport || isDetail));
   return amended ?? (isReport ? beginIntake(turn) : smallTalk(turn));
 }

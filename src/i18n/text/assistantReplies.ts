@@ -60,6 +60,7 @@ export const agentText = {
     'I am this app’s automatic assistant, and I only know maintenance. I can draft a request, look up requests, services, past repairs and stock, and walk you through a guide.',
   unknown:
     'I do not know that. I answer only from your company’s records and my guides.',
+  ifNow: 'If this is happening now, report it once everyone is safe.',
   noFigures:
     'I do not know that figure, and I never guess a torque, dose, grade or setting. Take it from the maker’s manual or the data plate, or ask whoever is responsible for the equipment.',
   notYours: 'Your profile does not include those records. A planner can help.',
@@ -125,7 +126,7 @@ export const agentText = {
   },
   guides: {
     list: 'Choose a guide, or describe the fault.',
-    near: 'I have no guide for exactly that. These may help.',
+    near: 'I do not know that, but one of these guides may help.',
     step: 'Step {{number}} of {{total}}: {{text}}',
     end: 'That was the last step. If the fault is still there, report it.',
     fixed: 'Good. If it comes back, tell me and I will draft a request.',

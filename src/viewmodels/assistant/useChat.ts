@@ -18,6 +18,7 @@ import { useChatSubject } from './useChatSubject';
 interface Sending {
   messageId: string;
   text: string;
+  subjectId: string | undefined;
   problem?: string;
 }
 
@@ -52,13 +53,16 @@ export function useChat({ orderId, assetId }: Routes['Assistant']) {
     sent && !records.some(({ id }) => id.endsWith(sent.messageId))
       ? sent
       : null;
+  useEffect(() => {
+    if (sent && !sending) setSpokenOf(sent.subjectId);
+  }, [sent, sending]);
   const busy = sending !== null && !sending.problem;
   const tooLong = typed.trim().length > LONGEST_MESSAGE;
   const [last] = records;
 
   async function say(text: string, messageId = newId()) {
     if (busy || !online) return;
-    setSent({ messageId, text });
+    setSent({ messageId, text, subjectId });
     const card = records.find(({ draftRequest }) => draftRequest);
     const result = await call('assistant.say', {
       messageId,
@@ -76,7 +80,7 @@ export function useChat({ orderId, assetId }: Routes['Assistant']) {
         now?.messageId === messageId ? { ...now, problem } : now,
       );
     }
-    setSpokenOf(subjectId);
+
     const { said, reply } = result.value;
     store.dispatch(
       recordsChanged({

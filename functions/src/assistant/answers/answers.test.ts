@@ -108,6 +108,9 @@ test('it asks which asset a question means, then answers it', async () => {
   expect((await say(replies[1])).text).toBe(
     'TB-2 Crate conveyor is in Line 5. Department: Site.',
   );
+  expect((await say('is it running?')).text).toContain(
+    'TB-2 Crate conveyor is in service',
+  );
 });
 
 test('it gives the last and next service with their dates in full', async () => {

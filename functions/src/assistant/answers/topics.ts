@@ -16,7 +16,7 @@ const TOPICS = {
   next: `(?:do|tackle|start|work on) (?:next|now|first|today), next (?:step|job|order|task), (?:whats|what is|what) next, my (?:open )?(?:orders|jobs|work|tasks), should i work on`,
   where:
     '^where~, location of, (?:which|what) (?:room|building|department), located',
-  state: `status, (?:is|are) .. (?:down|running|working|in service|available|back up)(?: yet| now| again)?$, open (?:orders?|work|requests?|jobs?), who is working`,
+  state: `status, tell me about, (?:is|are) .. (?:down|running|working|in service|available|back up)(?: yet| now| again)?$, open (?:orders?|work|requests?|jobs?), who is working`,
   guides: 'guides, what can you help',
 };
 

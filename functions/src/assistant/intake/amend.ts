@@ -92,7 +92,11 @@ export async function amendIntake(
     intake = {
       ...intake,
       ruledOutIds: correction.ruledOutIds,
-      draft: { ...intake.draft, ...siteFrom(correction.finding, register) },
+      draft: {
+        ...intake.draft,
+        ...siteFrom(correction.finding, register),
+        description: intake.draft.description || said,
+      },
     };
   }
   intake = withUrgency(turn, intake, described);

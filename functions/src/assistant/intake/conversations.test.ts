@@ -60,6 +60,8 @@ test.each([
   [['conveyor is squealing', 'not TB-1'], 'TB-2'],
   [['pump is leaking', 'the boiler one'], 'PU-21'],
   [['pump is leaking', 'whey'], 'PU-210'],
+  [['Report a fault', 'the pump', 'it leaks', 'plant room'], 'PU-21'],
+  [['PU-21 is leaking', 'ask for me when you arrive'], 'PU-21'],
   [['PU-21 is leaking', 'sorry, I meant pu210'], 'PU-210'],
   [['PU-21 is leaking', 'no, it’s the compressor'], 'KA-9'],
   [['TB-1 squeals', 'no, the other one'], 'TB-2'],
