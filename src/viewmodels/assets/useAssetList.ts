@@ -9,6 +9,7 @@ import {
 import { idsWithin } from '@models/assets/locationTree';
 import { lifecycles, type Asset } from '@models/assets/records';
 import type { Routes } from '@navigation/params';
+import { useNavigate } from '../core/useNavigate';
 import { useCatalogue, useTable } from '../core/useRecords';
 import { useMember } from '../core/useWorkspace';
 import { usePlaceNames } from './usePlaceNames';
@@ -34,26 +35,34 @@ function usePreparedSearch(assets: Asset[]) {
   }, [assets]);
 }
 
-export function useAssetList({ departmentId, locationId }: Routes['Assets']) {
-  const { user } = useMember();
-  const { records, load } = useCatalogue('assets');
-  const locations = useTable('locations');
-  const namesOf = usePlaceNames();
-  const [text, setText] = useState('');
-  const [view, setView] = useState<AssetView>('inService');
-  const [filters, setFilters] = useState<AssetFilters>({
-    ...NO_FILTERS,
-    departmentIds: user.departmentIds,
-  });
+/** They start as the user's own departments, unless a link asks for a place. */
+function useAssetFilters({ departmentId, locationId }: Routes['Assets']) {
+  const navigate = useNavigate();
+  const { departmentIds } = useMember().user;
+  const [filters, setFilters] = useState({ ...NO_FILTERS, departmentIds });
   useEffect(() => {
     if (!departmentId && !locationId) return;
-    setText('');
-    setView('inService');
     setFilters({
       departmentIds: departmentId ? [departmentId] : [],
       locationId: locationId ?? null,
     });
   }, [departmentId, locationId]);
+
+  function change(next: AssetFilters) {
+    setFilters(next);
+    // The address would otherwise go on naming a filter that is no longer in force.
+    if (departmentId || locationId) navigate.to('Assets', {});
+  }
+  return [filters, change] as const;
+}
+
+export function useAssetList(params: Routes['Assets']) {
+  const { records, load } = useCatalogue('assets');
+  const locations = useTable('locations');
+  const namesOf = usePlaceNames();
+  const [text, setText] = useState('');
+  const [view, setView] = useState<AssetView>('inService');
+  const [filters, setFilters] = useAssetFilters(params);
 
   const typed = text.trim();
   const sorted = useMemo(() => byTag(records), [records]);
@@ -83,6 +92,10 @@ export function useAssetList({ departmentId, locationId }: Routes['Assets']) {
       clear: () => setFilters({ ...filters, locationId: null }),
     });
   }
+  const views = VIEWS.map(value => ({
+    value,
+    label: t(`assets.lifecycle.${value}`),
+  }));
   const searchIsNarrowed =
     typed !== '' && (active.length > 0 || view !== 'inService');
 
@@ -93,13 +106,13 @@ export function useAssetList({ departmentId, locationId }: Routes['Assets']) {
     hasAny: records.length > 0,
     search: { value: text, onChange: setText },
     views: {
+      label: t('assets.list.state'),
       value: view,
       onChange: setView,
-      choices: VIEWS.map(value => ({
-        value,
-        label: t(`assets.lifecycle.${value}`),
-      })),
+      choices: views,
     },
+    // Active is nearly all of In service, so it is asked for under Filters.
+    pills: views.filter(({ value }) => value !== 'active' || value === view),
     filters,
     setFilters,
     active,

@@ -43,7 +43,7 @@ export function AssetsScreen({
     label: t('assets.form.create'),
     onPress: () => to('NewAsset'),
   };
-  const pills = <Chips scroll label={t('assets.list.state')} {...list.views} />;
+  const pills = <Chips scroll {...list.views} choices={list.pills} />;
   const controls = (
     <>
       {!desk && pills}
@@ -154,6 +154,7 @@ export function AssetsScreen({
       {sheet === 'filters' && (
         <AssetFilterSheet
           filters={list.filters}
+          views={list.views}
           count={list.assets.length}
           onChange={list.setFilters}
           onClose={close}

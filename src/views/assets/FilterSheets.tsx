@@ -1,6 +1,7 @@
 import { DayField, SelectField } from '@components/fields';
 import { t } from '@i18n/translate';
-import { Sheet } from '@ui';
+import type { AssetView } from '@models/assets/listing';
+import { ChipsField, Sheet, type ChoosingProps } from '@ui';
 import type { AssetFilters } from '@viewmodels/assets/useAssetList';
 import type { LogFiltering } from '@viewmodels/assets/useCompanyLog';
 import { useEveryDepartment } from '@viewmodels/assets/usePlaceNames';
@@ -8,11 +9,13 @@ import { useLocationChoices } from '@viewmodels/core/useSiteChoices';
 
 export function AssetFilterSheet({
   filters,
+  views,
   count,
   onChange,
   onClose,
 }: {
   filters: AssetFilters;
+  views: ChoosingProps<AssetView>;
   count: number;
   onChange(filters: AssetFilters): void;
   onClose(): void;
@@ -29,7 +32,10 @@ export function AssetFilterSheet({
       actions={[
         {
           label: t('common.clear'),
-          onPress: () => change({ departmentIds: [], locationId: null }),
+          onPress() {
+            change({ departmentIds: [], locationId: null });
+            views.onChange('inService');
+          },
         },
         { label: t('assets.list.show', { count }), onPress: onClose },
       ]}
@@ -57,6 +63,7 @@ export function AssetFilterSheet({
         onChange={locationId => change({ locationId })}
         onClear={() => change({ locationId: null })}
       />
+      <ChipsField {...views} />
     </Sheet>
   );
 }
