@@ -1,5 +1,4 @@
 import type { z } from 'zod';
-import { adminCommands } from '../admin/commands';
 import { assetCommands } from '../assets/commands';
 import { mediaCommands } from '../media/commands';
 import { orderCommands } from '../orders/commands';
@@ -11,7 +10,6 @@ import { supportCommands } from '../support/commands';
 import type { Command } from './command';
 
 export const commands = {
-  ...adminCommands,
   ...assetCommands,
   ...mediaCommands,
   ...orderCommands,

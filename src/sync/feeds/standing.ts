@@ -70,6 +70,14 @@ export function keepStandingFeeds(
           ),
         ),
       );
+      const others = Object.keys(tableOf(state.records, 'users')).filter(
+        id => id !== claims.userId,
+      );
+      store.dispatch(
+        recordsChanged({
+          gone: others.map(id => ({ collection: 'users', id })),
+        }),
+      );
       feeds.all().forEach(feed => feeds.restart(feedKey(feed)));
     } else if (state.records !== seenTables) {
       seenTables = state.records;

@@ -24,7 +24,10 @@ import {
   type MenuEntry,
 } from '@viewmodels/shell/useMenu';
 
-function RailLink({ entry }: { entry: MenuEntry }) {
+/** More entries than this close ranks, so that an admin's menu fits a laptop. */
+const ROOMY = 12;
+
+function RailLink({ entry, tight }: { entry: MenuEntry; tight: boolean }) {
   const { label, active } = entry;
   const count = useNewCount(entry);
   const color = active ? palette.onSolid : palette.onNavy;
@@ -34,7 +37,7 @@ function RailLink({ entry }: { entry: MenuEntry }) {
       aria-label={count > 0 ? t('common.newCount', { label, count }) : label}
       aria-current={active && 'page'}
       onPress={entry.open}
-      style={[styles.link, active && styles.active]}
+      style={[styles.link, tight && styles.tight, active && styles.active]}
     >
       <Icon name={entry.icon} size={22} color={color} />
       <Text color={color} lines={1} style={styles.label}>
@@ -68,7 +71,11 @@ export function Rail() {
       </Row>
       <ScrollView contentContainerStyle={styles.links}>
         {entries.map(entry => (
-          <RailLink key={entry.label} entry={entry} />
+          <RailLink
+            key={entry.label}
+            entry={entry}
+            tight={entries.length > ROOMY}
+          />
         ))}
       </ScrollView>
       <Touch
@@ -104,6 +111,7 @@ const styles = StyleSheet.create({
     gap: space.md,
     borderRadius: corner.md,
   },
+  tight: { minHeight: 44 },
   active: { backgroundColor: palette.solid },
   label: { flex: 1, fontWeight: '500' },
 });
