@@ -1,14 +1,16 @@
-import { UNIT } from '@models/stock/quantities';
 import type { PartRequest, StockItem, StockMove } from '@models/stock/records';
 import { dotted, type Format } from './format';
 import { t } from './translate';
 
-/** "2.5 L", from thousandths. */
+/** "2.5", from thousandths. */
+export const bareQuantity = (qty: number, format: Format) =>
+  format.number(qty / 1000);
+
 export const quantityText = (qty: number, unit: string, format: Format) =>
-  `${format.number(qty / UNIT)} ${unit}`;
+  `${bareQuantity(qty, format)} ${unit}`;
 
 export const signedQuantity = (qty: number, format: Format) =>
-  `${qty > 0 ? '+' : qty < 0 ? '−' : ''}${format.number(Math.abs(qty) / UNIT)}`;
+  `${qty > 0 ? '+' : qty < 0 ? '−' : ''}${bareQuantity(Math.abs(qty), format)}`;
 
 export const onHandText = ({ onHand, unit }: StockItem, format: Format) =>
   onHand > 0

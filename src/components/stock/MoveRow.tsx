@@ -1,8 +1,7 @@
 import { capitalised } from '@i18n/format';
-import { moveWords, signedQuantity } from '@i18n/stockWords';
+import { bareQuantity, moveWords, signedQuantity } from '@i18n/stockWords';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
-import { UNIT } from '@models/stock/quantities';
 import type { StockMove } from '@models/stock/records';
 import { Column, ListRow, Text, tones } from '@ui';
 import type { Look } from '../orders/badges';
@@ -42,7 +41,7 @@ export function MoveRow({ move, mark, onPress }: Props) {
           </Text>
           <Text kind="small">
             {t('stock.ledger.balance', {
-              quantity: format.number(move.balance / UNIT),
+              quantity: bareQuantity(move.balance, format),
             })}
           </Text>
           <SyncBadge mark={mark} />

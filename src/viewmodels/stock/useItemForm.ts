@@ -10,14 +10,14 @@ import { useEntryForm } from '../core/useEntryForm';
 import { useLeaveGuard } from '../core/useLeaveGuard';
 import { useNavigate } from '../core/useNavigate';
 import { useNewId } from '../core/useNewId';
-import { useTable } from '../core/useRecords';
+import { useCatalogue } from '../core/useRecords';
 import { useWorkspace } from '../core/useWorkspace';
 
 /** The form for a new item or, given one, for editing it. */
 export function useItemForm(item?: StockItem) {
   const navigate = useNavigate();
   const { outbox } = useWorkspace();
-  const items = useTable('stockItems');
+  const { records: items, load } = useCatalogue('stockItems');
   const newId = useNewId();
   // Edits are measured against this, so that a receipt made meanwhile keeps its average cost.
   const [opened] = useState(item);
@@ -25,7 +25,7 @@ export function useItemForm(item?: StockItem) {
 
   // The server's keys are not on the device, but the whole list is.
   const isTaken = (sku: string) =>
-    Object.values(items).some(
+    items.some(
       other => other.id !== itemId && comparable(other.sku) === comparable(sku),
     );
 
@@ -59,5 +59,6 @@ export function useItemForm(item?: StockItem) {
     },
   });
   useLeaveGuard(form);
-  return form;
+  // A first visit waits for the list, so that a taken SKU is refused here and not after the form has closed.
+  return { form, load: load.status === 'loading' ? load : undefined };
 }

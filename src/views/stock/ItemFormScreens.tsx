@@ -15,12 +15,13 @@ import { useRecord } from '@viewmodels/core/useRecords';
 import { useItemForm } from '@viewmodels/stock/useItemForm';
 
 function ItemForm({ item }: { item?: StockItem }) {
-  const form = useItemForm(item);
+  const { form, load } = useItemForm(item);
   const unit = form.values.unit?.trim();
   return (
     <Screen
       title={t(item ? 'stock.actions.edit' : 'stock.actions.create')}
       width="form"
+      load={load}
       header={item && <ContextChip icon="stock" label={item.sku} />}
       problem={form.problem}
       actions={[

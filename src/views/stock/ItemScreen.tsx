@@ -4,7 +4,7 @@ import { t } from '@i18n/translate';
 import type { StockItem } from '@models/stock/records';
 import { MenuSheet, Screen, SectionTitle } from '@ui';
 import { Halves } from '@ui/Halves';
-import { useRecord } from '@viewmodels/core/useRecords';
+import { useRecord, useSyncMarks } from '@viewmodels/core/useRecords';
 import { useItem } from '@viewmodels/stock/useItem';
 import { usePartActions } from '@viewmodels/stock/usePartActions';
 import { HeldNote } from '../sync/HeldNote';
@@ -62,9 +62,12 @@ function ItemPage({ item }: { item: StockItem }) {
 
 export function ItemScreen({ itemId }: { itemId: string }) {
   const { record, load } = useRecord('stockItems', itemId);
-  return record ? (
-    <ItemPage key={itemId} item={record} />
-  ) : (
-    <Screen title={t('stock.one')} load={load} />
+  const mark = useSyncMarks()('stockItems', itemId);
+  if (record) return <ItemPage key={itemId} item={record} />;
+  // A new item that the server refused exists only as a held change.
+  return (
+    <Screen title={t('stock.one')} load={mark === 'held' ? undefined : load}>
+      <HeldNote mark={mark} />
+    </Screen>
   );
 }
