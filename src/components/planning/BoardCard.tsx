@@ -4,7 +4,7 @@ import { dotted } from '@i18n/format';
 import { dueText, hoursText, orderNumber } from '@i18n/orderWords';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
-import { corner, Touch } from '@ui';
+import { corner, palette, Touch } from '@ui';
 import { CardFace, type FaceProps } from './CardFace';
 import { CarriedId, useDrag } from './drag/context';
 
@@ -31,7 +31,7 @@ export const BoardCard = memo(function BoardCard({
       onPointerDown={
         liftable ? () => carrier.press({ order, view }) : undefined
       }
-      style={[style, inTheAir && styles.left]}
+      style={style}
     >
       <Touch
         aria-label={dotted(
@@ -49,11 +49,21 @@ export const BoardCard = memo(function BoardCard({
       >
         <CardFace {...face} />
       </Touch>
+      {inTheAir && <View style={styles.vacancy} />}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   touch: { flexGrow: 1, borderRadius: corner.sm },
-  left: { opacity: 0.3 },
+  // Covers the card rather than replacing it, since the finger is still on it.
+  vacancy: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: corner.sm - 2,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.well,
+    pointerEvents: 'none',
+  },
 });

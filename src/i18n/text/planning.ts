@@ -42,8 +42,7 @@ export const planningText = {
     started: 'Already started',
     hint: 'Drag an order onto the board, or select it to choose.',
     hint_touch: 'Hold an order to drag it, or tap it to choose.',
-    empty:
-      'Nothing is waiting. Approved requests and preventive orders arrive here.',
+    empty: 'No order is waiting to be scheduled.',
   },
   move: {
     title: 'Move #{{number}}',
