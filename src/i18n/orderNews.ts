@@ -14,6 +14,15 @@ export function orderNews(
   event: OrderEvent,
   { userId, follower }: Reader,
 ) {
+  const move =
+    event.kind === 'edited' &&
+    event.data.edits.find(({ field }) => field === 'place');
+  if (move)
+    return {
+      text: t('orders.news.newPlace', { number: order.number }),
+      detail: t('orders.news.nowIn', { place: String(move.to) }),
+    };
+
   const newlyTheirs =
     userId === order.assigneeId &&
     (event.kind === 'scheduled' ||

@@ -272,6 +272,8 @@ export const orderText = {
     approved: '#{{number}} was approved',
     scheduled: '#{{number}} was scheduled for {{assignee}}',
     assignedToYou: '#{{number}} was assigned to you',
+    newPlace: '#{{number}} has a new place',
+    nowIn: 'Now in {{place}}',
     reassigned: '#{{number}} was given to {{assignee}}',
     moved: '#{{number}} was rescheduled',
     unscheduled: '#{{number}} was taken off the schedule',
@@ -289,7 +291,9 @@ export const orderText = {
     detached: '{{name}} removed a file from #{{number}}',
     partUsed: 'A part was issued for #{{number}}',
     partReturned: 'A part was returned from #{{number}}',
-  } satisfies Wording<EventKind | 'assignedToYou' | 'reassigned'>,
+  } satisfies Wording<
+    EventKind | 'assignedToYou' | 'reassigned' | 'newPlace' | 'nowIn'
+  >,
   refusals: {
     pending: 'This order is not scheduled yet.',
     scheduled: 'This order has not been started.',
