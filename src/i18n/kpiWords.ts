@@ -71,18 +71,6 @@ export function kpiWords(format: Format) {
   const brief = (quantity: Quantity, value: number | null) =>
     exact(quantity, value, plain(quantity, value ?? 0) > 100 ? 0 : 2);
 
-  /** About five characters, for a chart. */
-  function short(quantity: Quantity, value: number) {
-    const size = plain(quantity, value);
-    const digits = (scaled: number) =>
-      format.number(Number(scaled.toPrecision(3)));
-    if (unitOf[quantity] === 'percent') return exact(quantity, value, 3);
-    if (size < 1000) return digits(size);
-    return size < 999_500
-      ? t('kpi.thousands', { value: digits(size / 1e3) })
-      : t('kpi.millions', { value: digits(size / 1e6) });
-  }
-
   function change(
     figure: Figure,
     value: number | null,
@@ -130,7 +118,6 @@ export function kpiWords(format: Format) {
     plain,
     exact,
     brief,
-    short,
     change,
     span,
     step: ({ from }: Span, grain: Grain) =>

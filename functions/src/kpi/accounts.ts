@@ -10,7 +10,13 @@ import {
   serviceOf,
   type Listing,
 } from '@models/kpi/register';
-import { openWork, summarise, tally, type Share } from '@models/kpi/tally';
+import {
+  openWork,
+  summarise,
+  tally,
+  touching,
+  type Share,
+} from '@models/kpi/tally';
 import type { Digest } from './digest';
 import {
   FORMAT,
@@ -50,7 +56,7 @@ export async function accountsIn(
     const books = await Promise.all(booksOver(span).map(digest.fetch<Fact>));
     return work(
       uniqBy(
-        books.flatMap(unpacked => unpacked()),
+        books.flatMap(unpacked => touching(unpacked(), span)),
         factKey,
       ),
     );

@@ -12,8 +12,6 @@ export const kpiText = {
   percent: '{{value}}%',
   points: '{{value}} pt',
   hours: '{{value}}\u00a0h',
-  thousands: '{{value}}k',
-  millions: '{{value}}M',
   asOf: 'As of {{time}}. Changes are against {{previous}}.',
   catchingUp: 'Taking in your latest records. This takes a moment.',
   unsent_one: '1 change on this device is not synced, so it is not counted.',

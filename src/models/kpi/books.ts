@@ -1,5 +1,5 @@
 import { range, uniq } from 'es-toolkit';
-import type { Fact } from './facts';
+import { timesOf, type Fact } from './facts';
 import type { Span } from './periods';
 
 // Facts are kept in books: one for all that are open, and one per month for those that have ended.
@@ -24,10 +24,9 @@ export const booksOver = ({ from, to }: Span) =>
 /** An ended fact is also in the book of its `filedAt`, where a correction can find what it replaces. */
 export function booksOf(fact: Fact) {
   if (fact.end === null) return [OPEN_BOOK];
-  const times = fact.kind === 'order' ? [fact, ...fact.labor] : [fact];
   return uniq([
     bookAt(fact.filedAt),
-    ...times.flatMap(({ start, end }) =>
+    ...timesOf(fact).flatMap(({ start, end }) =>
       booksOver({ from: start, to: (end ?? start) + 1 }),
     ),
   ]);

@@ -57,8 +57,8 @@ export async function evidenceOf(
 
   if (isBalance(measure)) enter(await accounts.backlogAt(scope.to));
   else {
-    // A quarter at a time, so that years of facts are never in memory together.
-    for (const part of cut(scope, 'quarter', accounts.timeZone))
+    // A month at a time, so that years of facts are never in memory together.
+    for (const part of cut(scope, 'month', accounts.timeZone))
       enter(await accounts.linesIn(part));
   }
 

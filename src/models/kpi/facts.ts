@@ -36,6 +36,10 @@ export type Fact = Timed & {
 
 export const factKey = ({ kind, id }: Fact) => `${kind} ${id}`;
 
+/** Labor may be entered for a time before its order was opened. */
+export const timesOf = (fact: Fact): Timed[] =>
+  fact.kind === 'order' ? [fact, ...fact.labor] : [fact];
+
 export const factOf = {
   downtimes: (stop: Downtime): Fact => ({
     kind: 'stop',

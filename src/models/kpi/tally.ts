@@ -1,5 +1,5 @@
 import { costOfTime } from '../core/numbers';
-import type { Costed, Fact, Timed } from './facts';
+import { timesOf, type Costed, type Fact, type Timed } from './facts';
 import { addTo, type Amounts } from './figures';
 import type { Span } from './periods';
 import type { Postings } from './register';
@@ -22,6 +22,12 @@ const costOf = ({ start, rate }: Costed, { from, to }: Span) =>
 const openAt = ({ start, end }: Timed, at: number) =>
   start < at && (end === null || end >= at);
 
+/** The facts that can add anything to a span. */
+export const touching = (facts: readonly Fact[], { from, to }: Span) =>
+  facts.filter(fact =>
+    timesOf(fact).some(({ start, end }) => start < to && (end ?? to) >= from),
+  );
+
 /**
  * The one KPI function: what each fact adds to each department within a span. Every total, summary,
  * ranking and list of records is a sum of these lines.
@@ -36,7 +42,7 @@ export function tally(
   const within = (at: number | null): at is number =>
     at !== null && span.from <= at && at < span.to;
 
-  for (const fact of facts) {
+  for (const fact of touching(facts, span)) {
     const { assetId, start, end } = fact;
     const postings = postingsOf(assetId);
     const add = (departmentId: string | null, amounts: Amounts) =>
@@ -46,7 +52,8 @@ export function tally(
     const partsOf = (time: Timed) =>
       postings
         .map(posting => ({
-          ...posting,
+          departmentId: posting.departmentId,
+          inService: posting.inService,
           from: Math.max(posting.from, span.from, time.start),
           to: Math.min(posting.to, span.to, time.end ?? now),
         }))

@@ -1,4 +1,4 @@
-import type { KpiWords } from '@i18n/kpiWords';
+import { unitOf, type KpiWords } from '@i18n/kpiWords';
 import { t } from '@i18n/translate';
 import type { Dashboard } from '@models/kpi/dashboard';
 import {
@@ -41,7 +41,11 @@ export function readingOf(
       value: figuresOf(step.totals)[figure],
       values: parts.map(measure => step.totals[measure]),
     })),
-    short: (amount: number) => words.short(figure, amount),
+    /** A percentage as text, since it needs all its digits, and anything else as a number to shorten. */
+    onAxis: (amount: number) =>
+      unitOf[figure] === 'percent'
+        ? words.exact(figure, amount, 3)
+        : words.plain(figure, amount),
     full: (amount: number | null) => words.exact(figure, amount),
   };
 }

@@ -13,6 +13,7 @@ import {
 } from '@ui';
 import { Bars } from '@ui/charts/Bars';
 import { Line } from '@ui/charts/Line';
+import { shortNumber } from '@ui/charts/shortNumber';
 import { Sparkline } from '@ui/charts/Sparkline';
 import type { Reading } from '@viewmodels/kpi/reading';
 
@@ -68,7 +69,11 @@ export function FigureCard({ reading, onPress }: Props) {
 
 /** A sum is drawn as stacked bars, and a ratio as a line. */
 export function TrendChart({ reading }: Pick<Props, 'reading'>) {
-  const { trendName: label, steps, parts, short, full } = reading;
+  const { trendName: label, steps, parts, onAxis, full } = reading;
+  function short(value: number) {
+    const mark = onAxis(value);
+    return typeof mark === 'number' ? shortNumber(mark) : mark;
+  }
   return parts.length > 0 ? (
     <Bars
       bars={steps}
