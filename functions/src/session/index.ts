@@ -1,7 +1,8 @@
 import { serve } from '../calls/serve';
 import { createCompany } from './createCompany';
 import { accept, decline } from './invited';
-import { choosePassword, leave, standing } from './standing';
+import { choosePassword, leave } from './ownSignIn';
+import { standing } from './standing';
 
 export const account = serve({
   'account.createCompany': createCompany,

@@ -1,15 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import {
-  acceptInvitation,
-  hasLapsed,
-  invitationId,
-} from '@models/admin/invitations';
+import { compact } from 'es-toolkit';
 import { refuse } from '@models/changes/refusal';
 import type { Offer } from '@models/session/calls';
+import {
+  acceptInvitation,
+  declineInvitation,
+  offerTo,
+} from '@models/session/offers';
 import { sessionQueries } from '@models/session/queries';
 import type { Caller, Handler } from '../calls/serve';
 import { commit } from '../data/commit';
-import { ask, EVERY_COMPANY, readRecords } from '../data/database';
+import { ask, EVERY_COMPANY } from '../data/database';
 import { accounts, alignClaims, readUser, tolerating } from './claims';
 
 /** Firebase mails a reset link only to an account. One that exists already is left as it is. */
@@ -27,21 +28,14 @@ export async function offersTo(caller: Caller): Promise<Offer[]> {
     EVERY_COMPANY,
     sessionQueries.invitationsTo(provenAddress(caller)),
   );
-  return Promise.all(
-    invitations
-      .filter(invitation => !hasLapsed(invitation, caller.now))
-      .map(async ({ companyId, profileId, inviterName }) => {
-        const [company, profile] = await readRecords([
-          { collection: 'companies', id: companyId },
-          { collection: 'profiles', id: profileId },
-        ]);
-        return {
-          companyId,
-          inviterName,
-          companyName: company?.name ?? '',
-          profileName: profile?.name ?? '',
-        };
-      }),
+  return compact(
+    await Promise.all(
+      invitations.map(invitation =>
+        commit(invitation.companyId, draft =>
+          offerTo(draft, invitation, caller.now),
+        ),
+      ),
+    ),
   );
 }
 
@@ -67,7 +61,7 @@ export const decline: Handler<'account.decline'> = async (
   { companyId },
   caller,
 ) => {
-  const id = invitationId(companyId, provenAddress(caller));
-  await commit(companyId, draft => draft.remove('invitations', id));
+  const invitee = { companyId, email: provenAddress(caller) };
+  await commit(companyId, draft => declineInvitation(draft, invitee));
   return null;
 };

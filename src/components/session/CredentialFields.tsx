@@ -3,6 +3,16 @@ import { TextField, type TextFieldProps } from '@ui';
 
 type Props = Omit<TextFieldProps, 'label'> & { label?: string };
 
+export const NameField = (props: Props) => (
+  <TextField
+    label={t('admin.users.name')}
+    icon="person"
+    autoCapitalize="words"
+    required
+    {...props}
+  />
+);
+
 export const EmailField = (props: Props) => (
   <TextField
     label={t('session.email')}

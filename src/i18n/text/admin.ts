@@ -182,7 +182,8 @@ export const adminText = {
     holdsMore:
       'You cannot change a user or profile that has more access than you.',
     ownAccess: 'You cannot change your own access. Ask another admin.',
-    lastAdmin: 'You are the only admin. Make someone else an admin first.',
+    lastAdmin:
+      'You are the only admin. Make someone else an admin first. If there is nobody, add an admin with “No mailbox”.',
     hasLeft:
       'This person left and deleted their sign-in. To bring them back, add them again.',
     alreadyUser: '{{name}} already uses this address here.',

@@ -1,11 +1,9 @@
 import type { Draft } from '../changes/draft';
 import { refuse } from '../changes/refusal';
 import { DAY } from '../core/time';
-import type { AdminScene } from './authority';
+import { covers, type AdminScene } from './authority';
 import { isGeneratedLogin } from './logins';
-import { markInUse } from './profiles';
 import type { Invitation, Post, User } from './records';
-import { saveUser } from './saveUser';
 import { checkPost, checkWithinReach } from './users';
 
 const VALID_FOR = 30 * DAY;
@@ -13,8 +11,22 @@ const VALID_FOR = 30 * DAY;
 export const invitationId = (companyId: string, email: string) =>
   `${companyId}:${encodeURIComponent(email)}`;
 
-export const hasLapsed = ({ invitedAt }: Invitation, now: number) =>
-  now - invitedAt > VALID_FOR;
+/** It lasts only while its sender could still send it, or a dismissed admin could let themselves back in. */
+export function hasLapsed(
+  { invitedAt, inviterId, profileId }: Invitation,
+  now: number,
+  find: Draft['find'],
+) {
+  const inviter = find('users', inviterId);
+  if (now - invitedAt > VALID_FOR || !inviter?.active) return true;
+  const rank = find('profiles', inviter.profileId);
+  const offered = find('profiles', profileId);
+  return !(
+    rank?.permissions.includes('user.manage') &&
+    offered &&
+    covers(rank, offered)
+  );
+}
 
 export const postOf = ({
   name,
@@ -57,27 +69,9 @@ export function invite(
     id: reachableId(scene, offer.email),
     companyId: scene.company.id,
     invitedAt: scene.now,
-    inviterName: scene.actor.name,
+    inviterId: scene.actor.id,
   });
 }
 
 export const withdrawInvitation = (scene: AdminScene, email: string) =>
   scene.remove('invitations', reachableId(scene, email));
-
-/** `email` must be one that the account has proved to be its own. Doing it again changes nothing. */
-export function acceptInvitation(
-  draft: Draft,
-  newcomer: Pick<User, 'id' | 'companyId' | 'email'>,
-  now: number,
-) {
-  if (draft.find('users', newcomer.id)) return;
-  const invitation = draft.find(
-    'invitations',
-    invitationId(newcomer.companyId, newcomer.email),
-  );
-  if (!invitation || hasLapsed(invitation, now))
-    refuse('session.invitationGone');
-  markInUse(draft, draft.get('profiles', invitation.profileId));
-  saveUser(draft, { ...postOf(invitation), ...newcomer, active: true });
-  draft.remove('invitations', invitation.id);
-}

@@ -43,7 +43,7 @@ export type Post = Pick<
 export interface Invitation extends Stored, Post {
   email: string;
   invitedAt: number;
-  inviterName: string;
+  inviterId: string;
 }
 
 export interface AdminRecords {

@@ -84,6 +84,8 @@ export function createLogin(
 /** The actor leaves for good. An admin needs one of `peerIds` to be an active admin still. */
 export function leaveCompany(scene: AdminScene, peerIds: readonly string[]) {
   const user = scene.get('users', scene.actor.id);
+  // The company's own login: whoever found its one-time password must not be able to delete it.
+  if (isGeneratedLogin(user.email)) refuse('common.notAllowed');
   const staysAdmin = (peer: User) =>
     peer.id !== user.id && peer.active && peer.profileId === user.profileId;
   if (

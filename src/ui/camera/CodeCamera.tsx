@@ -1,29 +1,22 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
-import { AppState, Linking, StyleSheet } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Linking, StyleSheet } from 'react-native';
 import {
   Camera,
   useCameraDevice,
   useCameraPermission,
   useCodeScanner,
 } from 'react-native-vision-camera';
+import { useInFront } from '../useInFront';
 import type { CodeCameraProps, OpenSettings } from './types';
 
 export const openSettings: OpenSettings = () => Linking.openSettings();
-
-function followAppState(onChange: () => void) {
-  const listening = AppState.addEventListener('change', onChange);
-  return () => listening.remove();
-}
 
 /** The back camera, filling its parent and reading QR codes. */
 export function CodeCamera({ torch, onRead, onReport }: CodeCameraProps) {
   const device = useCameraDevice('back');
   const { hasPermission, requestPermission } = useCameraPermission();
   const [asked, setAsked] = useState(false);
-  const inFront = useSyncExternalStore(
-    followAppState,
-    () => AppState.currentState !== 'background',
-  );
+  const inFront = useInFront();
   const codeScanner = useCodeScanner({
     codeTypes: ['qr'],
     onCodeScanned([code]) {

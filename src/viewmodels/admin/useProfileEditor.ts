@@ -15,7 +15,7 @@ import { useLeaveGuard } from '../core/useLeaveGuard';
 import { useNavigate } from '../core/useNavigate';
 import { useNewId } from '../core/useNewId';
 import { useMember } from '../core/useWorkspace';
-import { announce } from './announce';
+import { announce } from '../core/announce';
 import { permissionGroups, permissionWords } from './permissionGroups';
 import { useProfiles } from './useProfiles';
 

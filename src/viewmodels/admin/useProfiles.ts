@@ -1,4 +1,5 @@
 import { countBy } from 'es-toolkit';
+import { covers } from '@models/admin/authority';
 import { objectionToEditing } from '@models/admin/profiles';
 import { branchesUnder } from '@models/admin/profileTree';
 import { adminQueries } from '@models/admin/queries';
@@ -23,4 +24,12 @@ export function useProfiles() {
       locked: objectionToEditing(rank, branch.profile) !== null,
     })),
   };
+}
+
+/** The profiles that this user may hand out, in the order of the tree. */
+export function useProfileChoices() {
+  const { profile: rank } = useMember();
+  return branchesUnder(Object.values(useTable('profiles')), null)
+    .filter(({ profile }) => covers(rank, profile))
+    .map(({ profile }) => ({ value: profile.id, label: profile.name }));
 }

@@ -4,14 +4,16 @@ import { useFormat } from '@i18n/useFormat';
 import { hasLapsed, postOf } from '@models/admin/invitations';
 import { adminQueries } from '@models/admin/queries';
 import type { Invitation, User } from '@models/admin/records';
+import type { Draft } from '@models/changes/draft';
 import { searchableText, searchFor } from '@models/core/words';
+import { recordAt } from '@store/records';
 import { useCall } from '../core/useActions';
 import { useNavigate } from '../core/useNavigate';
 import { useQuery, useTable } from '../core/useRecords';
 import { byLabel } from '../core/useSiteChoices';
-import { useMember } from '../core/useWorkspace';
-import { announce } from './announce';
-import { useInviting } from './useUserForms';
+import { useMember, useStored } from '../core/useWorkspace';
+import { announce } from '../core/announce';
+import { useInviting } from './useNewUser';
 
 const VIEWS = ['active', 'invited', 'inactive'] as const;
 
@@ -33,6 +35,10 @@ export function useUsers() {
   const [view, setView] = useState<(typeof VIEWS)[number]>('active');
   const [text, setText] = useState('');
   const [picked, setPicked] = useState<Invitation | null>(null);
+
+  const tables = useStored(state => state.records);
+  const find: Draft['find'] = (collection, id) =>
+    recordAt(tables, { collection, id });
 
   const rowOf = ({ id, name, email, profileId }: User | Invitation) => ({
     id,
@@ -56,7 +62,7 @@ export function useUsers() {
         ({
           ...rowOf(invitation),
           view: 'invited',
-          mark: hasLapsed(invitation, now) ? 'lapsed' : 'invited',
+          mark: hasLapsed(invitation, now, find) ? 'lapsed' : 'invited',
           open: () => setPicked(invitation),
         }) as const,
     ),

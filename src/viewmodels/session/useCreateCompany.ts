@@ -5,7 +5,7 @@ import { emailField, newPasswordField } from '@models/admin/fields';
 import { newCompanySchema } from '@models/session/calls';
 import type { Backend } from '@services/firebase/backend';
 import { refreshToken, signIn, signUp } from '@services/session/account';
-import { announce } from '../admin/announce';
+import { announce } from '../core/announce';
 import { useCall } from '../core/useActions';
 import { useEntryForm } from '../core/useEntryForm';
 import { useLeaveGuard } from '../core/useLeaveGuard';

@@ -1,8 +1,9 @@
 import { t } from '@i18n/translate';
+import { isGeneratedLogin } from '@models/admin/logins';
 import { sessionCalls, type Offer } from '@models/session/calls';
 import { sendResetLink, signIn } from '@services/session/account';
 import { confirm } from '@ui/overlays/confirm';
-import { announce } from '../admin/announce';
+import { announce } from '../core/announce';
 import { useCall } from '../core/useActions';
 import { useEntryForm } from '../core/useEntryForm';
 import { useSession } from '../core/useWorkspace';
@@ -15,6 +16,7 @@ export function useWelcome(email: string) {
   const heard = useStanding('repeatedly');
   return {
     ...heard,
+    hasMailbox: !isGeneratedLogin(email),
     sendLink: async () =>
       announce(
         await sendResetLink(backend, email),

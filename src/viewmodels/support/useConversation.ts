@@ -5,6 +5,7 @@ import { limits } from '@models/core/fields';
 import { supportQueries } from '@models/support/queries';
 import { receivedBy, sideOf, unreadBy } from '@models/support/unread';
 import { newId } from '@services/device/ids';
+import { useInFront } from '@ui/useInFront';
 import { useActions } from '../core/useActions';
 import { useLeaveGuard } from '../core/useLeaveGuard';
 import { usePagedQuery } from '../core/usePagedQuery';
@@ -47,7 +48,8 @@ export function useConversation(threadId: string) {
   const complete =
     thread !== undefined &&
     records[0]?.seq === thread.written.user + thread.written.support;
-  const watching = useIsFocused() && complete && pages.load.live;
+  const inFront = useInFront();
+  const watching = useIsFocused() && inFront && complete && pages.load.live;
   const due =
     watching &&
     unreadBy(thread, side) > 0 &&

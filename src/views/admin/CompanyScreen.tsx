@@ -1,8 +1,8 @@
-import { RegionFields } from '@components/admin/RegionFields';
 import { t } from '@i18n/translate';
-import { FormCard, Note, TextField } from '@ui';
+import { FormCard, Note } from '@ui';
 import { useCompanySettings } from '@viewmodels/admin/useCompanySettings';
 import { AdminForm } from './AdminForm';
+import { CompanyFields } from './CompanyFields';
 
 export function CompanyScreen() {
   const { form, relabelling } = useCompanySettings();
@@ -13,17 +13,7 @@ export function CompanyScreen() {
         title={t('admin.company.card')}
         hint={t('admin.company.hint')}
       >
-        <TextField
-          label={t('admin.company.name')}
-          icon="title"
-          required
-          {...form.field('name')}
-        />
-        <RegionFields
-          timeZone={form.field('timeZone')}
-          currency={form.field('currency')}
-          laborRate={form.field('laborRate')}
-        />
+        <CompanyFields name={form.field('name')} form={form} />
         {relabelling && (
           <Note
             tone="amber"

@@ -3,7 +3,7 @@ import { MoneyField, SelectField } from '@components/fields';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import { Chip, ChipsField, Field, Note, Row } from '@ui';
-import { useProfileChoices } from '@viewmodels/admin/useUserForms';
+import { useProfileChoices } from '@viewmodels/admin/useProfiles';
 import type { FormWith } from '@viewmodels/core/useEntryForm';
 import { useDepartmentChoices } from '@viewmodels/core/useSiteChoices';
 import { useMember } from '@viewmodels/core/useWorkspace';

@@ -1,17 +1,10 @@
-import { EmailField } from '@components/session/CredentialFields';
+import { EmailField, NameField } from '@components/session/CredentialFields';
 import { dotted } from '@i18n/format';
 import { t } from '@i18n/translate';
 import type { User } from '@models/admin/records';
-import {
-  Button,
-  ChipsField,
-  Empty,
-  FormCard,
-  Note,
-  Screen,
-  TextField,
-} from '@ui';
-import { useNewUser, useUserEditor } from '@viewmodels/admin/useUserForms';
+import { Button, ChipsField, Empty, FormCard, Note, Screen } from '@ui';
+import { useNewUser } from '@viewmodels/admin/useNewUser';
+import { useUserEditor } from '@viewmodels/admin/useUserEditor';
 import { useRecord } from '@viewmodels/core/useRecords';
 import { AdminForm } from './AdminForm';
 import { LoginDialog } from './LoginDialog';
@@ -33,13 +26,7 @@ export function NewUserScreen() {
         title={t('admin.users.card')}
         hint={t('admin.users.newHint')}
       >
-        <TextField
-          label={t('admin.users.name')}
-          icon="person"
-          autoCapitalize="words"
-          required
-          {...form.field('name')}
-        />
+        <NameField {...form.field('name')} />
         <ChipsField<typeof way>
           label={t('admin.users.way')}
           hint={t('admin.users.wayHint', { context: way })}
@@ -108,13 +95,7 @@ function UserEditor({ user }: { user: User }) {
         />
       )}
       <FormCard icon="person" title={user.name} hint={user.email}>
-        <TextField
-          label={t('admin.users.name')}
-          icon="person"
-          autoCapitalize="words"
-          required
-          {...form.field('name')}
-        />
+        <NameField {...form.field('name')} />
         <PostFields form={form} isSelf={editor.isSelf} />
       </FormCard>
       {renewPassword && (

@@ -1,12 +1,13 @@
-import { RegionFields } from '@components/admin/RegionFields';
 import {
   EmailField,
+  NameField,
   NewPasswordField,
 } from '@components/session/CredentialFields';
 import { t } from '@i18n/translate';
-import { Button, Divider, Note, Text, TextField } from '@ui';
+import { Button, Divider, Note, Text } from '@ui';
 import { useNavigate } from '@viewmodels/core/useNavigate';
 import { useCreateCompany } from '@viewmodels/session/useCreateCompany';
+import { CompanyFields } from '../admin/CompanyFields';
 import { GateFrame } from './GateFrame';
 
 export function CreateCompanyScreen() {
@@ -15,11 +16,9 @@ export function CreateCompanyScreen() {
   return (
     <GateFrame title={t('session.create.title')}>
       <Text kind="note">{t('session.create.body')}</Text>
-      <TextField
+      <NameField
         label={t('session.create.name')}
-        icon="person"
         autoComplete="name"
-        required
         {...form.field('name')}
       />
       {needsAccount && (
@@ -33,17 +32,7 @@ export function CreateCompanyScreen() {
         </>
       )}
       <Divider />
-      <TextField
-        label={t('admin.company.name')}
-        icon="company"
-        required
-        {...form.field('companyName')}
-      />
-      <RegionFields
-        timeZone={form.field('timeZone')}
-        currency={form.field('currency')}
-        laborRate={form.field('laborRate')}
-      />
+      <CompanyFields name={form.field('companyName')} form={form} />
       <Note text={form.problem} />
       <Button label={t('session.create.submit')} onPress={form.submit} />
       <Button

@@ -39,7 +39,7 @@ function ShutOut({ offers }: { offers: Offer[] }) {
 /** What a signed-in account sees until it is let into a company. */
 export function Welcome({ email }: { email: string }) {
   const navigate = useNavigate();
-  const { standing, problem, askAgain, join, decline, sendLink } =
+  const { standing, problem, askAgain, join, decline, sendLink, hasMailbox } =
     useWelcome(email);
   if (!standing || standing.status === 'member') {
     return (
@@ -59,7 +59,8 @@ export function Welcome({ email }: { email: string }) {
   }
   const { status, offers } = standing;
   if (status === 'oneTimePassword') return <FirstPassword email={email} />;
-  if (status === 'deactivated') return <ShutOut offers={offers} />;
+  if (status === 'deactivated')
+    return hasMailbox ? <ShutOut offers={offers} /> : <Deactivated />;
 
   return (
     <AccountFrame title={t('session.welcome.title')}>

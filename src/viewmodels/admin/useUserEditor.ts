@@ -1,77 +1,21 @@
 import { isEqual, pickBy } from 'es-toolkit';
 import { useState } from 'react';
-import { z } from 'zod';
 import { t } from '@i18n/translate';
 import { covers } from '@models/admin/authority';
 import type { IssuedLogin } from '@models/admin/calls';
-import { emailField, postSchema } from '@models/admin/fields';
+import { postSchema } from '@models/admin/fields';
 import { postOf } from '@models/admin/invitations';
 import { isGeneratedLogin } from '@models/admin/logins';
-import { branchesUnder } from '@models/admin/profileTree';
-import type { Post, User } from '@models/admin/records';
-import type { Result } from '@models/changes/refusal';
-import { sendResetLink } from '@services/session/account';
+import type { User } from '@models/admin/records';
 import { confirm } from '@ui/overlays/confirm';
 import { toast } from '@ui/overlays/toast';
 import { useCall } from '../core/useActions';
 import { useEntryForm } from '../core/useEntryForm';
 import { useLeaveGuard } from '../core/useLeaveGuard';
 import { useNavigate } from '../core/useNavigate';
-import { useNewId } from '../core/useNewId';
 import { useTable } from '../core/useRecords';
-import { useMember, useSession } from '../core/useWorkspace';
-import { announce } from './announce';
-
-/** The profiles that this user may hand out, in the order of the tree. */
-export function useProfileChoices() {
-  const { profile: rank } = useMember();
-  return branchesUnder(Object.values(useTable('profiles')), null)
-    .filter(({ profile }) => covers(rank, profile))
-    .map(({ profile }) => ({ value: profile.id, label: profile.name }));
-}
-
-/** Saves an invitation, then has Firebase mail its link, which only a client can ask for. */
-export function useInviting() {
-  const { backend } = useSession().device;
-  const call = useCall();
-  return async (offer: Post & { email: string }) => {
-    const saved = await call('admin.invite', offer);
-    if (!saved.ok) return saved;
-    const mailed = await sendResetLink(backend, offer.email);
-    if (mailed.ok) toast(t('admin.users.invited', { email: offer.email }));
-    else toast(t('admin.users.mailFailed'), { tone: 'red' });
-    return saved;
-  };
-}
-
-export function useNewUser() {
-  const navigate = useNavigate();
-  const call = useCall();
-  const invite = useInviting();
-  const loginId = useNewId();
-  const [way, setWay] = useState<'email' | 'login'>('email');
-  const [issued, setIssued] = useState<IssuedLogin | null>(null);
-  const finish = navigate.back;
-  const form = useEntryForm({
-    schema: postSchema.extend({
-      email: way === 'email' ? emailField : z.string(),
-    }),
-    initial: {
-      name: '',
-      email: '',
-      profileId: null,
-      departmentIds: [],
-      laborRate: null,
-    },
-    send: ({ email, ...post }): Promise<Result<IssuedLogin | null>> =>
-      way === 'email'
-        ? invite({ ...post, email })
-        : call('admin.createLogin', { ...post, loginId }),
-    onDone: login => (login ? setIssued(login) : finish()),
-  });
-  useLeaveGuard(form);
-  return { form, way, setWay, issued, finish };
-}
+import { useMember } from '../core/useWorkspace';
+import { announce } from '../core/announce';
 
 export function useUserEditor(user: User) {
   const { actor, profile: rank } = useMember();

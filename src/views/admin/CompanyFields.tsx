@@ -1,9 +1,11 @@
 import { data as currencyList } from 'currency-codes';
 import { once, sortBy } from 'es-toolkit';
 import moment from 'moment-timezone';
+import { NumberField, SelectField } from '@components/fields';
 import { minorDigits } from '@i18n/format';
 import { t } from '@i18n/translate';
-import { NumberField, SelectField } from '../fields';
+import { TextField } from '@ui';
+import type { Bound, FormWith } from '@viewmodels/core/useEntryForm';
 
 const MOST_USED = [
   'USD',
@@ -28,27 +30,20 @@ const currencies = once(() =>
 );
 
 const timeZones = once(() =>
-  moment.tz
-    .names()
-    .map(value => ({
-      value,
-      label: value.replace(/_/g, ' ').replace(/\//g, ' / '),
-    })),
+  moment.tz.names().map(value => ({
+    value,
+    label: value.replace(/_/g, ' ').replace(/\//g, ' / '),
+  })),
 );
 
-interface Control<Value> {
-  value: Value | null | undefined;
-  error: string | undefined;
-  onChange(value: Value | null): void;
-}
-
 interface Props {
-  timeZone: Control<string>;
-  currency: Control<string>;
-  laborRate: Control<number>;
+  name: Bound<string>;
+  form: FormWith<{ timeZone: string; currency: string; laborRate: number }>;
 }
 
-export function RegionFields({ timeZone, currency, laborRate }: Props) {
+export function CompanyFields({ name, form }: Props) {
+  const currency = form.field('currency');
+  const laborRate = form.field('laborRate');
   const decimals = currency.value ? minorDigits(currency.value) : 0;
 
   // The rate is held in minor units, and must keep the figure that was typed.
@@ -62,13 +57,19 @@ export function RegionFields({ timeZone, currency, laborRate }: Props) {
 
   return (
     <>
+      <TextField
+        label={t('admin.company.name')}
+        icon="company"
+        required
+        {...name}
+      />
       <SelectField
         label={t('admin.company.timeZone')}
         hint={t('admin.company.timeZoneHint')}
         icon="timeZone"
         required
         choices={timeZones()}
-        {...timeZone}
+        {...form.field('timeZone')}
       />
       <SelectField
         label={t('admin.company.currency')}
