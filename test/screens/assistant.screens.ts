@@ -17,13 +17,8 @@ shots([
     name: 'assistant-danger',
     as: 'storekeeper',
     path,
-    async act(page) {
-      await tell(
-        page,
-        'it smells of rotten eggs at the steam boiler, no hurry',
-      );
-      await button(page, 'Confirm').click();
-    },
+    act: page =>
+      tell(page, 'it smells of rotten eggs at the steam boiler, no hurry'),
   },
   {
     name: 'assistant-order',

@@ -113,6 +113,9 @@ export function useChat({ orderId, assetId }: Routes['Assistant']) {
       say(t('assistant.says.replies.allSteps', { title })),
   };
 
+  // A warning just given stands above the thread, where it cannot scroll away.
+  const pinned = sent && last;
+
   // A draft shows once, on the latest message that changed it.
   const shown = new Set<string>();
   const messages = records.map(message => {
@@ -120,8 +123,7 @@ export function useChat({ orderId, assetId }: Routes['Assistant']) {
     const shows = draft && !shown.has(draft.requestId) && !draft.discarded;
     if (draft) shown.add(draft.requestId);
     return {
-      // The latest warning is pinned above the thread, where it cannot scroll away.
-      message: message === last ? { ...message, warning: null } : message,
+      message: message === pinned ? { ...message, warning: null } : message,
       draft: shows ? { ...draft, ...picks[message.id] } : null,
     };
   });
@@ -134,7 +136,7 @@ export function useChat({ orderId, assetId }: Routes['Assistant']) {
     subject,
     messages: messages.reverse(),
     lastId: sending?.messageId ?? last?.id,
-    warning: last?.warning,
+    warning: pinned?.warning,
     followUp: prompt?.followUp,
     replies: prompt?.replies?.length ? prompt.replies : opening ? starters : [],
     sending: sending && {

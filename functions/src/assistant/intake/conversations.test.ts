@@ -106,6 +106,9 @@ test('a danger told later raises the draft, and “no hurry” does not lower it
   expect((await say('now there is smoke coming out')).warning).toContain(
     'Sound the alarm',
   );
+  expect((await say('there is even more smoke')).warning).toContain(
+    'Sound the alarm',
+  );
   expect(await say('no hurry though')).toMatchObject({
     text: expect.stringContaining('stays critical'),
     draftRequest: { priority: 'critical', assetTag: 'KA-9' },

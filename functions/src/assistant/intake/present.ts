@@ -1,6 +1,7 @@
 import { t, textsUnder } from '@i18n/translate';
 import type { Intake } from '@models/assistant/records';
 import type { Finding } from '../matching/findAssets';
+import { hazardIn } from '../reading/hazards';
 import { sentences, type Outcome, type Turn } from '../turn';
 
 const OFFERED = 3;
@@ -53,7 +54,7 @@ export async function present(
   const outcome = {
     intent: 'report' as const,
     warning:
-      hazard && hazard !== before?.hazard
+      hazard && (hazard !== before?.hazard || hazardIn(turn.text))
         ? t(`assistant.says.warnings.${hazard}`)
         : null,
     memory: {
