@@ -43,12 +43,12 @@ export async function stockroom(plant, fields = {}) {
     request,
     issue: handOver('part.issue'),
     takeBack: handOver('part.return'),
-    receive: (units, unitCost) =>
-      storekeeper.tries('stock.receive', {
-        itemId,
-        qty: thousandths(units),
-        unitCost,
-      }),
+    receive: (units, unitCost, change?) =>
+      storekeeper.tries(
+        'stock.receive',
+        { itemId, qty: thousandths(units), unitCost },
+        change,
+      ),
     count: (units, change?) =>
       storekeeper.tries(
         'stock.count',

@@ -2,6 +2,7 @@ import {
   act,
   fireEvent,
   render,
+  renderHook,
   screen,
   waitFor,
 } from '@testing-library/react-native';
@@ -11,6 +12,7 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { BoardCard } from '@components/planning/BoardCard';
 import { useZone } from '@components/planning/drag/context';
 import { DragSurface } from '@components/planning/drag/DragSurface';
+import { useHand } from '@components/planning/drag/useHand';
 import { formatFor } from '@i18n/format';
 import { FormatContext } from '@i18n/useFormat';
 
@@ -117,4 +119,14 @@ test('a card that is held and let go counts as tapped', async () => {
   await finger.hold();
   await finger.end(false);
   expect(finger.rules.select).toHaveBeenCalledWith(order);
+});
+
+test('a new touch forgets how far the last drag went, without waiting for React’s thread', () => {
+  const hand = renderHook(useHand).result.current;
+  const { handlers } = hand.gesture(jest.fn(), jest.fn());
+  handlers.onBegin({ x: 20, y: 20 });
+  handlers.onUpdate({ x: 20, y: 620 });
+  expect(hand.hasTravelled()).toBe(true);
+  handlers.onBegin({ x: 200, y: 300 });
+  expect(hand.hasTravelled()).toBe(false);
 });

@@ -1,6 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useContext, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   withTiming,
@@ -81,22 +86,30 @@ const TrayTitle = ({ count }: { count: number }) => (
   </>
 );
 
-/** The unscheduled orders, beside the board. */
-export function SideTray(props: Props) {
+function TrayZone({ style, children }: Pick<ViewProps, 'style' | 'children'>) {
   return (
     <View
       ref={useZone([TRAY])}
       collapsable={false}
       role="group"
       aria-label={t('planning.tray.title')}
-      style={[styles.tray, styles.side]}
+      style={[styles.tray, style]}
     >
       <Spotlight spot={TRAY} radius={corner.xl} />
+      {children}
+    </View>
+  );
+}
+
+/** The unscheduled orders, beside the board. */
+export function SideTray(props: Props) {
+  return (
+    <TrayZone style={styles.side}>
       <View style={styles.head}>
         <TrayTitle count={props.orders.length} />
       </View>
       <TrayOrders {...props} columns={1} hint={t('planning.tray.hint')} />
-    </View>
+    </TrayZone>
   );
 }
 
@@ -113,14 +126,7 @@ export function SlidingTray(props: Props) {
   }));
 
   return (
-    <View
-      ref={useZone([TRAY])}
-      collapsable={false}
-      role="group"
-      aria-label={t('planning.tray.title')}
-      style={styles.tray}
-    >
-      <Spotlight spot={TRAY} radius={corner.xl} />
+    <TrayZone>
       <Touch
         aria-label={t('planning.tray.label', { count })}
         aria-expanded={open}
@@ -146,7 +152,7 @@ export function SlidingTray(props: Props) {
           </View>
         )}
       </Animated.View>
-    </View>
+    </TrayZone>
   );
 }
 

@@ -6,7 +6,7 @@ import type { CardSize, FaceProps } from './CardFace';
 const ROOM_FOR_SIDES = 1280;
 const ROOM_FOR_A_TITLE = 96;
 
-export interface Arrangement {
+interface Arrangement {
   /** Names at the left of the days and the tray at their right, rather than above and below. */
   wide: boolean;
   /** A week's columns are too narrow for titles. */

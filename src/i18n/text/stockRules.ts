@@ -46,6 +46,8 @@ export const stockRuleText = {
     overLimit: 'This makes the item’s quantity or value too large to keep.',
     movedSinceCount:
       'This item’s stock changed after it was counted. Discard this count and count again.',
+    countedSinceReceipt:
+      'This item was counted after this receipt, so the count should include it. Discard this receipt, and check the item’s quantity and cost.',
     tooManyRequests: 'An order can have {{limit}} part requests at most.',
     notAuthor: 'Only the person who asked for this part can withdraw it.',
     orderEnded: 'Its order is closed or cancelled, so its parts are final.',

@@ -10,6 +10,7 @@ export type StockRefusal =
   | 'stillOnHand'
   | 'overLimit'
   | 'movedSinceCount'
+  | 'countedSinceReceipt'
   | 'tooManyRequests'
   | 'notAuthor'
   | 'orderEnded'

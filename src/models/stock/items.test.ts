@@ -74,6 +74,26 @@ test('a count that arrives late stands, unless stock moved after it was taken', 
   expect(await store.item()).toMatchObject({ onHand: 7000 });
 });
 
+test('a receipt that arrives late is not added on top of a count that found its goods', async () => {
+  plant.setClock(june(1, '10:00'));
+  await store.count(8);
+  plant.setClock(june(1, '12:00'));
+  expect(await store.receive(5, 1000, { at: june(1, '09:00') })).toBe(
+    'stock.countedSinceReceipt',
+  );
+  expect(await store.receive(1, 1000, { at: june(1, '11:00') })).toBe(
+    'applied',
+  );
+  expect(await store.item()).toMatchObject({ onHand: 9000 });
+});
+
+test('a receipt just after a count is taken from a device whose clock is a little slow', async () => {
+  await store.count(8);
+  expect(await store.receive(1, 1000, { at: plant.now() - 25_000 })).toBe(
+    'applied',
+  );
+});
+
 test('only an empty item is archived, and stock that turns up restores it', async () => {
   const archive = () =>
     plant.storekeeper.tries('stock.archive', {

@@ -10,12 +10,16 @@ import {
   optionalText,
   requiredText,
 } from '../core/fields';
+import { MINUTE } from '../core/time';
 import { postMove } from './ledger';
 import { levelField, quantityField } from './quantities';
 import type { StockItem } from './records';
 
 /** The kind of unique key that reserves an item's SKU. */
 export const SKU_KEY = 'sku';
+
+/** How far apart two devices may date the same moment, after the server's correction. */
+const CLOCKS_APART = MINUTE;
 
 const onItem = z.object({ itemId: idField });
 const noteField = optionalText(limits.title);
@@ -36,7 +40,7 @@ export const newItemInput = onItem.extend({
 const { shape } = newItemInput;
 
 /** Only the fields to change, so that a late sync leaves other people's edits alone. */
-export const itemEditInput = onItem.extend({
+const itemEditInput = onItem.extend({
   sku: shape.sku.optional(),
   name: shape.name.optional(),
   unit: shape.unit.optional(),
@@ -48,7 +52,7 @@ export const itemEditInput = onItem.extend({
 export const countInput = onItem.extend({
   counted: levelField,
   note: noteField,
-  /** The latest ledger entry that the counter's device knew of. */
+  /** The latest ledger entry that the server had confirmed to the counter's device. */
   seenSeq: z.number().int().min(0).default(0),
 });
 
@@ -63,7 +67,7 @@ function claimSku(scene: Scene, { id, sku }: StockItem) {
     refuse('stock.skuTaken', { field: 'sku' });
 }
 
-export function createItem(
+function createItem(
   { itemId, onHand, ...fields }: z.output<typeof newItemInput>,
   scene: Scene,
 ) {
@@ -75,6 +79,7 @@ export function createItem(
     archived: false,
     moveSeq: 0,
     movedAt: 0,
+    countedAt: 0,
     everIssued: false,
   };
   claimSku(scene, item);
@@ -82,7 +87,7 @@ export function createItem(
   else scene.save('stockItems', item);
 }
 
-export function editItem(input: z.output<typeof itemEditInput>, scene: Scene) {
+function editItem(input: z.output<typeof itemEditInput>, scene: Scene) {
   const item = scene.get('stockItems', input.itemId);
   const { unitCost = item.unitCost } = input;
   const edited: StockItem = {
@@ -105,7 +110,7 @@ export function editItem(input: z.output<typeof itemEditInput>, scene: Scene) {
   else scene.save('stockItems', edited);
 }
 
-export function countItem(
+function countItem(
   { itemId, counted, note, seenSeq }: z.output<typeof countInput>,
   scene: Scene,
 ) {
@@ -113,7 +118,22 @@ export function countItem(
   // A count that arrives late must not undo what was issued or received after it was taken.
   if (item.moveSeq > seenSeq && item.movedAt > scene.at)
     refuse('stock.movedSinceCount');
-  postMove(scene, item, { kind: 'count', qty: counted - item.onHand, note });
+  postMove(
+    scene,
+    { ...item, countedAt: scene.at },
+    { kind: 'count', qty: counted - item.onHand, note },
+  );
+}
+
+function receiveItem(
+  { itemId, ...receipt }: z.output<typeof receiptInput>,
+  scene: Scene,
+) {
+  const item = scene.get('stockItems', itemId);
+  // A count taken after the goods came in has found them already.
+  if (item.countedAt > scene.at + CLOCKS_APART)
+    refuse('stock.countedSinceReceipt');
+  postMove(scene, item, { kind: 'receipt', ...receipt });
 }
 
 const byKeeper = {
@@ -144,11 +164,7 @@ export const itemCommands = {
   'stock.receive': defineCommand({
     ...byKeeper,
     input: receiptInput,
-    decide: ({ itemId, ...receipt }, scene) =>
-      postMove(scene, scene.get('stockItems', itemId), {
-        kind: 'receipt',
-        ...receipt,
-      }),
+    decide: receiveItem,
   }),
 
   'stock.archive': defineCommand({

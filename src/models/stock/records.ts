@@ -16,6 +16,8 @@ export interface StockItem extends Stored {
   moveSeq: number;
   /** The latest time in its ledger, or 0. */
   movedAt: number;
+  /** When it was last counted, the opening quantity aside, or 0. */
+  countedAt: number;
   /** Once orders have used it, its unit is fixed. */
   everIssued: boolean;
 }

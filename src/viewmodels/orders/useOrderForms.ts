@@ -2,11 +2,9 @@ import { t } from '@i18n/translate';
 import type { InputOf } from '@models/changes/catalogue';
 import { MINUTE } from '@models/core/time';
 import type { ServiceOrder } from '@models/orders/records';
-import { isHandOver } from '@models/orders/scheduling';
 import { toast } from '@ui/overlays/toast';
 import { useCommandForm } from '../core/useCommandForm';
 import type { Unfinished } from '../core/useEntryForm';
-import { useAssigneeChoices } from './useAssigneeChoices';
 
 export interface TaskProps {
   order: ServiceOrder;
@@ -47,16 +45,9 @@ export const thisMinute = () => Math.floor(Date.now() / MINUTE) * MINUTE;
 export function useScheduleForm(task: TaskProps) {
   const { order } = task;
   const scheduledStart = Math.max(order.scheduledStart ?? 0, thisMinute());
-  const form = useOrderForm('order.schedule', task, {
+  return useOrderForm('order.schedule', task, {
     assigneeId: order.assigneeId,
     scheduledStart,
     reason: '',
   });
-  const pauses = order.status === 'inProgress';
-  return {
-    form,
-    pauses,
-    needsReason: pauses || isHandOver(order, form.values.assigneeId ?? ''),
-    assignees: useAssigneeChoices(order.departmentId),
-  };
 }

@@ -2,12 +2,10 @@ import { useState } from 'react';
 import { loadChange } from '@i18n/planningWords';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
-import { isHandOver } from '@models/orders/scheduling';
 import { isOverloaded, sameShift, shiftOf } from '@models/planning/board';
 import { useActions } from '../core/useActions';
 import { useCommandForm } from '../core/useCommandForm';
 import { useNavigate } from '../core/useNavigate';
-import { useAssigneeChoices } from '../orders/useAssigneeChoices';
 import { useMoves, type MoveTask } from './useMoves';
 import { useWeekOrders } from './useWeekOrders';
 
@@ -28,14 +26,13 @@ export function useMoveForm({
   const navigate = useNavigate();
   const { may } = useActions();
 
-  const initial = {
-    orderId: order.id,
-    assigneeId: wish.assigneeId ?? order.assigneeId,
-    scheduledStart: wish.scheduledStart ?? order.scheduledStart,
-    reason: '',
-  };
   const form = useCommandForm('order.schedule', {
-    initial,
+    initial: {
+      orderId: order.id,
+      assigneeId: wish.assigneeId ?? order.assigneeId,
+      scheduledStart: wish.scheduledStart ?? order.scheduledStart,
+      reason: '',
+    },
     onGiveWay: onClose,
     onDone(booking): void {
       onClose();
@@ -46,10 +43,11 @@ export function useMoveForm({
   const shift = shiftOf(form.values, timeZone);
   const moves = useMoves(useWeekOrders(shift?.day ?? today).orders, onReview);
   const before = moves.grip(order);
-  // The sheet opens on the order's own day, or on a drop whose load has been agreed to.
-  const [agreed, setAgreed] = useState(() => shiftOf(initial, timeZone));
+  // A drop that names a person has been asked about already. A day that the sheet suggests has not.
+  const [agreed, setAgreed] = useState(
+    () => shiftOf(wish, timeZone) ?? shiftOf(order, timeZone),
+  );
   const hours = shift ? moves.loadBefore(order, shift) : 0;
-  const pauses = order.status === 'inProgress';
 
   async function submit() {
     const asks = shift && shift.day >= today && !sameShift(shift, agreed);
@@ -66,9 +64,6 @@ export function useMoveForm({
 
   return {
     form: { ...form, submit },
-    assignees: useAssigneeChoices(order.departmentId),
-    pauses,
-    needsReason: pauses || isHandOver(order, form.values.assigneeId ?? ''),
     load: shift && {
       over: isOverloaded(hours + order.estimatedHours),
       text: t('planning.move.load', {

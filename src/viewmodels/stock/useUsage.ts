@@ -1,19 +1,17 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import { stockQueries } from '@models/stock/queries';
 import {
   byItem,
-  byOrder,
   byPeriod,
-  costOf,
   periodStarts,
-  usageRanges,
   type UsageRange,
 } from '@models/stock/usage';
+import { feedKey, queryFeed } from '@sync/feeds/feed';
 import type { Load } from '@ui/states';
 import { usePagedQuery } from '../core/usePagedQuery';
-import { useOnline } from '../core/useWorkspace';
+import { useOnline, useStored } from '../core/useWorkspace';
 
 const datePatterns = {
   week: ['ddd', 'ddd D MMM'],
@@ -31,8 +29,10 @@ export function useUsage(range: UsageRange, itemId: string | null) {
     () => periodStarts(range, today, timeZone),
     [range, timeZone, today],
   );
-  const { records, load, hasMore, loadMore } = usePagedQuery(
-    stockQueries.usedSince(Math.min(...starts), itemId),
+  const asked = stockQueries.usedSince(Math.min(...starts), itemId);
+  const { records, load, hasMore, loadMore } = usePagedQuery(asked);
+  const answered = useStored(
+    state => state.feeds[feedKey(queryFeed(asked))] !== undefined,
   );
   const periods = useMemo(() => byPeriod(records, starts), [records, starts]);
   const [label, title] = datePatterns[range];
@@ -42,7 +42,7 @@ export function useUsage(range: UsageRange, itemId: string | null) {
     used: records,
     items: useMemo(() => byItem(records), [records]),
     load: (cached && online
-      ? { ...load, status: 'loading' }
+      ? { ...load, status: answered ? 'failed' : 'loading' }
       : load) satisfies Load,
     periods: periods.map(({ start, used }) => ({
       used,
@@ -57,25 +57,5 @@ export function useUsage(range: UsageRange, itemId: string | null) {
           action: { label: t('common.showMore'), onPress: loadMore },
         }
       : { text: cached ? t('stock.usage.cachedOnly') : null },
-  };
-}
-
-export function useConsumption() {
-  const [range, setRange] = useState<UsageRange>('month');
-  const [openedId, openOrder] = useState<string | null>(null);
-  const usage = useUsage(range, null);
-  const orders = useMemo(() => byOrder(usage.used), [usage.used]);
-  return {
-    ...usage,
-    range,
-    setRange,
-    cost: costOf(orders),
-    orders,
-    openOrder,
-    opened: orders.find(({ orderId }) => orderId === openedId),
-    ranges: (Object.keys(usageRanges) as UsageRange[]).map(value => ({
-      value,
-      label: t(`stock.usage.ranges.${value}`),
-    })),
   };
 }

@@ -1,5 +1,4 @@
 import { InstantField, ReasonField } from '@components/fields';
-import { AssigneeField } from '@components/orders/AssigneeField';
 import { t, textsUnder } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import { Note, Sheet, Text, TextField } from '@ui';
@@ -12,6 +11,7 @@ import {
   useScheduleForm,
   type TaskProps,
 } from '@viewmodels/orders/useOrderForms';
+import { BookingFields } from './BookingFields';
 import { Checklist } from './Checklist';
 import { CancelSheet, CloseSheet } from './EndingSheets';
 
@@ -61,7 +61,7 @@ function DeadlineSheet(task: TaskProps) {
 }
 
 function ScheduleSheet(task: TaskProps) {
-  const { form, assignees, needsReason, pauses } = useScheduleForm(task);
+  const form = useScheduleForm(task);
   return (
     <Sheet
       title={t('orders.schedule.title', { number: task.order.number })}
@@ -70,25 +70,7 @@ function ScheduleSheet(task: TaskProps) {
       submit={{ label: t('common.save'), icon: 'confirm' }}
       onClose={task.onClose}
     >
-      <AssigneeField
-        required
-        choices={assignees}
-        {...form.field('assigneeId')}
-      />
-      <InstantField
-        required
-        label={t('orders.fields.start')}
-        {...form.field('scheduledStart')}
-      />
-      {needsReason && (
-        <ReasonField
-          reasons={textsUnder('orders.reasons.handOver')}
-          {...form.field('reason')}
-        />
-      )}
-      {pauses && (
-        <Note tone="violet" icon="pause" text={t('orders.schedule.pauses')} />
-      )}
+      <BookingFields order={task.order} form={form} />
     </Sheet>
   );
 }

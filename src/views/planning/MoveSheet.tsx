@@ -1,15 +1,14 @@
-import { InstantField, ReasonField } from '@components/fields';
-import { AssigneeField } from '@components/orders/AssigneeField';
 import { StatusBadge } from '@components/orders/badges';
 import { dotted } from '@i18n/format';
 import { assetName, dueText } from '@i18n/orderWords';
-import { t, textsUnder } from '@i18n/translate';
+import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import { Button, Column, Note, Row, Sheet, Text } from '@ui';
 import {
   useMoveForm,
   type MoveFormProps,
 } from '@viewmodels/planning/useMoveForm';
+import { BookingFields } from '../orders/BookingFields';
 
 export function MoveSheet(task: MoveFormProps) {
   const { order } = task;
@@ -45,25 +44,7 @@ export function MoveSheet(task: MoveFormProps) {
           onPress={move.openOrder}
         />
       </Row>
-      <AssigneeField
-        required
-        choices={move.assignees}
-        {...form.field('assigneeId')}
-      />
-      <InstantField
-        required
-        label={t('orders.fields.start')}
-        {...form.field('scheduledStart')}
-      />
-      {move.needsReason && (
-        <ReasonField
-          reasons={textsUnder('orders.reasons.handOver')}
-          {...form.field('reason')}
-        />
-      )}
-      {move.pauses && (
-        <Note tone="violet" icon="pause" text={t('orders.schedule.pauses')} />
-      )}
+      <BookingFields order={order} form={form} />
       <Note
         tone={load?.over ? 'amber' : 'blue'}
         icon="labor"

@@ -9,7 +9,7 @@ import { useFormat } from '@i18n/useFormat';
 import { Chips, Empty, Note, Screen, Sheet } from '@ui';
 import { Halves } from '@ui/Halves';
 import { useNavigate } from '@viewmodels/core/useNavigate';
-import { useConsumption } from '@viewmodels/stock/useUsage';
+import { useConsumption } from '@viewmodels/stock/useConsumption';
 
 export function ConsumptionScreen() {
   const format = useFormat();

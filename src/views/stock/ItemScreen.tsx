@@ -8,9 +8,11 @@ import { useRecord, useSyncMarks } from '@viewmodels/core/useRecords';
 import { useItem } from '@viewmodels/stock/useItem';
 import { usePartActions } from '@viewmodels/stock/usePartActions';
 import { HeldNote } from '../sync/HeldNote';
-import { LedgerCard, RequestForCard, UsageCard } from './ItemCards';
 import { CountSheet, ReceiptSheet } from './ItemSheets';
+import { LedgerCard } from './LedgerCard';
 import { PartTaskSheet } from './PartTaskSheet';
+import { RequestForCard } from './RequestForCard';
+import { UsageCard } from './UsageCard';
 
 function ItemPage({ item }: { item: StockItem }) {
   const { task, setTask, mark, ledger, requests, ownOrders, ...page } =

@@ -9,7 +9,7 @@ import {
   useCount,
   useReceipt,
   type ItemTask,
-} from '@viewmodels/stock/useStockForms';
+} from '@viewmodels/stock/useLedgerForms';
 
 export function ReceiptSheet({ item, onClose }: ItemTask) {
   const format = useFormat();

@@ -7,7 +7,7 @@ import { useFormat } from '@i18n/useFormat';
 import { ContextChip, Empty, Loaded, Screen, SectionTitle } from '@ui';
 import { useNavigate } from '@viewmodels/core/useNavigate';
 import { usePartActions } from '@viewmodels/stock/usePartActions';
-import { useOrderParts } from '@viewmodels/stock/usePartRequests';
+import { useOrderParts } from '@viewmodels/stock/useOrderParts';
 import { HeldNote } from '../sync/HeldNote';
 import { PartTaskSheet } from './PartTaskSheet';
 import { RequestPartSheet } from './RequestPartSheet';

@@ -3,7 +3,7 @@ import { PartRequestCard } from '@components/stock/PartRequestCard';
 import { t } from '@i18n/translate';
 import { Chips, DeadEnd, Empty, List, Row, Screen, SearchBox } from '@ui';
 import { usePartActions } from '@viewmodels/stock/usePartActions';
-import { usePartRequestList } from '@viewmodels/stock/usePartRequests';
+import { usePartRequestList } from '@viewmodels/stock/usePartRequestList';
 import { PartTaskSheet } from './PartTaskSheet';
 
 export function PartQueueScreen({ selectedId }: { selectedId?: string }) {

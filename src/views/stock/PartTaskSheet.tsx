@@ -10,7 +10,7 @@ import {
   useIssue,
   usePartRejection,
   useReturn,
-} from '@viewmodels/stock/useStockForms';
+} from '@viewmodels/stock/usePartForms';
 
 type Task = NonNullable<OpenPartTask>;
 

@@ -5,7 +5,7 @@ import { orderNumber } from '@i18n/orderWords';
 import { t } from '@i18n/translate';
 import type { ServiceOrder } from '@models/orders/records';
 import { Note, Sheet, TextField } from '@ui';
-import { useNewPartRequest } from '@viewmodels/stock/useStockForms';
+import { useNewPartRequest } from '@viewmodels/stock/usePartForms';
 
 interface Props {
   order: ServiceOrder;

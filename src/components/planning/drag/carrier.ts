@@ -116,8 +116,6 @@ export function createCarrier({
 
     hold(card: Card) {
       if (drag || hand.phase.get() === 'away') return;
-      hand.shiftX.set(0);
-      hand.shiftY.set(0);
       hand.phase.set('holding');
       void carry(card);
     },

@@ -13,7 +13,7 @@ export interface Box extends Point {
 }
 
 /** A view that takes drops, divided into a column for each of its spots. */
-export interface Zone {
+interface Zone {
   view: RefObject<View | null>;
   spots: readonly Spot[];
 }

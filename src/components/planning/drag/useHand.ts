@@ -45,6 +45,8 @@ export function useHand() {
           .onBegin(({ x, y }) => {
             phase.set('down');
             start.set({ x, y });
+            // Here on the UI thread: a value set from React's thread reads back stale for a while.
+            follow({ x, y });
           })
           .onTouchesMove(({ allTouches, pointerType, state }, manager) => {
             const touch = allTouches[0];

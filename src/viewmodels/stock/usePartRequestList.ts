@@ -1,15 +1,9 @@
-import { partition } from 'es-toolkit';
 import { useState } from 'react';
 import { t } from '@i18n/translate';
 import { searchableText, searchFor } from '@models/core/words';
 import { stockQueries } from '@models/stock/queries';
 import type { PartRequest } from '@models/stock/records';
-import { costOf } from '@models/stock/usage';
-import { isWaiting } from '@models/stock/waitingParts';
-import { useActions } from '../core/useActions';
 import { usePagedQuery } from '../core/usePagedQuery';
-import { useQuery } from '../core/useRecords';
-import { useOrder } from '../orders/useOrder';
 import { useQueueLength } from './useStore';
 
 const views = ['waiting', 'issued', 'rejected'] as const;
@@ -46,29 +40,5 @@ export function usePartRequestList() {
       value,
       label: t(`stock.requests.views.${value}`, { total }),
     })),
-  };
-}
-
-/** An order with its part requests, latest first. */
-export function useOrderParts(orderId: string) {
-  const { order, load, context, mark } = useOrder(orderId);
-  const { may } = useActions();
-  const asked = useQuery(
-    order?.partRequestIds.length ? stockQueries.requestsOn(orderId) : null,
-  );
-  const [waiting, answered] = partition(
-    [...asked.records].sort((a, b) => b.requestedAt - a.requestedAt),
-    isWaiting,
-  );
-  return {
-    order,
-    load,
-    context,
-    mark,
-    waiting,
-    answered,
-    cost: costOf(order?.parts ?? []),
-    mayRequest: order !== undefined && may('part.request', order),
-    requestsLoad: asked.load,
   };
 }
