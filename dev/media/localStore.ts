@@ -1,18 +1,13 @@
 import {
   copyFile,
   DocumentDirectoryPath,
-  exists,
   mkdir,
   moveFile,
-  unlink,
 } from '@dr.pogodin/react-native-fs';
+import { clearPath } from '@services/media/clearPath';
 import type { MediaStore } from '@services/media/MediaStore';
 
 const pathOf = (key: string) => `${DocumentDirectoryPath}/media-store/${key}`;
-
-async function clear(path: string) {
-  if (await exists(path)) await unlink(path);
-}
 
 /** Keeps files in the app's folder on one phone, where no other device can open them. */
 const localStore: MediaStore = {
@@ -21,13 +16,13 @@ const localStore: MediaStore = {
     const arriving = `${path}.part`;
     await mkdir(path.slice(0, path.lastIndexOf('/')));
     // iOS neither copies nor moves over a file that exists.
-    await clear(arriving);
+    await clearPath(arriving);
     await copyFile(uri, arriving);
-    await clear(path);
+    await clearPath(path);
     await moveFile(arriving, path);
   },
   getUrl: async key => `file://${pathOf(key)}`,
-  remove: key => clear(pathOf(key)),
+  remove: key => clearPath(pathOf(key)),
 };
 
 export default localStore;

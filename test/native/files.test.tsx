@@ -1,5 +1,5 @@
 import './mediaMocks';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import {
   CachesDirectoryPath,
   downloadFile,
@@ -60,6 +60,21 @@ test('the camera stops a video at the limit, and says so when it is denied', asy
   expect(await filePicker.pick('photo')).toEqual(refused('media.cameraDenied'));
 });
 
+test.each([
+  ['image/jpeg', 'Leak.jpg'],
+  ['image/heic', 'Leak.HEIC'],
+])(
+  'a HEIC photo that the gallery hands over as %s is named %s',
+  async (type, name) => {
+    launchImageLibrary.mockResolvedValue({
+      assets: [{ fileName: 'Leak.HEIC', type }],
+    });
+    expect(await filePicker.pick('gallery')).toMatchObject(
+      accepted([{ name }]),
+    );
+  },
+);
+
 test('a document is measured even when its provider gives no size', async () => {
   pick.mockResolvedValue([
     { uri: 'content://1', name: manual.name, type: manual.mime, size: null },
@@ -80,7 +95,7 @@ test('backing out of a picker is no error', async () => {
   expect(await filePicker.pick('gallery')).toEqual(accepted([]));
 });
 
-test('a stored file is fetched once for another app, and an error page is never kept as it', async () => {
+test('a stored file can be asked for twice at once, is not fetched again, and is never an error page', async () => {
   const answer = (statusCode, body) =>
     downloadFile.mockImplementationOnce(({ toFile }) => {
       writeFileSync(toFile, body);
@@ -92,11 +107,16 @@ test('a stored file is fetched once for another app, and an error page is never 
   answer(404, 'Not found');
   await expect(bring()).rejects.toThrow('404');
   answer(200, 'pages');
-  await bring();
+  answer(200, 'pages');
+  await Promise.all([bring(), bring()]);
   const { uri } = await bring();
   await fileViewer.handOver({ ...manual, uri });
 
-  expect(downloadFile).toHaveBeenCalledTimes(2);
+  expect(downloadFile).toHaveBeenCalledTimes(3);
+  expect(readdirSync(CachesDirectoryPath).sort()).toEqual([
+    'Pump manual.pdf',
+    'manual.pdf',
+  ]);
   expect(contentsOf(uri)).toBe('pages');
   expect(viewDocument.mock.lastCall).toMatchObject([
     { uri, mimeType: manual.mime },

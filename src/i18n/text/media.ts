@@ -52,7 +52,7 @@ export const mediaText = {
   },
   away: {
     title: 'Not uploaded yet',
-    body: 'It is still on the device that {{name}} attached it from.',
+    body: 'It has not arrived from the device that {{name}} attached it on.',
   },
   broken: {
     title: 'This file cannot be shown here',

@@ -1,12 +1,11 @@
 import {
   copyFile,
   DocumentDirectoryPath,
-  exists,
   mkdir,
   readDir,
-  unlink,
 } from '@dr.pogodin/react-native-fs';
 import { extensionOf } from '@models/media/fileTypes';
+import { clearPath } from './clearPath';
 import type { OpenFolder } from './ports';
 
 // Each copy has a directory of its own, whose time says when it was kept: the file's may be years old.
@@ -33,8 +32,6 @@ export const openFolder: OpenFolder = name => {
       if (!file) throw new Error(`No copy of ${id}`);
       return `file://${file.path}`;
     },
-    async drop(id) {
-      if (await exists(placeOf(id))) await unlink(placeOf(id));
-    },
+    drop: id => clearPath(placeOf(id)),
   };
 };

@@ -7,9 +7,11 @@ import {
   pick,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
+import { uniq } from 'es-toolkit';
 import {
   launchCamera,
   launchImageLibrary,
+  type Asset,
   type ImagePickerResponse,
 } from 'react-native-image-picker';
 import { Camera } from 'react-native-vision-camera';
@@ -27,27 +29,33 @@ const meanings = {
   others: 'media.notPicked',
 } as const;
 
+/** Android hands over a HEIC photo as a JPEG, under its old name. */
+const nameOf = ({ fileName, type }: Asset) =>
+  (type === 'image/jpeg'
+    ? fileName?.replace(/\.hei[cf]$/i, '.jpg')
+    : fileName) ?? '';
+
 const filesIn = ({ errorCode, assets = [] }: ImagePickerResponse) =>
   errorCode
     ? refused(meanings[errorCode])
     : accepted(
         assets.map((asset): FileAt => ({
           uri: asset.uri ?? '',
-          name: asset.fileName ?? '',
+          name: nameOf(asset),
           mime: asset.type ?? '',
           size: asset.fileSize ?? 0,
           seconds: asset.duration ?? null,
         })),
       );
 
-/** iOS names types by its own identifiers, and Android by MIME type. */
+/** iOS names types by its own identifiers. Android goes by MIME type, where its table and a cloud drive may differ. */
 const documentTypes = () =>
   fileTypes
     .filter(({ kind }) => kind === 'document')
-    .map(({ extension }) =>
-      isKnownType({ kind: 'extension', value: extension }),
-    )
-    .flatMap(({ UTType, mimeType }) => UTType ?? mimeType ?? []);
+    .flatMap(({ extension, mime }) => {
+      const known = isKnownType({ kind: 'extension', value: extension });
+      return known.UTType ?? uniq([mime, known.mimeType ?? mime]);
+    });
 
 /** A document may live in a cloud drive, which tells its size only by handing it over. */
 async function fetchDocument(picked: DocumentPickerResponse): Promise<FileAt> {

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { accepted, type Result } from '@models/changes/refusal';
 import { DAY } from '@models/core/time';
 import { checkFile, type CheckedFile } from '@models/media/checkFile';
@@ -73,6 +74,8 @@ export function openCopies({ store, folder, ...ports }: CopyPorts) {
         await folder.keep(attachmentId, { ...picked, ...checked.value });
         await refresh();
       } catch {
+        // Half a copy would hold on to the space that has just run out.
+        await drop(attachmentId).catch(noop);
         const values = { name: checked.value.name };
         return { ok: false, refusal: { code: 'media.notKept', values } };
       }

@@ -25,7 +25,7 @@ export const mediaSync: AreaSync = {
       mark: (id, state) => markUpload(backend, id, state),
     });
     running.set(workspace, uploads);
-    const stopErasing = startErasures(workspace);
+    const stopErasing = startErasures(workspace, uploads);
     return () => {
       uploads.stop();
       stopErasing();

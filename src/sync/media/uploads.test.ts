@@ -7,6 +7,7 @@ import { memoryDevice } from '../../../test/kit/memoryDevice';
 import { memoryPlant } from '../../../test/kit/staffedPlant';
 import { signal } from '../signal';
 import { startErasures } from './erasures';
+import { giveUpFile } from './giveUpFile';
 import { moveHeldFiles } from './moveHeldFiles';
 import { startUploads } from './uploads';
 
@@ -140,6 +141,27 @@ test('with no store the file fails and stays, and goes once the app has one', as
   expect(whereabouts()).toEqual(UPLOADED);
 });
 
+test.each([
+  ['an open order loses its entry', false],
+  ['a closed order keeps its entry', true],
+])(
+  'when a failed file is discarded, %s and nothing is held',
+  async (_fate, closed) => {
+    await restart({ mediaStore: null });
+    await attach();
+    if (closed) await device.submit('order.close', { orderId, notes: 'Done' });
+    await sync();
+    await giveUpFile(device, uploads, plant.all('attachments')[0]);
+    await sync();
+
+    expect(plant.all('attachments')).toMatchObject([
+      { removedBy: closed ? null : plant.t1.id },
+    ]);
+    expect(copies.size).toBe(0);
+    expect(device.queue()).toEqual({ waiting: [], held: [] });
+  },
+);
+
 test('the copy stays until the server has heard that the store took it', async () => {
   ports.mark
     .mockResolvedValueOnce(refused('common.timeout'))
@@ -179,7 +201,7 @@ test('a copy that may be on an open form is left alone for a week', async () => 
 });
 
 test('a removed file is erased from the store, once', async () => {
-  const stop = startErasures({ ...ports, storage: device.storage });
+  const stop = startErasures({ ...ports, storage: device.storage }, uploads);
   const attachmentId = await attach();
   await sync();
   await device.submit('order.detach', { ownerId: orderId, attachmentId });
@@ -192,6 +214,61 @@ test('a removed file is erased from the store, once', async () => {
   stop();
   expect(stored.size).toBe(0);
   expect(ports.mediaStore.remove).toHaveBeenCalledTimes(1);
+});
+
+test('a file removed during its upload is erased after the bytes land', async () => {
+  const stop = startErasures({ ...ports, storage: device.storage }, uploads);
+  let finish;
+  ports.mediaStore.put.mockImplementation(async (_file, key) => {
+    await new Promise(resolve => (finish = resolve));
+    stored.add(key);
+  });
+  const attachmentId = await attach();
+  await device.sync();
+  await wait(0);
+  await device.submit('order.detach', { ownerId: orderId, attachmentId });
+  await sync();
+  finish();
+  await wait();
+  stop();
+  expect(whereabouts()).toMatchObject({ copies: 0, stored: 0 });
+});
+
+describe('a waiting file whose record changed unheard', () => {
+  let attachmentId;
+  beforeEach(async () => {
+    ports.online.set(false);
+    attachmentId = await attach();
+    await sync();
+  });
+
+  test.each([
+    [
+      'a planner removed it',
+      () =>
+        plant.planner.does('order.detach', { ownerId: orderId, attachmentId }),
+    ],
+    [
+      'it was marked uploaded as the app died',
+      () => ports.mark(attachmentId, 'uploaded'),
+    ],
+  ])('is not sent when %s', async (_change, change) => {
+    await change();
+    ports.online.set(true);
+    await wait();
+    expect(ports.mediaStore.put).not.toHaveBeenCalled();
+    expect(copies.size).toBe(0);
+  });
+});
+
+test('a copy that breaks off is refused and takes no space', async () => {
+  ports.folder.keep = async id => {
+    copies.set(id, plant.now());
+    throw new Error('No space left');
+  };
+  const file = { uri: '', name: 'Leak.jpg', mime: '', size: 1, seconds: null };
+  expect((await uploads.keep(file)).refusal.code).toBe('media.notKept');
+  expect(copies.size).toBe(0);
 });
 
 describe('a photo on an order that was cancelled meanwhile', () => {

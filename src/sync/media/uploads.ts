@@ -72,8 +72,19 @@ export function startUploads(ports: UploadPorts) {
     tabs.tellOthers([]);
   }
 
+  /** No listener follows a file that is off screen, so it may have been removed or marked since. */
+  async function latest(cached: Attachment) {
+    const found = await ports.fetchOwn(cached.id);
+    return (found.ok && found.value[0]) || cached;
+  }
+
   async function send(attachment: Attachment) {
-    const { id, uploadState } = attachment;
+    const { id, uploadState, removedBy } = attachment;
+    if (removedBy) {
+      store.dispatch(filesChanged([attachment]));
+      await discard(id);
+      return 'sent';
+    }
     if (uploadState === 'uploaded') taken.add(id);
     if (!taken.has(id) && triesOf(attachment) < TRIES_BEFORE_FAILED)
       await put(attachment);
@@ -104,7 +115,7 @@ export function startUploads(ports: UploadPorts) {
       ),
       [triesOf, 'size'],
     );
-    if (next) return send(next);
+    if (next) return send(await latest(next));
     return explained ? 'empty' : 'stalled';
   }
 

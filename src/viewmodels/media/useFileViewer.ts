@@ -1,17 +1,14 @@
 import { useCallback, useState } from 'react';
 import { t } from '@i18n/translate';
-import { mayRemove } from '@models/media/attaching';
 import { ownerTypes, type Attachment } from '@models/media/records';
 import type { Routes } from '@navigation/params';
 import { fileViewer } from '@services/media/viewer';
-import { confirm } from '@ui/overlays/confirm';
 import { toast } from '@ui/overlays/toast';
 import type { Load } from '@ui/states';
-import { useActions } from '../core/useActions';
-import { useNavigate } from '../core/useNavigate';
-import { useMember } from '../core/useWorkspace';
-import { useAttachments, useTakesFiles } from './useAttachments';
+import { useTable } from '../core/useRecords';
+import { useAttachments } from './useAttachments';
 import { useAddress, useLocate } from './useFileAddress';
+import { useRemoval } from './useRemoval';
 
 /** One of a record's files, and the way to those beside it. */
 export function useFileAmong(link: Routes['Attachment']) {
@@ -21,45 +18,24 @@ export function useFileAmong(link: Routes['Attachment']) {
     ownerId: link.ownerId,
   });
   const index = all.findIndex(({ id }) => id === shownId);
+  // One from a later page of the list is in the cache, but not among the newest.
+  const cached = useTable('attachments')[shownId];
+  const older = cached?.removedBy === null ? cached : undefined;
   const stepTo = (neighbour: Attachment | undefined) => ({
     disabled: !neighbour,
     onPress: () => neighbour && show(neighbour.id),
   });
   const missing: Load = { ...load, status: 'missing' };
   return {
-    attachment: all[index],
+    attachment: all[index] ?? older,
     load: load.status === 'ready' ? missing : load,
-    steps: all.length > 1 && {
-      position: t('media.position', { index: index + 1, count: all.length }),
-      previous: stepTo(all[index - 1]),
-      next: stepTo(all[index + 1]),
-    },
+    steps: index >= 0 &&
+      all.length > 1 && {
+        position: t('media.position', { index: index + 1, count: all.length }),
+        previous: stepTo(all[index - 1]),
+        next: stepTo(all[index + 1]),
+      },
   };
-}
-
-function useRemoval(attachment: Attachment) {
-  const { id: attachmentId, name, ownerType, ownerId } = attachment;
-  const { actor } = useMember();
-  const { run } = useActions();
-  const { back } = useNavigate();
-
-  async function remove() {
-    const sure = await confirm({
-      title: t('media.remove.title', { name }),
-      body: t('media.remove.body'),
-      yes: t('common.remove'),
-      danger: true,
-    });
-    if (!sure) return;
-    const input = { ownerId, attachmentId };
-    if (await run(`${ownerType}.detach`, input, t('media.remove.done'))) back();
-  }
-
-  return (
-    useTakesFiles(attachment) &&
-    mayRemove(actor, attachment) &&
-    ({ label: t('common.remove'), icon: 'remove', onPress: remove } as const)
-  );
 }
 
 export function useFileViewer(attachment: Attachment) {

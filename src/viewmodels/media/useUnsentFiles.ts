@@ -1,8 +1,5 @@
 import { shallowEqual } from 'react-redux';
-import { t } from '@i18n/translate';
-import type { Attachment } from '@models/media/records';
 import { confirmedFile, queuedFileIds } from '@sync/media/copies';
-import { confirm } from '@ui/overlays/confirm';
 import { useSignal, useStored, useWorkspace } from '../core/useWorkspace';
 import { useUploads } from './useUploads';
 
@@ -29,18 +26,4 @@ export function useFailedFileCount() {
   const progress = useSignal(useUploads().progress);
   const failed = useUnsentFiles().filter(({ id }) => progress[id] === 'failed');
   return useWorkspace().mediaStore ? failed.length : 0;
-}
-
-export function useDiscardFile({ id, name }: Attachment) {
-  const { discard } = useUploads();
-  return async () => {
-    const sure = await confirm({
-      title: t('media.unsent.discardTitle', { name }),
-      body: t('media.unsent.discardBody'),
-      yes: t('sync.discard.action'),
-      no: t('sync.discard.keep'),
-      danger: true,
-    });
-    if (sure) await discard(id);
-  };
 }

@@ -45,7 +45,8 @@ function useLabelled() {
     upToDate: useStored(({ feeds }) =>
       ([assetCatalogue(actor), 'locations'] as const).every(
         catalogue =>
-          !readsAll(actor, catalogue) || feeds[feedKey({ catalogue })],
+          !readsAll(actor, catalogue) ||
+          feeds[feedKey({ catalogue })] === 'live',
       ),
     ),
   };

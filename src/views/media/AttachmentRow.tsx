@@ -6,8 +6,8 @@ import type { Attachment, Owner } from '@models/media/records';
 import { ButtonRow, Column, Icon, Note, palette, Row, Text, Touch } from '@ui';
 import { useNavigate } from '@viewmodels/core/useNavigate';
 import { originText, sizeText } from '@viewmodels/media/fileWords';
-import { useDiscardFile } from '@viewmodels/media/useUnsentFiles';
 import { useThumbnail } from '@viewmodels/media/useFileAddress';
+import { useDiscardFile } from '@viewmodels/media/useRemoval';
 import { useUploadOf } from '@viewmodels/media/useUploads';
 
 interface Props {
