@@ -5,7 +5,6 @@ import { limits } from '@models/core/fields';
 import { supportQueries } from '@models/support/queries';
 import { receivedBy, sideOf, unreadBy } from '@models/support/unread';
 import { newId } from '@services/device/ids';
-import { useInFront } from '@ui/useInFront';
 import { useActions } from '../core/useActions';
 import { useLeaveGuard } from '../core/useLeaveGuard';
 import { usePagedQuery } from '../core/usePagedQuery';
@@ -31,7 +30,7 @@ function useClearedNotifications(threadId: string, watching: boolean) {
   });
 }
 
-export function useConversation(threadId: string) {
+export function useConversation(threadId: string, inFront: boolean) {
   const { actor } = useMember();
   const { outbox } = useWorkspace();
   const { run } = useActions();
@@ -48,7 +47,6 @@ export function useConversation(threadId: string) {
   const complete =
     thread !== undefined &&
     records[0]?.seq === thread.written.user + thread.written.support;
-  const inFront = useInFront();
   const watching = useIsFocused() && inFront && complete && pages.load.live;
   const due =
     watching &&

@@ -4,6 +4,7 @@ import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import { Button, Column, DeadEnd, Empty, Loaded, Row, Screen, Text } from '@ui';
 import { Bubble, ChatScroll, Composer } from '@ui/Chat';
+import { useInFront } from '@ui/useInFront';
 import { useMember } from '@viewmodels/core/useWorkspace';
 import { useConversation } from '@viewmodels/support/useConversation';
 
@@ -12,7 +13,7 @@ export function SupportScreen({ threadId }: { threadId?: string }) {
   const { actor, company } = useMember();
   const format = useFormat();
   const { messages, side, userName, seen, composer, ...pages } =
-    useConversation(threadId ?? actor.id);
+    useConversation(threadId ?? actor.id, useInFront());
   const own = side === 'user';
   const title = own
     ? t('support.title')
