@@ -1,11 +1,10 @@
-import { UNIT } from '@models/stock/quantities';
 import type { PartRequest, StockItem, StockMove } from '@models/stock/records';
 import { dotted, type Format } from './format';
 import { t } from './translate';
 
 /** "2.5", from thousandths. */
 export const bareQuantity = (qty: number, format: Format) =>
-  format.number(qty / UNIT);
+  format.number(qty / 1000);
 
 export const quantityText = (qty: number, unit: string, format: Format) =>
   `${bareQuantity(qty, format)} ${unit}`;

@@ -2,10 +2,9 @@ import { InstantField, ReasonField } from '@components/fields';
 import { AssigneeField } from '@components/orders/AssigneeField';
 import { t, textsUnder } from '@i18n/translate';
 import type { ServiceOrder } from '@models/orders/records';
-import { isHandOver } from '@models/orders/scheduling';
 import { Note } from '@ui';
 import type { FormWith } from '@viewmodels/core/useEntryForm';
-import { useAssigneeChoices } from '@viewmodels/orders/useAssigneeChoices';
+import { useBookingTerms } from '@viewmodels/orders/useBookingTerms';
 
 interface Props {
   order: ServiceOrder;
@@ -18,9 +17,11 @@ interface Props {
 
 /** Who does an order and when, with a reason if that interrupts or hands over started work. */
 export function BookingFields({ order, form }: Props) {
-  const assignees = useAssigneeChoices(order.departmentId);
   const assignee = form.field('assigneeId');
-  const pauses = order.status === 'inProgress';
+  const { assignees, pauses, needsReason } = useBookingTerms(
+    order,
+    assignee.value,
+  );
   return (
     <>
       <AssigneeField required choices={assignees} {...assignee} />
@@ -29,7 +30,7 @@ export function BookingFields({ order, form }: Props) {
         label={t('orders.fields.start')}
         {...form.field('scheduledStart')}
       />
-      {(pauses || isHandOver(order, assignee.value ?? '')) && (
+      {needsReason && (
         <ReasonField
           reasons={textsUnder('orders.reasons.handOver')}
           {...form.field('reason')}
