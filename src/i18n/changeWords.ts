@@ -14,10 +14,11 @@ const TYPED = [
   'notes',
   'note',
   'text',
+  'seenText',
 ];
 
 /** Inputs that hold the id of something with a name. */
-const NAMED = ['assigneeId', 'stepId', 'toDeptId', 'toLocationId', 'itemId'];
+const NAMED = ['assigneeId', 'toDeptId', 'toLocationId', 'itemId'];
 
 /** A queued change in plain words. */
 export function changeWords(

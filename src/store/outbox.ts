@@ -12,8 +12,8 @@ export interface Entry extends Change {
   about: string;
   /** Server errors in a row. */
   failures: number;
-  /** Why it is not synced, and the version that the server had then. */
-  held: { refusal: Refusal; version: number | null } | null;
+  /** Why and since when it is not synced, and the version that the server had then. */
+  held: { refusal: Refusal; version: number | null; at: number } | null;
 }
 
 export const outboxChanged = createAction<{

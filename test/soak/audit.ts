@@ -73,8 +73,11 @@ function orderFaults(order, events) {
       'has a state that its events do not explain',
     Math.abs(worked - order.laborHours * 3_600_000) > 0.5 &&
       'has hours that its events do not explain',
-    turns.some((turn, index) => turn.at < (turns[index - 1]?.at ?? 0)) &&
-      'changed state before its previous change',
+    turns.some(
+      (turn, index) =>
+        /start|pause|resume/.test(turns[index - 1]?.kind) &&
+        turn.at < turns[index - 1].at,
+    ) && 'changed state before its previous start, pause or resume',
   ];
 }
 

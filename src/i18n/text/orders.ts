@@ -308,7 +308,7 @@ export const orderText = {
     handOverReason: 'Say why this started work is being moved.',
     stepsLeft_one: 'Tick the last step before closing: {{steps}}',
     stepsLeft: 'Tick the {{count}} remaining steps before closing: {{steps}}',
-    stepRemoved: 'That step is no longer on the checklist.',
+    stepRemoved: 'That step has been reworded or removed.',
     nothingChanged: 'Nothing has changed.',
     sameDeadline: 'Choose a new date or time.',
     clockRunning: 'This clock is running. Pause the order to stop it.',

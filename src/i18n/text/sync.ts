@@ -13,6 +13,11 @@ export const syncText = {
   handBack: 'Send to planner',
   handedBack: 'Your work was sent to the planner',
   handBackIntro: 'Work done on {{order}} that could not be saved there:',
+  skip: {
+    action: 'Skip the first',
+    title: 'Leave out “{{change}}”?',
+    body: 'That one change is dropped, and those after it are sent.',
+  },
   discard: {
     action: 'Discard',
     keep: 'Keep',

@@ -7,7 +7,7 @@ import { rejectWaitingParts } from '../stock/waitingParts';
 import { editLabor, laborEditsField, laborTotals, stopClock } from './labor';
 import { onOrder, orderCommand } from './orderCommand';
 import type { ServiceOrder } from './records';
-import { saveOrder, timeOn } from './saveOrder';
+import { interrupting, saveOrder, timeOn } from './saveOrder';
 import { byWorker, whileOpen } from './states';
 import { workerCommand } from './working';
 
@@ -75,7 +75,8 @@ export const endingCommands = {
     version: 'raise',
     guard: whileOpen,
     input: ending.extend({ reason: requiredText() }),
-    decide(order, input, scene) {
+    decide(order, input, given) {
+      const scene = interrupting(given, order);
       const { reason } = input;
       const { ended, events } = windUp(scene, order, input);
       saveOrder(scene, { ...ended, status: 'cancelled', reason }, ...events, {

@@ -53,6 +53,7 @@ export interface ServiceOrder extends OrderSummary {
   closedAt: number | null;
   /** Lateness is judged by this, so a later edit of the deadline rewrites no figure. */
   deadlineAtClose: number | null;
+  /** Scheduling leaves this alone, so that it cannot push work done offline to a later time. */
   statusChangedAt: number;
   labor: LaborEntry[];
   /** Totals of the finished labor entries. */

@@ -10,7 +10,13 @@ import { isOpen } from './states';
 export type NewEvent = Happening &
   Partial<Pick<OrderEvent, 'reason' | 'at' | 'userId' | 'userName'>>;
 
-/** When a change happened to this order: never before its previous change of state. */
+/** Someone else's clock runs until the change that stops it arrives, since they cannot know of it sooner. */
+export const interrupting = (scene: Scene, order: ServiceOrder): Scene =>
+  order.status === 'inProgress' && order.assigneeId !== scene.actor.id
+    ? { ...scene, at: scene.now }
+    : scene;
+
+/** When a change happened to this order: never before work last started, paused or ended. */
 export const timeOn = (scene: Scene, order: ServiceOrder) =>
   Math.max(scene.at, order.statusChangedAt);
 
@@ -48,7 +54,9 @@ export function saveOrder(
     ...laborTotals(changed.labor),
     open: isOpen(changed),
     statusChangedAt:
-      before?.status === changed.status ? changed.statusChangedAt : at,
+      before?.status === changed.status || changed.startedAt === null
+        ? changed.statusChangedAt
+        : at,
     searchKeys: searchKeysOf(changed),
     eventCount: changed.eventCount + events.length,
     stamp: [...earlier, ...stamped],

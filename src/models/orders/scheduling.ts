@@ -7,7 +7,7 @@ import { dayOf } from '../core/time';
 import type { Slot } from './events';
 import { onOrder, orderCommand } from './orderCommand';
 import type { ServiceOrder } from './records';
-import { saveOrder } from './saveOrder';
+import { interrupting, saveOrder } from './saveOrder';
 import { whileOpen, whileStatus } from './states';
 import { pauseOrder } from './working';
 
@@ -109,7 +109,8 @@ export const schedulingCommands = {
     version: 'raise',
     guard: whileOpen,
     input: onOrder.extend(booking.shape),
-    decide: (order, input, scene) => scheduleOrder(scene, order, input),
+    decide: (order, input, scene) =>
+      scheduleOrder(interrupting(scene, order), order, input),
   }),
 
   'order.unschedule': orderCommand({

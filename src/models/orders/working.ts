@@ -76,10 +76,16 @@ export const workingCommands = {
   'order.tick': orderCommand({
     ...workerCommand,
     guard: byWorker('inProgress', 'paused'),
-    input: onOrder.extend({ stepId: idField, done: z.boolean() }),
-    decide(order, { stepId, done }, scene) {
+    input: onOrder.extend({
+      stepId: idField,
+      done: z.boolean(),
+      seenText: z.string().optional(),
+    }),
+    decide(order, { stepId, done, seenText }, scene) {
       const { text } =
         order.checklist.find(step => step.id === stepId) ??
+        refuse('orders.stepRemoved');
+      if (seenText !== undefined && seenText !== text)
         refuse('orders.stepRemoved');
       const checklist = order.checklist.map(step =>
         step.id === stepId ? { ...step, done } : step,

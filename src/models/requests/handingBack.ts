@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { holds } from '../access/permissions';
-import { defineCommand } from '../changes/command';
+import { defineCommand, type Scene } from '../changes/command';
 import { refuse } from '../changes/refusal';
 import { idField, instantField, limits, requiredText } from '../core/fields';
 import { laborEntry } from '../orders/labor';
 import type { ServiceOrder } from '../orders/records';
+import { saveOrder } from '../orders/saveOrder';
 import { siteOf } from '../orders/site';
 import { onRequest, openRequest, tellApprovers } from './reporting';
 
@@ -19,12 +20,41 @@ const heldSpan = z.object({
 });
 export type HeldSpan = z.infer<typeof heldSpan>;
 
-/** Time that the old order already counts is not booked a second time. */
-function unbookedStart(order: ServiceOrder, { userId, start, end }: HeldSpan) {
-  const booked = order.labor
-    .filter(entry => entry.userId === userId && entry.start < end)
-    .at(-1);
-  return booked ? Math.max(start ?? 0, booked.end ?? end) : (start ?? end);
+/** The server's clock ran on until someone else stopped it. The held pause says when work really stopped. */
+function stopClockInTime(scene: Scene, order: ServiceOrder, held: HeldSpan[]) {
+  const end = held.find(span => span.start === null)?.end ?? 0;
+  const from = order.labor.find(
+    entry =>
+      entry.userId === scene.actor.id &&
+      entry.start < end &&
+      end < (entry.end ?? 0),
+  );
+  if (!from) return order;
+  const to = { ...from, end };
+  return saveOrder(
+    scene,
+    {
+      ...order,
+      labor: order.labor.map(entry => (entry === from ? to : entry)),
+    },
+    { kind: 'labor', data: { from, to } },
+  );
+}
+
+/** The parts of a span that the old order does not already count. */
+function unbooked(order: ServiceOrder, { userId, start, end }: HeldSpan) {
+  const booked = order.labor.filter(
+    entry => entry.userId === userId && entry.start < end,
+  );
+  const parts = [];
+  let from = start ?? booked.at(-1)?.start ?? end;
+  for (const entry of booked) {
+    parts.push({ userId, start: from, end: entry.start });
+    from = Math.max(from, entry.end ?? end);
+  }
+  return [...parts, { userId, start: from, end }].filter(
+    part => part.end > part.start,
+  );
 }
 
 export const handBackCommands = {
@@ -49,13 +79,11 @@ export const handBackCommands = {
       if (!wasAssigned && !holds(scene.actor, 'order.workAny'))
         refuse('requests.neverAssigned');
 
+      const corrected = stopClockInTime(scene, order, labor);
       const heldLabor = labor
-        .map(span => ({
-          userId: span.userId,
-          start: unbookedStart(order, span),
-          end: Math.min(span.end, scene.now),
-        }))
-        .filter(({ start, end }) => end > start)
+        .flatMap(span =>
+          unbooked(corrected, { ...span, end: Math.min(span.end, scene.now) }),
+        )
         .map(span => laborEntry(scene, { ...span, id: scene.nextId() }));
       const heldSteps = order.checklist
         .filter(step => tickedStepIds.includes(step.id))

@@ -99,8 +99,10 @@ export const reportingCommands = {
     }),
     decide({ requestId, followUpOrderId: orderId, ...report }, scene) {
       const site = reportedSite(scene, report);
-      const followUpOf = orderId
-        ? { orderId, number: scene.get('orders', orderId).number }
+      // A requester's device lacks the order, and must still show the request at once.
+      const earlier = orderId ? scene.find('orders', orderId) : undefined;
+      const followUpOf = earlier
+        ? { orderId: earlier.id, number: earlier.number }
         : null;
       tellApprovers(
         scene,

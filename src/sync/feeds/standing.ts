@@ -1,5 +1,5 @@
 import type { Claims } from '@models/access/membership';
-import type { Collection } from '@models/records';
+import type { AnyRecord, Collection } from '@models/records';
 import {
   deviceCollections,
   recordsChanged,
@@ -22,11 +22,17 @@ export const ownUserFeed = ({ userId }: Claims): Feed => ({
 });
 
 function dropSpareRecords(store: AppStore, feeds: Feed[]) {
+  const { claims, records } = store.getState();
+  const ofMyWork = (record: AnyRecord) => {
+    const order =
+      'onVersion' in record && tableOf(records, 'orders')[record.orderId];
+    return order && order.open && order.assigneeId === claims.userId;
+  };
   const gone = deviceCollections.flatMap(collection => {
     const own = feeds.filter(feed => collectionOf(feed) === collection);
-    const spare = Object.values(
-      tableOf(store.getState().records, collection),
-    ).filter(record => !own.some(feed => covers(feed, record)));
+    const spare = Object.values(tableOf(records, collection)).filter(
+      record => !ofMyWork(record) && !own.some(feed => covers(feed, record)),
+    );
     return spare.length > SPARE_RECORDS
       ? spare.map(({ id }) => ({ collection, id }))
       : [];

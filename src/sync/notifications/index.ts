@@ -3,5 +3,6 @@ import type { AreaSync } from '../context';
 import { queryFeed } from '../feeds/feed';
 
 export const notificationSync: AreaSync = {
-  feeds: ({ actor }) => [queryFeed(notificationQueries.latest(actor.id))],
+  feeds: ({ actor }) =>
+    Object.values(notificationQueries).map(query => queryFeed(query(actor.id))),
 };

@@ -303,3 +303,161 @@ test("one user's queue is neither seen nor sent by the next user of the device",
     userId: plant.t1.id,
   });
 });
+
+async function retried(device) {
+  await device.sync();
+  await device.outbox.retry(device.queue().held[0][0].id);
+  await device.sync();
+  return device.queue().held[0]?.[0].held.refusal.code;
+}
+
+test('being rescheduled meanwhile does not eat the hours of an offline shift', async () => {
+  const phone = await shiftOffline();
+  await plant.planner.does('order.unschedule', { orderId });
+  await plant.planner.does('order.schedule', {
+    orderId,
+    assigneeId: plant.t1.id,
+    scheduledStart: june(2),
+  });
+  await retried(phone);
+  expect(await order()).toMatchObject(closedAtTen);
+});
+
+test('a cancel that arrives late keeps the hours worked until it arrives', async () => {
+  const desk = await memoryDevice(plant, plant.planner);
+  await desk.submit('order.cancel', { orderId, reason: 'Not needed' });
+  plant.setClock(june(1, '09:00'));
+  await plant.t1.does('order.start', { orderId });
+  plant.setClock(june(1, '12:00'));
+  await retried(desk);
+  expect(await order()).toMatchObject({ status: 'cancelled', laborHours: 3 });
+});
+
+test('a close that is refused for a new step goes through once that step is ticked', async () => {
+  const phone = await shiftOffline();
+  await plant.planner.does('order.edit', {
+    orderId,
+    steps: [
+      { id: 'step-1', text: 'Drain' },
+      { id: 'new', text: 'Refill' },
+    ],
+  });
+  expect(await retried(phone)).toBe('orders.stepsLeft');
+  expect(
+    await phone.submit('order.tick', { orderId, stepId: 'new', done: true }),
+  ).toBe('queued');
+  await retried(phone);
+  expect(await order()).toMatchObject(closedAtTen);
+});
+
+test('a tick does not vouch for a step that has been reworded', async () => {
+  await plant.t1.does('order.start', { orderId });
+  await plant.planner.does('order.edit', {
+    orderId,
+    steps: [{ id: 'step-1', text: 'Replace seal' }],
+  });
+  expect(
+    await plant.t1.tries('order.tick', {
+      orderId,
+      stepId: 'step-1',
+      done: true,
+      seenText: 'Drain',
+    }),
+  ).toBe('orders.stepRemoved');
+});
+
+test('a form still meets its conflict when another change to the order is waiting', async () => {
+  const desk = await memoryDevice(plant, plant.planner);
+  await moveDeadline(plant.planner2);
+  await desk.hear();
+  await desk.submit('order.comment', { orderId, text: 'Looking' });
+  expect(
+    await desk.submit(
+      'order.deadline',
+      { orderId, deadline: june(5), reason: 'Mine' },
+      2,
+    ),
+  ).toBe('common.conflict');
+});
+
+test('retrying a refusal does not overwrite what others have changed since', async () => {
+  const desk = await memoryDevice(plant, plant.planner);
+  const setActive = active =>
+    plant.decide(draft => draft.patch('colleagues', plant.t2.id, { active }));
+  await desk.submit('order.schedule', {
+    orderId,
+    assigneeId: plant.t2.id,
+    scheduledStart: june(2),
+  });
+  await setActive(false);
+  await desk.sync();
+  await setActive(true);
+  await plant.planner2.does('order.unschedule', { orderId });
+  await desk.hear();
+  expect(await retried(desk)).toBe('common.conflict');
+});
+
+test('a handed-back pause cuts short the clock that the server left running', async () => {
+  await plant.t1.does('order.start', { orderId });
+  plant.setClock(june(1, '16:00'));
+  await plant.planner.does('order.cancel', { orderId, reason: 'Not needed' });
+  const held = workIn(
+    [{ id: 'a', name: 'order.pause', input: {}, at: june(1, '08:30') }],
+    plant.t1.id,
+    plant.now(),
+  );
+  await plant.t1.does('request.handBack', {
+    ...held,
+    requestId: 'back',
+    orderId,
+    description: 'Paused',
+  });
+  expect([
+    (await order()).laborHours,
+    (await plant.read('requests', 'back')).heldLabor,
+  ]).toEqual([0.5, []]);
+});
+
+test('handed-back hours keep both sides of what the order already counts', async () => {
+  const phone = await shiftOffline();
+  await plant.planner.does(
+    'order.start',
+    { orderId },
+    { at: june(1, '09:55') },
+  );
+  await plant.planner.does(
+    'order.pause',
+    { orderId, reason: 'Told by radio' },
+    { at: june(1, '09:56') },
+  );
+  await plant.planner.does('order.cancel', { orderId, reason: 'Done already' });
+  const held = workIn(phone.queue().waiting, plant.t1.id, plant.now());
+  await plant.t1.does('request.handBack', {
+    ...held,
+    requestId: 'back',
+    orderId,
+    description: 'Fixed',
+  });
+  expect(
+    (await plant.read('requests', 'back')).heldLabor.map(
+      ({ start, end }) => (end - start) / 60_000,
+    ),
+  ).toEqual([40, 45, 4]);
+});
+
+test("a requester's follow-up shows at once, and is linked once it is sent", async () => {
+  const phone = await memoryDevice(plant, plant.requester);
+  await phone.submit('request.create', {
+    requestId: 'again',
+    title: 'Still leaks',
+    priority: 'high',
+    assetId: plant.assetId,
+    followUpOrderId: orderId,
+  });
+  expect(phone.shows('requests', 'again').title).toBe('Still leaks');
+  await phone.sync();
+  expect(phone.shows('requests', 'again').followUpOf).toEqual({
+    orderId,
+    number: 1,
+  });
+});

@@ -14,7 +14,7 @@ import type { Entry } from '@store/outbox';
 import { recordAt, recordsChanged } from '@store/records';
 import type { AppStore } from '@store/store';
 import { selectQueue } from '@store/view';
-import { prepareEntry, versionKey } from './prepare';
+import { pastOwnChanges, prepareEntry, versionKey } from './prepare';
 import { openShelf } from './shelf';
 
 export interface OutboxPorts {
@@ -43,11 +43,15 @@ const changeIn = ({ id, name, input, at, version, after }: Entry): Change => ({
   after,
 });
 
-function afterSetback(entry: Entry, outcome: Outcome): Entry | null {
+function afterSetback(
+  entry: Entry,
+  outcome: Outcome,
+  at: number,
+): Entry | null {
   if (outcome.status === 'refused')
     return {
       ...entry,
-      held: { refusal: outcome.refusal, version: outcome.version },
+      held: { refusal: outcome.refusal, version: outcome.version, at },
     };
   if (outcome.status !== 'failed') return null;
   const failures = entry.failures + 1;
@@ -57,7 +61,7 @@ function afterSetback(entry: Entry, outcome: Outcome): Entry | null {
     held:
       failures < FAILURES_BEFORE_HOLD
         ? null
-        : { refusal: { code: 'common.serverError' }, version: null },
+        : { refusal: { code: 'common.serverError' }, version: null, at },
   };
 }
 
@@ -119,7 +123,7 @@ export async function openOutbox(ports: OutboxPorts) {
       await shelf.remove(applied.map(({ id }) => id));
       for (const outcome of outcomes) {
         const entry = queued(outcome.id);
-        const setBack = entry && afterSetback(entry, outcome);
+        const setBack = entry && afterSetback(entry, outcome, ports.now());
         if (setBack) await shelf.save(setBack);
       }
     }, results);
@@ -151,7 +155,7 @@ export async function openOutbox(ports: OutboxPorts) {
       });
     },
 
-    /** Releases a held change, and so its chain, on the newest version known. */
+    /** Releases a held change, and so its chain. */
     retry: (id: string) =>
       edit(async () => {
         const entry = queued(id);
@@ -159,13 +163,17 @@ export async function openOutbox(ports: OutboxPorts) {
         const confirmed = versionOf(
           recordAt(store.getState().records, entry.subject),
         );
-        const rebased = {
-          after: null,
-          version: Math.max(confirmed ?? 0, entry.held.version ?? 0) || null,
-        };
-        // After a server error nobody has seen what else changed, so the old version stands.
-        const basis =
-          entry.held.refusal.code === 'common.serverError' ? {} : rebased;
+        const { refusal, version: refusedOn } = entry.held;
+        // Only a conflict has shown the user what others changed, so only a conflict moves past that.
+        const version =
+          refusal.code === 'common.conflict'
+            ? Math.max(confirmed ?? 0, refusedOn ?? 0)
+            : pastOwnChanges(entry.subject, refusedOn, ownVersions);
+        const checked =
+          refusedOn !== null &&
+          commandNamed(entry.name)?.version &&
+          refusal.code !== 'common.notAllowed';
+        const basis = checked ? { after: null, version } : {};
         await shelf.save({ ...entry, ...basis, held: null, failures: 0 });
       }),
 

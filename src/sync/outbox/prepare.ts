@@ -25,6 +25,18 @@ interface Wish extends Pick<Change, 'id' | 'input' | 'at'> {
 export const versionKey = (subject: Ref, version: number) =>
   `${refKey(subject)}@${version}`;
 
+/** A version, moved on past those that this device made from it. */
+export function pastOwnChanges(
+  subject: Ref,
+  seen: number | null,
+  ownVersions: ReadonlySet<string>,
+) {
+  let version = seen;
+  while (version !== null && ownVersions.has(versionKey(subject, version + 1)))
+    version++;
+  return version;
+}
+
 function nameOf(subject: object) {
   const field = (key: string): unknown => Reflect.get(subject, key);
   const number = field('number') ?? field('orderNumber');
@@ -50,21 +62,22 @@ export function prepareEntry(
 
   const { waiting, held } = selectQueue(state);
   const onSubject = (entry: Entry) => refKey(entry.subject) === refKey(subject);
-  if (command.version && held.some(([first]) => onSubject(first)))
-    return refused('common.heldChanges');
+  // A close that was refused for a new step can go through only once that step is ticked.
+  const inTheWay = held.some(
+    ([first]) =>
+      onSubject(first) && first.held?.refusal.code !== 'orders.stepsLeft',
+  );
+  if (command.version && inTheWay) return refused('common.heldChanges');
 
-  const predecessor = waiting.filter(onSubject).at(-1);
+  const chain = waiting.filter(onSubject);
   const confirmed = versionOf(recordAt(state.records, subject));
-  let version = seenVersion ?? confirmed;
-  while (version !== null && ownVersions.has(versionKey(subject, version + 1)))
-    version++;
-  if (
-    command.version &&
-    !predecessor &&
-    version !== null &&
-    confirmed !== null &&
-    version < confirmed
-  ) {
+  const version = pastOwnChanges(
+    subject,
+    seenVersion ?? confirmed,
+    ownVersions,
+  );
+  const base = chain[0]?.version ?? confirmed;
+  if (command.version && version !== null && base !== null && version < base) {
     return {
       ok: false,
       refusal: {
@@ -89,7 +102,7 @@ export function prepareEntry(
   return accepted({
     ...change,
     version,
-    after: predecessor?.id ?? null,
+    after: chain.at(-1)?.id ?? null,
     format: FORMAT_VERSION,
     // Later than every entry, even if the clock has been set back.
     position: Math.max(change.at, (state.outbox.at(-1)?.position ?? 0) + 1),

@@ -5,8 +5,14 @@ import {
   BottomSheetScrollView,
   BottomSheetTextInput,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
-import { BackHandler, StyleSheet } from 'react-native';
+import {
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { BackHandler, StyleSheet, type TextInputProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InputKind } from '../fields/inputKind';
@@ -19,6 +25,22 @@ export const SheetHost = ({ children }: { children: ReactNode }) => (
   </GestureHandlerRootView>
 );
 
+/** The sheet's portal passes a new value on one render late, which would undo each keystroke for a moment. */
+function SheetInput({ value, onChangeText, ...props }: TextInputProps) {
+  const [shown, setShown] = useState({ given: value, text: value });
+  if (shown.given !== value) setShown({ given: value, text: value });
+  return (
+    <BottomSheetTextInput
+      {...props}
+      value={shown.text}
+      onChangeText={text => {
+        setShown({ given: value, text });
+        onChangeText?.(text);
+      }}
+    />
+  );
+}
+
 export function SheetFrame({
   top,
   bottom,
@@ -29,14 +51,23 @@ export function SheetFrame({
   const sheet = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
 
-  useEffect(() => sheet.current?.present(), []);
+  const onBack = useRef(onRequestClose);
+  useEffect(() => void (onBack.current = onRequestClose));
+
+  useLayoutEffect(() => {
+    const handle = sheet.current;
+    handle?.present();
+    // Forced, or a tap on the backdrop as it slides away would bring it back with no owner.
+    return () => handle?.forceClose();
+  }, []);
+  // Registered once, so that Back reaches the sheet opened last.
   useEffect(() => {
     const listening = BackHandler.addEventListener('hardwareBackPress', () => {
-      onRequestClose();
+      onBack.current();
       return true;
     });
     return () => listening.remove();
-  }, [onRequestClose]);
+  }, []);
 
   return (
     <BottomSheetModal
@@ -67,7 +98,7 @@ export function SheetFrame({
           { paddingBottom: insets.bottom + space.xl },
         ]}
       >
-        <InputKind value={BottomSheetTextInput}>
+        <InputKind value={SheetInput}>
           {top}
           {children}
           {bottom}

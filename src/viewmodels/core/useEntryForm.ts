@@ -70,7 +70,8 @@ export function useEntryForm<Input, Output, Answer>(options: {
   }
 
   async function submit() {
-    if (progress.current === 'sending') return;
+    // A second tap can land after the save and before the form has gone.
+    if (progress.current !== 'editing') return;
     progress.current = 'sending';
     setRefusal(null);
     let saved = false;
@@ -101,7 +102,10 @@ export function useEntryForm<Input, Output, Answer>(options: {
     dirty: isDirty,
     /** Asked at the moment of leaving, which may come before the next render. */
     isSaved: () => progress.current === 'saved',
-    reset: (next: Unfinished<Input>) => form.reset(next as Values),
+    reset(next: Unfinished<Input>) {
+      if (progress.current === 'saved') progress.current = 'editing';
+      form.reset(next as Values);
+    },
     /** A refusal that no field shows. */
     problem:
       refusal && !shownFields.current.has(refusal.field ?? '')

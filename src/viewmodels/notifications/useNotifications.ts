@@ -4,13 +4,17 @@ import { markRead } from '@services/notifications/markRead';
 import { recordsChanged } from '@store/records';
 import { useNavigate } from '../core/useNavigate';
 import { usePagedQuery } from '../core/usePagedQuery';
+import { useQuery } from '../core/useRecords';
 import { useMember, useWorkspace } from '../core/useWorkspace';
+
+const useUnread = () =>
+  useQuery(notificationQueries.unread(useMember().actor.id)).records;
 
 export function useNotifications() {
   const { backend, store } = useWorkspace();
   const navigate = useNavigate();
   const pages = usePagedQuery(notificationQueries.latest(useMember().actor.id));
-  const unread = pages.records.filter(notification => !notification.read);
+  const unread = useUnread();
 
   function read(notifications: Notification[]) {
     store.dispatch(
@@ -47,4 +51,4 @@ export function useNotifications() {
   };
 }
 
-export const useUnreadCount = () => useNotifications().unread.length;
+export const useUnreadCount = () => useUnread().length;

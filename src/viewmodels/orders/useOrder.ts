@@ -7,6 +7,7 @@ import type { OrderEvent } from '@models/orders/events';
 import { laborTotals } from '@models/orders/labor';
 import { orderQueries } from '@models/orders/queries';
 import type { ServiceOrder } from '@models/orders/records';
+import type { Step } from '@models/orders/terms';
 import { useActions } from '../core/useActions';
 import { useQuery, useRecord, useSyncMarks } from '../core/useRecords';
 import { useMember } from '../core/useWorkspace';
@@ -67,7 +68,7 @@ export function useChecklist(order: ServiceOrder) {
   const { may, run } = useActions();
   return {
     tickable: may('order.tick', order),
-    tick: (stepId: string, done: boolean) =>
-      run('order.tick', { orderId: order.id, stepId, done }),
+    tick: ({ id: stepId, text: seenText }: Step, done: boolean) =>
+      run('order.tick', { orderId: order.id, stepId, done, seenText }),
   };
 }

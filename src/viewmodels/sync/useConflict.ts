@@ -29,15 +29,14 @@ export function useChangeWords() {
   const departments = useTable('departments');
   const locations = useTable('locations');
   const stockItems = useTable('stockItems');
-  const orders = useTable('orders');
+
   return (change: Clash) =>
     changeWords(
       change,
       format,
       id =>
         (colleagues[id] ?? departments[id] ?? locations[id] ?? stockItems[id])
-          ?.name ??
-        orders[change.subject.id]?.checklist.find(step => step.id === id)?.text,
+          ?.name,
     );
 }
 

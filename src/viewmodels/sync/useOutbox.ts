@@ -59,6 +59,22 @@ export function useHeldChain(chain: Chain) {
         ? contested(chain, complete ? events : null)
         : [first];
 
+  async function sendWithout(dropped: Chain[number][]) {
+    await outbox.discard(dropped.map(({ id }) => id));
+    const rest = chain.find(entry => !dropped.includes(entry));
+    if (rest) await outbox.retry(rest.id);
+  }
+
+  async function skip() {
+    const question = {
+      title: t('sync.skip.title', { change: wordsOf(first).title }),
+      body: t('sync.skip.body'),
+      yes: t('sync.skip.action'),
+    };
+    if (await confirm({ ...question, danger: true }))
+      await sendWithout([first]);
+  }
+
   async function handBack() {
     // Derived from the chain, so that trying again after an interruption makes no second request.
     const requestId = `${first.id}-back`;
@@ -73,7 +89,7 @@ export function useHeldChain(chain: Chain) {
       ...lines,
     ].join('\n');
     const sent = await outbox.submit('request.handBack', {
-      ...workIn(chain, actor.id, Date.now()),
+      ...workIn(chain, actor.id, first.held?.at ?? first.at),
       requestId,
       orderId: first.subject.id,
       description,
@@ -102,11 +118,8 @@ export function useHeldChain(chain: Chain) {
     mustChoose: clashing.length > 0,
     retry: () => outbox.retry(first.id),
     handBack: outOfReach && handBack,
-    async keepTheirs() {
-      await outbox.discard(clashing.map(({ id }) => id));
-      const rest = chain.find(entry => !clashing.includes(entry));
-      if (rest) await outbox.retry(rest.id);
-    },
+    keepTheirs: () => sendWithout(clashing),
+    skip: chain.length > 1 && !inConflict && !outOfReach && skip,
     async discard() {
       const question = {
         title: t('sync.discard.title', { count: ids.length }),

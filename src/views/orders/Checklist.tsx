@@ -19,7 +19,7 @@ export function Checklist({
           label={step.text}
           value={step.done}
           disabled={!tickable}
-          onChange={done => tick(step.id, done)}
+          onChange={done => tick(step, done)}
         />
       ))}
     </Column>

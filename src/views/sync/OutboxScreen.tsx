@@ -25,7 +25,8 @@ import { HeldConflict, type HeldChain } from './ConflictDialog';
 function HeldCard({ chain }: { chain: HeldChain }) {
   const format = useFormat();
   const wordsOf = useChangeWords();
-  const { reason, mustChoose, retry, handBack, discard } = useHeldChain(chain);
+  const { reason, mustChoose, retry, handBack, skip, discard } =
+    useHeldChain(chain);
   const wayOn = useAssetWayOn(chain);
   const [choosing, setChoosing] = useState(false);
   return (
@@ -55,6 +56,7 @@ function HeldCard({ chain }: { chain: HeldChain }) {
       <ButtonRow
         actions={[
           { label: t('sync.discard.action'), icon: 'remove', onPress: discard },
+          skip && { label: t('sync.skip.action'), icon: 'skip', onPress: skip },
           wayOn ?? {
             label: t('common.retry'),
             icon: 'retry',

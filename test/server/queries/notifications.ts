@@ -1,1 +1,1 @@
-export const samples = { latest: [['user']] };
+export const samples = { unread: [['user']], latest: [['user']] };
