@@ -108,6 +108,8 @@ export const importText = {
     tooLong: '“{{text}}” is longer than {{figure}} characters.',
     shortened:
       'The spreadsheet has cut this code down to “{{text}}”. Format the column as text and enter it again.',
+    formulaError:
+      '“{{text}}” is left by a formula that failed. Fix it, or clear the cell.',
     notNumber: '“{{text}}” is not a number.',
     unclearNumber:
       '“{{text}}” is ambiguous: its mark could be for thousands or for decimals.',
@@ -128,6 +130,8 @@ export const importText = {
     stickerTaken: '“{{text}}” is already on another asset.',
     unitFixed: 'Orders have used this item, so its unit stays “{{text}}”.',
     rounded: '“{{text}}” is rounded to {{figure}}.',
+    guessedLetters:
+      'If the letters of “{{text}}” look wrong, save the file as CSV UTF-8 or .xlsx and choose it again.',
     placeKept:
       'The asset stays where it is. To put it in “{{text}}”, transfer or move it.',
     lifecycleKept:

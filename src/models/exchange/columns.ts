@@ -8,24 +8,33 @@ export type Columns = Partial<Record<FieldName, number>>;
 
 export const HEADER_WITHIN = 40;
 
-/** "Unit cost (€)" is "unitcost", and "Part #" is "partnumber". */
-const headerKey = (cell: Cell) =>
-  wordsOf(
-    String(cell)
-      .slice(0, 100)
-      .replace(/\(.*?\)|\[.*?\]/g, '')
-      .replace('#', ' number'),
-  ).join('');
+const BRACKETED = /\(.*?\)|\[.*?\]/g;
 
+const keyOf = (text: string) => wordsOf(text).join('');
+
+/** "Part #" is "partnumber". "Qty (min)" is in full "qtymin" or "minqty", and bare "qty". */
+function headerKeys(cell: Cell) {
+  // A lone "#" counts the rows, and names nothing.
+  const text =
+    cell === '#' ? '' : String(cell).slice(0, 100).replace('#', ' number');
+  const bare = keyOf(text.replace(BRACKETED, ''));
+  const aside = keyOf(text.match(BRACKETED)?.join(' ') ?? '');
+  return { bare, full: [bare + aside, aside + bare] };
+}
+
+/** Brackets are passed over, as in "Cost (USD)", only where a name means nothing with them. */
 function matchColumns(kind: ImportKind, cells: Cell[]) {
-  // A bare "#" counts the rows, and names nothing.
-  const keys = cells
-    .slice(0, importLimits.columns)
-    .map(cell => (cell === '#' ? '' : headerKey(cell)));
+  const fields = importFields[kind];
+  const keys = cells.slice(0, importLimits.columns).map(headerKeys);
+  const inFull = keys.map(({ full }) =>
+    full.find(key => fields.some(({ headers }) => headers.includes(key))),
+  );
+  const names = keys.map(({ bare }, at) => inFull[at] ?? bare);
   const columns: Columns = {};
-  for (const { name, headers } of importFields[kind]) {
-    const found = headers.find(header => keys.includes(header));
-    if (found) columns[name] = keys.indexOf(found);
+  for (const { name, headers } of fields) {
+    const found = headers.find(header => names.includes(header));
+    if (found)
+      columns[name] = (inFull.includes(found) ? inFull : names).indexOf(found);
   }
   return columns;
 }

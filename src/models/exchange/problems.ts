@@ -5,6 +5,7 @@ export type ProblemCause =
   | 'repeated'
   | 'tooLong'
   | 'shortened'
+  | 'formulaError'
   | 'notNumber'
   | 'unclearNumber'
   | 'negative'
@@ -20,7 +21,8 @@ export type ProblemCause =
   | 'unitFixed';
 
 /** The row is imported, but not quite as it is written. */
-export type RemarkCause = 'rounded' | 'placeKept' | 'lifecycleKept';
+export type RemarkCause =
+  'rounded' | 'guessedLetters' | 'placeKept' | 'lifecycleKept';
 
 export interface Finding<Cause = ProblemCause | RemarkCause> {
   /** The row's number as a spreadsheet shows it. */

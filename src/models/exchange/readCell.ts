@@ -13,6 +13,8 @@ export interface Conventions {
 const RETIRED = /^(?:retired|disposed|scrapped|decommissioned|sold|archived)$/i;
 /** How a spreadsheet saves a long barcode once it has lost its last digits. */
 const SHORTENED = /^\d[.,]\d+E\+\d\d$/;
+const FORMULA_ERROR =
+  /^#(?:N\/A|NAME\?|(?:REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC)!)$/;
 
 function readValue(
   cell: Cell,
@@ -31,13 +33,13 @@ function readValue(
       return /\p{L}{2}/u.test(text)
         ? { cause: 'notNumber' }
         : readNumber(cell, QUANTITY_DECIMALS, decimalMark);
-    case 'lifecycle':
-      return { value: RETIRED.test(text) ? 'retired' : 'active' };
-    case 'code':
-      return SHORTENED.test(text) ? { cause: 'shortened' } : { value: text };
-    case 'text':
-      return { value: text };
   }
+  if (FORMULA_ERROR.test(text)) return { cause: 'formulaError' };
+  if (holds === 'lifecycle')
+    return { value: RETIRED.test(text) ? 'retired' : 'active' };
+  return holds === 'code' && SHORTENED.test(text)
+    ? { cause: 'shortened' }
+    : { value: text };
 }
 
 /** Reads a cell that is not blank, and holds it to the rule of the field that it fills. */

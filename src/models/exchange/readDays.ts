@@ -9,6 +9,8 @@ const TIME = /(?:T|,? )\d{1,2}:\d{2}.*$/;
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/i;
 const YEAR_LAST = /^(\d{1,2}) (\d{1,2}) (?:\d{2}|\d{4})$/;
 const SPREADSHEET_DAY_ZERO = '1899-12-30';
+/** Equipment is often old, so "65" is 1965. The date library would make it 2065. */
+const LAST_SHORT_YEAR = 2049;
 
 const PLAIN = [
   'YYYY-M-D',
@@ -72,6 +74,8 @@ export function readDay(cell: Cell, order: DayOrder | null): CellReading<Day> {
       : PLAIN.filter(pattern => pattern.startsWith('Y') === yearFirst),
     true,
   );
+  if (date.year() > LAST_SHORT_YEAR && !/\d{4}/.test(text))
+    date.subtract(100, 'years');
   return date.isValid() && date.year() >= 1800 && date.year() < 2200
     ? { value: date.format('YYYY-MM-DD') }
     : { cause: 'notDate' };

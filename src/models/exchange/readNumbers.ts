@@ -14,7 +14,8 @@ function spelling(cell: Cell) {
   const text = cell
     .replace(/[０-９．，]/g, wide => wide.normalize('NFKC'))
     .replace(CURRENCY, '')
-    .replace(/[\p{Sc}\s]/gu, '');
+    // "50¢" is not 50, so that sign stays and the cell is reported.
+    .replace(/(?!¢)[\p{Sc}\s]/gu, '');
   // Accounting formats show zero as a dash.
   if (text === '-') return '0';
   return EXPONENT.test(text)

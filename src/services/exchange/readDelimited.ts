@@ -1,5 +1,3 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { detect } from 'chardet';
 import { maxBy } from 'es-toolkit';
 import Papa from 'papaparse';
 import { refuse } from '@models/changes/refusal';
@@ -7,6 +5,7 @@ import type { ImportKind } from '@models/exchange/calls';
 import { findHeader, HEADER_WITHIN } from '@models/exchange/columns';
 import { unguarded } from '@models/exchange/csv';
 import { tidy } from '@models/exchange/table';
+import { decodeText } from './decodeText';
 import { rowCollector, SPREADSHEET_ROWS } from './rowCollector';
 
 const DELIMITERS = [',', ';', '\t', '|', ', ', '; '];
@@ -27,10 +26,8 @@ function fitOf(kind: ImportKind, sample: string, delimiter: string) {
 }
 
 export function readDelimited(kind: ImportKind, bytes: Uint8Array) {
-  const text = legacyHookDecode(bytes, detect(bytes) ?? undefined).replace(
-    /\r\n?/g,
-    '\n',
-  );
+  const { text: decoded, guessedLetters } = decodeText(bytes);
+  const text = decoded.replace(/\r\n?/g, '\n');
   const sample = text.slice(0, SAMPLE_CHARACTERS);
   const { rows, add } = rowCollector();
   let line = 0;
@@ -48,5 +45,5 @@ export function readDelimited(kind: ImportKind, bytes: Uint8Array) {
       );
     },
   });
-  return [{ name: '', rows }];
+  return [{ name: '', rows, guessedLetters }];
 }

@@ -2,6 +2,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 import { refuse } from '@models/changes/refusal';
 import { importLimits } from '@models/exchange/calls';
+import { unguarded } from '@models/exchange/csv';
 import { tidy, type Cell, type Table } from '@models/exchange/table';
 import { rowCollector, SPREADSHEET_ROWS } from './rowCollector';
 
@@ -69,7 +70,8 @@ const asShown = (sheet: string, widths: (number | undefined)[]) =>
 function cellOf(value: unknown): Cell {
   if (typeof value === 'number') return value;
   if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '#';
-  return tidy(String(value ?? ''));
+  // An export that was saved again as a workbook keeps its apostrophes.
+  return tidy(unguarded(String(value ?? '')));
 }
 
 export async function readWorkbook(bytes: Uint8Array): Promise<Table[]> {

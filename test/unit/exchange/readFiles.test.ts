@@ -78,6 +78,61 @@ describe('files as people save them', () => {
     });
   });
 
+  test('one accent in a long English file is still read as UTF-8', async () => {
+    const rows = Array.from(
+      { length: 500 },
+      (_, at) =>
+        `P-${at},the pump for the cooling of the water in the station and the testing of the line`,
+    );
+    const { values, remarks } = await reviewOf(
+      'assets',
+      ['Tag,Name', 'C-1,Café oven', ...rows].join('\n'),
+    );
+    expect(values[0].name).toBe('Café oven');
+    expect(remarks).toEqual([]);
+  });
+
+  test.each([
+    ['½ inch', 'windows-1252'],
+    ['Ø 35 mm', 'windows-1252'],
+    ['Pompe à eau', 'windows-1252'],
+    ['Насос охлаждения и подшипник', 'windows-1251'],
+  ])(
+    '%s in %s keeps its letters, and the user is asked to check them',
+    async (name, codePage) => {
+      const file = createSinglebyteEncoder(codePage)(
+        `SKU,Name,Qty\r\nA-1,${name},4\r\nA-2,Bolt M8,5\r\n`,
+      );
+      const { values, remarks } = await reviewOf('stock', file);
+      expect(values[0].name).toBe(name);
+      expect(remarks).toEqual([
+        expect.stringContaining(`Row 2, Name: If the letters of “${name}”`),
+      ]);
+    },
+  );
+
+  test('an export that was saved again as a workbook loses its apostrophes', async () => {
+    const file = await workbook([
+      ['Tag', 'Name'],
+      ["'=A1+K2", "'-80 freezer"],
+    ]);
+    expect((await reviewOf('assets', file)).values).toMatchObject([
+      { tag: '=A1+K2', name: '-80 freezer' },
+    ]);
+  });
+
+  test('a failed formula becomes no tag and no department', async () => {
+    expect(
+      await reviewOf('assets', 'Tag,Name,Dept\n#REF!,Pump,ICU\nP-2,Fan,#N/A'),
+    ).toMatchObject({
+      values: [],
+      problems: [
+        expect.stringContaining('Row 2, Tag: “#REF!”'),
+        expect.stringContaining('Row 3, Dept: “#N/A”'),
+      ],
+    });
+  });
+
   test('a workbook gives the sheet that holds the table, with its dates and its zeros as shown', async () => {
     const file = await workbook(
       [['Read me'], ['Kept by facilities']],
@@ -144,6 +199,16 @@ test.each([
     'Part #,Description,UoM,Quantity',
     { sku: 0, name: 1, unit: 2, onHand: 3 },
   ],
+  [
+    'stock',
+    'SKU,Qty (min),Qty (max),Qty,Cost (total),Cost (unit)',
+    { sku: 0, minLevel: 1, onHand: 3, unitCost: 5 },
+  ],
+  [
+    'stock',
+    'SKU,Stock (min),Stock (pcs),Price (USD)',
+    { sku: 0, minLevel: 1, onHand: 2, unitCost: 3 },
+  ],
 ])('%s columns named %s match unaided', async (kind, header, columns) => {
   expect(
     (await openContent(kind, `${header}\n1,2,3,4`)).value.likeliest.columns,
@@ -168,6 +233,21 @@ describe('dates', () => {
   ])('%s is read', async cell => {
     expect((await dates([cell])).values).toMatchObject([
       { installDate: '2005-09-23' },
+    ]);
+  });
+
+  test('a short year from 50 on is in the last century', async () => {
+    const { values } = await dates([
+      '1/31/65',
+      '31-Jan-50',
+      '1/31/27',
+      '1/31/2065',
+    ]);
+    expect(values.map(row => row.installDate)).toEqual([
+      '1965-01-31',
+      '1950-01-31',
+      '2027-01-31',
+      '2065-01-31',
     ]);
   });
 
@@ -205,6 +285,12 @@ describe('numbers', () => {
       values: [{ unitCost: 436 }, { unitCost: 435 }],
       remarks: ['Row 2, Cost: “4.355” is rounded to 4.36.'],
     });
+  });
+
+  test('cents are reported, and not taken as dollars', async () => {
+    expect((await costs(['50¢'])).problems).toEqual([
+      'Row 2, Cost: “50¢” is not a number.',
+    ]);
   });
 
   test('a quantity with a unit beside it is reported, and not taken as pieces', async () => {
