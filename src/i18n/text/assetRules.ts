@@ -51,7 +51,7 @@ export const assetRuleText = {
     inFuture: 'This time has not come yet.',
     nothingToUndo: 'There is no move left to undo.',
     logTooLong:
-      'That is over 50,000 entries. Export the log by shorter periods.',
+      'That is over {{limit, number}} entries. Export the log by shorter periods.',
     alreadyDown: 'This asset is already down.',
     notDown: 'Only an asset that is down can be in repair.',
     alreadyEnded: 'This downtime has already been ended.',

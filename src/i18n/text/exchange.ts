@@ -77,8 +77,6 @@ export const exchangeText = {
     files: { orders: 'Orders', labor: 'Order labor', parts: 'Order parts' },
     read: '{{count, number}} orders read',
     nothing: 'There is nothing to export for these dates.',
-    tooMany:
-      'More than {{limit, number}} orders match. Choose a shorter stretch of dates.',
     offline: 'Exporting needs a connection, so that nothing is missing.',
   },
   labels: {
@@ -141,6 +139,8 @@ export const exchangeText = {
       'This workbook is too large once unpacked: the limit is {{limit}} MB. Copy just the table to a new file.',
     tooManyRows:
       'This file has more than the limit of {{limit, number}} rows. Split it into smaller files.',
+    tooManyOrders:
+      'More than {{limit, number}} orders match. Choose a shorter stretch of dates.',
     oldWorkbook:
       'This is an old .xls workbook, or one with a password. Save it as .xlsx or CSV, with no password.',
     unreadable: 'This file cannot be read. Save it as CSV or Excel (.xlsx).',

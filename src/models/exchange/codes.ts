@@ -2,6 +2,7 @@ export type ExchangeRefusal =
   | 'fileTooLarge'
   | 'unpacksTooLarge'
   | 'tooManyRows'
+  | 'tooManyOrders'
   | 'oldWorkbook'
   | 'unreadable'
   | 'brokenQuotes'

@@ -1,14 +1,8 @@
+import { chooseFiles } from '../media/chooseFiles.web';
 import type { PickSpreadsheet } from './ports';
 
 export const pickSpreadsheet: PickSpreadsheet = async () => {
-  const input = document.createElement('input');
-  input.type = 'file';
-  input.accept = '.csv,.tsv,.txt,.xlsx,.xlsm';
-  await new Promise(answered => {
-    input.onchange = input.oncancel = answered;
-    input.click();
-  });
-  const file = input.files?.[0];
+  const [file] = await chooseFiles({ accept: '.csv,.tsv,.txt,.xlsx,.xlsm' });
   if (!file) return null;
   return {
     name: file.name,

@@ -1,12 +1,4 @@
-import { stat } from '@dr.pogodin/react-native-fs';
-import {
-  errorCodes,
-  isErrorWithCode,
-  isKnownType,
-  keepLocalCopy,
-  pick,
-  type DocumentPickerResponse,
-} from '@react-native-documents/picker';
+import { isKnownType, pick } from '@react-native-documents/picker';
 import { uniq } from 'es-toolkit';
 import {
   launchCamera,
@@ -18,6 +10,7 @@ import { Camera } from 'react-native-vision-camera';
 import { accepted, refused } from '@models/changes/refusal';
 import { fileLimits } from '@models/media/checkFile';
 import { fileTypes } from '@models/media/fileTypes';
+import { backedOut, fetchDocument } from './pickedDocument';
 import type { FileAt, FilePicker, FileSource } from './ports';
 
 /** Sharp enough to read a nameplate, and small enough for a weak signal. */
@@ -57,22 +50,6 @@ const documentTypes = () =>
       return known.UTType ?? uniq([mime, known.mimeType ?? mime]);
     });
 
-/** A document may live in a cloud drive, which tells its size only by handing it over. */
-async function fetchDocument(picked: DocumentPickerResponse): Promise<FileAt> {
-  const [copy] = await keepLocalCopy({
-    files: [{ uri: picked.uri, fileName: 'picked' }],
-    destination: 'cachesDirectory',
-  });
-  if (copy.status === 'error') throw new Error(copy.copyError);
-  return {
-    uri: copy.localUri,
-    name: picked.name ?? '',
-    mime: picked.type ?? '',
-    size: (await stat(decodeURIComponent(copy.localUri))).size,
-    seconds: null,
-  };
-}
-
 async function pickFrom(source: FileSource) {
   if (source === 'gallery') {
     return filesIn(
@@ -106,8 +83,6 @@ export const filePicker: FilePicker = {
   sources: ['photo', 'video', 'gallery', 'document'],
   pick: source =>
     pickFrom(source).catch((error: unknown) =>
-      isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED
-        ? accepted([])
-        : refused('media.notPicked'),
+      backedOut(error) ? accepted([]) : refused('media.notPicked'),
     ),
 };

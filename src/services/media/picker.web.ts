@@ -1,6 +1,7 @@
 import { accepted } from '@models/changes/refusal';
 import { fileTypes, typeNamed } from '@models/media/fileTypes';
 import type { FileKind } from '@models/media/records';
+import { chooseFiles } from './chooseFiles.web';
 import type { FileAt, FilePicker, FileSource } from './ports';
 
 const LENGTH_TIMEOUT_MS = 10_000;
@@ -18,19 +19,6 @@ const inputs: Record<FileSource, Partial<HTMLInputElement>> = {
   document: { accept: endingsOf('document'), multiple: true },
   any: { accept: endingsOf('photo', 'video', 'document'), multiple: true },
 };
-
-const choose = (source: FileSource) =>
-  new Promise<File[]>(resolve => {
-    const input = document.createElement('input');
-    Object.assign(input, { type: 'file', hidden: true }, inputs[source]);
-    input.onchange = input.oncancel = () => {
-      resolve([...(input.files ?? [])]);
-      input.remove();
-    };
-    // Safari forgets an input that is not in the page.
-    document.body.append(input);
-    input.click();
-  });
 
 const lengthOf = (uri: string) =>
   new Promise<number | null>(resolve => {
@@ -64,5 +52,7 @@ export const filePicker: FilePicker = {
     ? ['photo', 'video', 'gallery', 'document']
     : ['any'],
   pick: async source =>
-    accepted(await Promise.all((await choose(source)).map(describe))),
+    accepted(
+      await Promise.all((await chooseFiles(inputs[source])).map(describe)),
+    ),
 };

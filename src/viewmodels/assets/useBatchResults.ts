@@ -4,7 +4,8 @@ import { refusalText, t } from '@i18n/translate';
 import { selectQueue } from '@store/view';
 import { useTable } from '../core/useRecords';
 import { useStored } from '../core/useWorkspace';
-import { isThere, useDestinationName, type Batch } from './useTransfer';
+import { isThere, useDestinationName } from './destination';
+import type { Batch } from './useTransfer';
 
 /** Those that need the user come first. */
 const STATES = ['refused', 'waiting', 'done'] as const;

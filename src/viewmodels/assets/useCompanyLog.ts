@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { entryRows } from '@i18n/transferWords';
-import { refusalText, t } from '@i18n/translate';
+import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import { byName } from '@models/assets/locationTree';
 import { assetQueries } from '@models/assets/queries';
 import { undoneIds } from '@models/assets/stays';
-import type { Refusal } from '@models/changes/refusal';
+import { refused } from '@models/changes/refusal';
 import { endOfDay, startOfDay, type Day } from '@models/core/time';
 import { fetchLog } from '@services/assets/fetchLog';
-import { toast } from '@ui/overlays/toast';
+import { announce } from '../core/announce';
 import { usePagedQuery } from '../core/usePagedQuery';
 import { useQuery, useSyncMarks, useTable } from '../core/useRecords';
 import { useMember, useOnline, useWorkspace } from '../core/useWorkspace';
@@ -28,8 +28,6 @@ const NO_FILTERS: Filters = {
   firstDay: null,
   lastDay: null,
 };
-
-const warn = (refusal: Refusal) => toast(refusalText(refusal), { tone: 'red' });
 
 function useLogFilters() {
   const format = useFormat();
@@ -99,13 +97,13 @@ export function useCompanyLog() {
   const undone = undoneIds(undoings.records);
 
   async function exportAll() {
-    if (!online) return warn({ code: 'common.unreachable' });
+    if (!online) return announce(refused('common.unreachable'));
     const entries = await fetchLog(backend, company.id, query);
-    if (!entries.ok) return warn(entries.refusal);
+    if (!entries.ok) return announce(entries);
     const since = assetQueries.undoingsSince(entries.value.at(-1)?.at ?? 0);
     const voids = await fetchLog(backend, company.id, since);
-    if (!voids.ok) return warn(voids.refusal);
-    await saveCsv(
+    if (!voids.ok) return announce(voids);
+    return saveCsv(
       t('assets.log.fileName', { day: format.today }),
       entryRows(entries.value, undoneIds(voids.value), format),
     );

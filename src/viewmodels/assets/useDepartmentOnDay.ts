@@ -1,3 +1,4 @@
+import { unionBy } from 'es-toolkit';
 import { useEffect, useMemo, useState } from 'react';
 import { stayRows } from '@i18n/transferWords';
 import { refusalText, t } from '@i18n/translate';
@@ -8,8 +9,14 @@ import type { Transfer } from '@models/assets/records';
 import { staysIn } from '@models/assets/stays';
 import type { Result } from '@models/changes/refusal';
 import { fetchLog } from '@services/assets/fetchLog';
+import { tableOf } from '@store/records';
 import type { Load } from '@ui';
-import { useMember, useOnline, useWorkspace } from '../core/useWorkspace';
+import {
+  useMember,
+  useOnline,
+  useStored,
+  useWorkspace,
+} from '../core/useWorkspace';
 import { useSaveCsv } from '../exchange/useSaveCsv';
 import { useAskedPeriod } from './useAskedPeriod';
 import { useEveryDepartment, usePlaceNames } from './usePlaceNames';
@@ -37,13 +44,29 @@ function useDepartmentLog(departmentId: string | undefined) {
     return () => void (current = false);
   }, [backend, companyId, wanted]);
 
+  // The user may go on from the answer to move an asset or undo a move, and then come back.
+  const confirmed = useStored(state => tableOf(state.records, 'transfers'));
+  const entries = useMemo(
+    () =>
+      result?.ok && departmentId
+        ? unionBy(
+            result.value,
+            Object.values(confirmed).filter(({ deptIds }) =>
+              deptIds.includes(departmentId),
+            ),
+            entry => entry.id,
+          )
+        : null,
+    [confirmed, departmentId, result],
+  );
+
   const unanswered = online ? 'loading' : 'offline';
   const load: Load = {
     status: result ? (result.ok ? 'ready' : 'failed') : unanswered,
     retry: () => setAnswer(undefined),
   };
   return {
-    entries: result?.ok ? result.value : null,
+    entries,
     problem: result && !result.ok ? refusalText(result.refusal) : null,
     load,
   };

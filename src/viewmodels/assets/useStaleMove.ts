@@ -1,4 +1,4 @@
-import { refusalText, t } from '@i18n/translate';
+import { t } from '@i18n/translate';
 import { asSeen } from '@models/assets/moving';
 import type { Asset } from '@models/assets/records';
 import type { Chain, Entry } from '@store/outbox';
@@ -7,16 +7,17 @@ import { selectView } from '@store/view';
 import type { Action } from '@ui';
 import { confirm } from '@ui/overlays/confirm';
 import { toast } from '@ui/overlays/toast';
+import { announce } from '../core/announce';
 import { useNavigate } from '../core/useNavigate';
 import { useTable } from '../core/useRecords';
 import { useWorkspace } from '../core/useWorkspace';
-import { usePlaceNames } from './usePlaceNames';
 import {
   destinationSchema,
   submitMove,
   useDestinationName,
   type Destination,
-} from './useTransfer';
+} from './destination';
+import { usePlaceNames } from './usePlaceNames';
 
 const isMove = ({ name }: Entry) =>
   name === 'asset.transfer' || name === 'asset.move';
@@ -64,8 +65,7 @@ export function useStaleMove(chain: Chain): Action | null {
       ];
       const left = now && remainderOf(entry, now);
       const result = left && (await submitMove(outbox, asSeen(now), left));
-      if (result && !result.ok)
-        return toast(refusalText(result.refusal), { tone: 'red' });
+      if (result && !announce(result)) return;
       await outbox.discard([entry.id]);
     }
     const rest = chain.find(entry => !isMove(entry));

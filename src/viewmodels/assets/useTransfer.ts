@@ -1,18 +1,17 @@
 import { uniq } from 'es-toolkit';
 import { useEffect, useRef, useState } from 'react';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { dotted } from '@i18n/format';
 import { taggedName } from '@i18n/transferWords';
 import { t } from '@i18n/translate';
 import { likelyDepartments } from '@models/assets/listing';
-import { asSeen, ASSETS_PER_BATCH, moveFields } from '@models/assets/moving';
+import { asSeen, ASSETS_PER_BATCH } from '@models/assets/moving';
 import type { Asset } from '@models/assets/records';
 import { accepted, type Result } from '@models/changes/refusal';
-import { idField, optionalId } from '@models/core/fields';
+import { idField } from '@models/core/fields';
 import type { Scanned } from '@models/scan/lookUp';
 import type { Routes } from '@navigation/params';
 import type { Entry } from '@store/outbox';
-import type { Outbox } from '@sync/outbox/outbox';
 import { toast } from '@ui/overlays/toast';
 import { useEntryForm } from '../core/useEntryForm';
 import { useLeaveGuard } from '../core/useLeaveGuard';
@@ -23,16 +22,16 @@ import {
   useLocationChoices,
 } from '../core/useSiteChoices';
 import { useMember, useWorkspace } from '../core/useWorkspace';
+import {
+  destinationSchema,
+  isThere,
+  submitMove,
+  useDestinationName,
+  type Destination,
+} from './destination';
 import { usePlaceNames } from './usePlaceNames';
 import { warnOfBatchLimit } from './useSelection';
 
-export const destinationSchema = z.object({
-  ...moveFields,
-  toDeptId: optionalId,
-  toLocationId: optionalId,
-});
-
-export type Destination = z.output<typeof destinationSchema>;
 export type MoveMode = 'transfer' | 'move';
 
 export interface Batch {
@@ -49,40 +48,6 @@ const schemas: Record<
   move: destinationSchema.extend({ toLocationId: idField }),
 };
 
-export const submitMove = (
-  outbox: Outbox,
-  seen: ReturnType<typeof asSeen>,
-  { toDeptId, toLocationId, ...rest }: Destination,
-) =>
-  toDeptId
-    ? outbox.submit('asset.transfer', {
-        ...seen,
-        ...rest,
-        toDeptId,
-        toLocationId,
-      })
-    : outbox.submit('asset.move', {
-        ...seen,
-        ...rest,
-        toLocationId: toLocationId ?? '',
-      });
-
-export const isThere = (
-  asset: Asset,
-  to: Partial<Omit<Destination, 'note'>>,
-) =>
-  to.toDeptId
-    ? asset.departmentId === to.toDeptId
-    : asset.locationId === to.toLocationId;
-
-export function useDestinationName() {
-  const namesOf = usePlaceNames();
-  return ({ toDeptId, toLocationId }: Destination) =>
-    Object.values(namesOf({ departmentId: toDeptId, locationId: toLocationId }))
-      .filter(Boolean)
-      .join(', ');
-}
-
 /** The assets to move, each remembered as it was when the user first saw it here. */
 function usePicked(assetIds: string) {
   const { byId, load } = useCatalogue('assets');
@@ -97,7 +62,8 @@ function usePicked(assetIds: string) {
       if (!seen.has(asset.id)) seen.set(asset.id, asset);
   });
   function add(id: string) {
-    if (ids.length >= ASSETS_PER_BATCH) return warnOfBatchLimit();
+    if (ids.length >= ASSETS_PER_BATCH && !ids.includes(id))
+      return warnOfBatchLimit();
     setIds(earlier => uniq([...earlier, id]));
   }
   return { assets, load, seen, add, setIds };

@@ -4,8 +4,7 @@ import { useFormat } from '@i18n/useFormat';
 import { endOfDay, startOfDay, type Day } from '@models/core/time';
 import type { ImportKind } from '@models/exchange/calls';
 import { exchangeQueries } from '@models/exchange/queries';
-import type { ServiceOrder } from '@models/orders/records';
-import { fetchPage } from '@services/firebase/listen';
+import { fetchAll } from '@services/exchange/fetchAll';
 import { useMember, useWorkspace } from '../core/useWorkspace';
 import {
   assetTable,
@@ -36,27 +35,21 @@ export function useOrderExport() {
   const backwards = Boolean(from && until && until < from);
 
   async function save() {
-    const fail = (text: string) => setNews({ text, tone: 'red' });
     const query = exchangeQueries.ordersCreated(
       from ? startOfDay(from, company.timeZone) : 0,
       until ? endOfDay(until, company.timeZone) : Number.MAX_SAFE_INTEGER,
     );
-    const orders: ServiceOrder[] = [];
-    for (let more = true; more;) {
-      const page = await fetchPage(backend, company.id, query, orders.at(-1));
-      if (!page.ok) return fail(refusalText(page.refusal));
-      const count = orders.push(...page.value);
-      if (count > MOST_ORDERS)
-        return fail(t('exchange.export.tooMany', { limit: MOST_ORDERS }));
-      more = page.value.length === query.limit;
-      setNews(
-        more
-          ? { text: t('exchange.export.read', { count }), tone: 'blue' }
-          : null,
-      );
-    }
+    const orders = await fetchAll(backend, company.id, query, {
+      limit: MOST_ORDERS,
+      tooMany: 'exchange.tooManyOrders',
+      onProgress: count =>
+        setNews({ text: t('exchange.export.read', { count }), tone: 'blue' }),
+    });
+    if (!orders.ok)
+      return setNews({ text: refusalText(orders.refusal), tone: 'red' });
+    setNews(null);
 
-    const rows = orderTable(orders, layout, format);
+    const rows = orderTable(orders.value, layout, format);
     if (rows.length === 1)
       return setNews({ text: t('exchange.export.nothing'), tone: 'blue' });
     await saveCsv(

@@ -2,7 +2,8 @@ import { SelectField } from '@components/fields';
 import { t } from '@i18n/translate';
 import { ChipsField, Empty, FormCard, Screen } from '@ui';
 import { useNavigate } from '@viewmodels/core/useNavigate';
-import { useLabelPrint, useLabelScope } from '@viewmodels/exchange/useLabels';
+import { useLabelPrint } from '@viewmodels/exchange/useLabels';
+import { useLabelScope } from '@viewmodels/exchange/useLabelScope';
 import { PaperFields } from './PaperFields';
 
 const SCOPES = ['assets', 'locations'] as const;
