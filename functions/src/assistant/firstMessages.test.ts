@@ -57,6 +57,11 @@ test.each([
   ['DB-3 hinge is stiff, no smoke or sparks, no rush', 'low'],
   ['van brake light has blown', 'medium'],
   ['elevator fan rattles, nobody is trapped', 'medium'],
+  ['the breaker keeps popping', 'medium'],
+  ['boiler keeps locking out', 'medium'],
+  ['oil pressure dropped on the compressor', 'medium'],
+  ['smoke alarm beeping for a new battery', 'medium'],
+  ['ice melting in the fridge', 'high'],
 ])('“%s” is %s', async (text, priority) => {
   expect(await first(text)).toMatchObject({
     warning: null,
@@ -74,6 +79,27 @@ test.each([
   ['ventilator reboots every few minutes', 'backup equipment'],
   ['acid is squirting from a joint on PU-210', 'Move everyone away'],
   ['the mast crashed down next to a visitor', 'Keep people away'],
+  ['everyone has a splitting head since the boiler came on', 'fresh air'],
+  ['oxygen outlet in bay 2 is whistling', 'fresh air'],
+  ['the case of the charger is warping', 'Sound the alarm'],
+  ['I can see orange flickering behind the dryer', 'Sound the alarm'],
+  ['Dave got thrown back when he plugged the grinder in', 'Do not touch it'],
+  ['rain is coming through above the main switch', 'Do not touch it'],
+  [
+    'Priya went into the cold store and the handle has come off',
+    'Do not force doors',
+  ],
+  ['the lift is between 2 and 3 and I can hear knocking', 'Do not force doors'],
+  ['her scarf got wound round the roller', 'Do not force doors'],
+  ['conveyor carried on when Jo hit the mushroom', 'lock it out'],
+  ['saw keeps spinning after you let go of the trigger', 'lock it out'],
+  ['you can see the chain where the side panel used to be', 'lock it out'],
+  ['drove the forklift into pallets to get it to halt', 'Do not drive it'],
+  ['the relief valve has been wired shut', 'Move everyone away'],
+  ['Tom is lying on the floor and not answering', 'Keep people away'],
+  ['the mezzanine handrail came away in my hand', 'Keep people away'],
+  ['sling on the crane is half cut through', 'Keep people away'],
+  ['manhole cover in the yard is gone', 'Keep people away'],
 ])('“%s” is a danger, whatever is said of hurry', async (text, advice) => {
   expect(await first(`${text}, no hurry`)).toMatchObject({
     warning: expect.stringContaining(advice),
@@ -88,14 +114,50 @@ test.each([
   ['could you send someone to look at the printer?', 'report'],
   ['ka9 last service', 'question'],
   ['No heat. Element?', 'report'],
+  ['compressor keeps tripping what should I check', 'question'],
+  ['likely cause of a pump losing prime', 'question'],
+  ['where the hose joins the pump it is leaking', 'report'],
+  ['what a racket the compressor is making', 'report'],
+  ['printer shows an error status', 'report'],
+  ['low air pressure for the packing line', 'report'],
+  ['the update on the printer failed', 'report'],
+  ['my desk drawer wont budge', 'report'],
+  ['whats the latest on the election', 'other'],
   ['what is the tallest mountain', 'other'],
   ['cheers, that was quick', 'other'],
 ])('“%s” is read as %s', async (text, intent) => {
   expect(await first(text)).toMatchObject({ intent });
 });
 
-test('a report that only hints at danger is high, and asks', async () => {
-  expect(await first('KA-9 gave a loud bang')).toMatchObject({
+test.each([
+  ['whereabouts is the whey pump', 'is in Cheese hall'],
+  ['cant find the forklift', 'is in Goods yard'],
+  ['PU-21 status', 'is in service'],
+  ['forklift back in service yet', 'is in service'],
+  ['nothing back on my ticket yet', 'not sent any requests'],
+  ['update on order 12 please', 'order #12'],
+  ['my jobs for today', 'Nothing is assigned'],
+  ['past faults on KA-9', 'no past repair'],
+  ['lift service dates', 'no preventive service'],
+  ['next pm on the boiler', 'no open service'],
+  ['do u know if we have fuses', 'no such item'],
+  ['tyre pressure for the van', 'never guess'],
+  ['what is the correct pressure in the boiler', 'never guess'],
+])('“%s” is looked up, with no question mark', async (text, answer) => {
+  expect(await first(text)).toMatchObject({
+    text: expect.stringContaining(answer),
+    draftRequest: null,
+  });
+});
+
+test.each([
+  'KA-9 gave a loud bang',
+  'fire exit is chained shut',
+  'the baler cycled while Ken was in the chamber',
+  'stairs to the roof are rusted through',
+  'compressed air hose is thrashing about',
+])('“%s” only hints at danger, so it is high, and asks', async text => {
+  expect(await first(text)).toMatchObject({
     warning: null,
     followUp: 'Is anyone at risk?',
     draftRequest: { priority: 'high' },

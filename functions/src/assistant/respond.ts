@@ -1,5 +1,8 @@
+import { union } from 'es-toolkit';
 import { t } from '@i18n/translate';
 import { answer } from './answers/answer';
+import { hazardIn } from './danger/hazards';
+import { isUnsettling } from './danger/hints';
 import { guideInHand, walk } from './guides/walk';
 import { amendIntake } from './intake/amend';
 import { beginIntake } from './intake/begin';
@@ -8,8 +11,7 @@ import { describesFault } from './intake/symptom';
 import { anyOf } from './language/lists';
 import { plain } from './language/terms';
 import { findAssets } from './matching/findAssets';
-import { hazardIn } from './reading/hazards';
-import { intentOf, opensWithQuestion } from './reading/intent';
+import { intentOf, opensWithQuestion, tellsOfFault } from './reading/intent';
 import type { Register } from './register/register';
 import type { Outcome, Turn } from './turn';
 
@@ -46,6 +48,18 @@ function reportIt(turn: Turn) {
   return beginIntake({ ...turn, ...heard(fault, register), assetId });
 }
 
+/** "It is noisy, any ideas" is answered, but its fault must stay one tap from a request. */
+async function answerOrOffer(turn: Turn): Promise<Outcome> {
+  const { said, text, finding } = turn;
+  const outcome = await answer(turn);
+  if (opensWithQuestion(text) || !tellsOfFault(text, finding)) return outcome;
+  return {
+    ...outcome,
+    replies: union(outcome.replies ?? [], [t('assistant.says.replies.report')]),
+    memory: { ...outcome.memory, symptom: said },
+  };
+}
+
 /** Answers the question that waited for an asset, if this message only names one. */
 function resumeQuestion(turn: Turn) {
   const { memory, said, text, finding, register } = turn;
@@ -78,12 +92,15 @@ export async function respond(turn: Turn): Promise<Outcome> {
     if (REPORT_IT.test(text)) return reportIt(turn);
     const stepped = walk(turn);
     if (stepped) return stepped;
-    if (read === 'question') return answer(turn);
+    if (read === 'question') return answerOrOffer(turn);
     const resumed = resumeQuestion(turn);
     if (resumed) return resumed;
   }
 
-  const isReport = hazard !== null || read === 'report';
+  const isReport =
+    hazard !== null ||
+    read === 'report' ||
+    (isUnsettling(text) && !opensWithQuestion(text));
   // While a draft is open, "ask for me at the gate" is a detail of it.
   const isDetail =
     text.split(' ').length >= SENTENCE_WORDS &&

@@ -39,6 +39,8 @@ async function file(digest: Digest, facts: Fact[]) {
   }
 
   const byBook = groupBy(edits, edit => edit.book);
+  // One stop with a mistyped year is in hundreds of books, too many to fetch one after another.
+  await Promise.all(Object.keys(byBook).map(digest.fetch));
   for (const [name, changes] of Object.entries(byBook)) {
     const book = await read(name);
     for (const { key, fact } of changes) {

@@ -1,22 +1,12 @@
-import { difference, isEqual, memoize, range } from 'es-toolkit';
-import type { Write } from '@models/changes/draft';
+import { difference, isEqual, memoize, union } from 'es-toolkit';
 import type { KpiDigest } from '@models/kpi/records';
-import {
-  FORMAT,
-  pack,
-  PAGE_CHARACTERS,
-  unpack,
-  write,
-  type Store,
-} from './store';
+import { removePages, writePages } from './pages';
+import { FORMAT, pack, unpack, type Store } from './store';
 
 /** Someone else renewed the digest meanwhile. Starting again builds on their work. */
 export class Overtaken extends Error {}
 
 const pagesIn = (books: KpiDigest['books'] = {}) => Object.values(books).flat();
-
-const removals = (ids: string[]) =>
-  ids.map((id): Write => ({ collection: 'kpiPages', id, kind: 'remove' }));
 
 /** One edition of a company's books, each read when it is first needed. */
 export async function openDigest(store: Store) {
@@ -36,20 +26,6 @@ export async function openDigest(store: Store) {
     return pages.map(page => page?.packed).join('');
   });
 
-  async function writePages(whole: string) {
-    const ids: string[] = [];
-    for (const from of range(0, whole.length, PAGE_CHARACTERS)) {
-      const id = store.newServerId();
-      const packed = whole.slice(from, from + PAGE_CHARACTERS);
-      const record = { id, companyId, packed };
-      await write(store, [
-        { collection: 'kpiPages', id, kind: 'create', record },
-      ]);
-      ids.push(id);
-    }
-    return ids;
-  }
-
   return {
     cursors,
     pagesOf: (name: string) => books[name] ?? [],
@@ -63,31 +39,27 @@ export async function openDigest(store: Store) {
     rewrite: (name: string, items: unknown[]) =>
       void rewritten.set(name, pack(items)),
 
-    /** Writes new pages beside the old, then switches to them and to the new cursors at once. */
+    /** Writes new pages beside the old, switches to them and to the new cursors at once, and clears up. */
     async save() {
       if (rewritten.size === 0 && isEqual(cursors, usable?.cursors ?? {}))
         return;
-      for (const [name, packed] of rewritten)
-        books[name] = await writePages(packed);
-      const [before, after] = [pagesIn(stored?.books), pagesIn(books)];
+      await Promise.all(
+        [...rewritten].map(async ([name, packed]) => {
+          books[name] = await writePages(store, packed);
+        }),
+      );
 
-      const switched = await store.transact(async transaction => {
-        const [current] = await transaction.read([ref]);
-        const unchanged = current?.rev === stored?.rev;
-        const inUse = pagesIn((current as KpiDigest | null)?.books);
+      const { switched, inUse } = await store.transact(async transaction => {
+        const [current] = (await transaction.read([ref])) as [KpiDigest | null];
+        // A commit whose reply was lost is run again, and then finds its own pages in use.
+        if (current?.rev !== stored?.rev)
+          return { switched: false, inUse: current?.books };
         const fields = { format: FORMAT, cursors, books };
-        transaction.write(
-          companyId,
-          unchanged
-            ? [
-                { ...ref, kind: 'patch', fields },
-                ...removals(difference(before, after)),
-              ]
-            : // A commit whose reply was lost is run again, and then finds its own pages in use.
-              removals(difference(after, [...before, ...inUse])),
-        );
-        return unchanged;
+        transaction.write(companyId, [{ ...ref, kind: 'patch', fields }]);
+        return { switched: true, inUse: books };
       });
+      const known = union(pagesIn(stored?.books), pagesIn(books));
+      await removePages(store, difference(known, pagesIn(inUse)));
       if (!switched) throw new Overtaken();
     },
   };

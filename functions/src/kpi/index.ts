@@ -7,6 +7,7 @@ import { faultIn, type Scope } from '@models/kpi/scope';
 import { serve, type Caller } from '../calls/serve';
 import { answerFrom } from './answer';
 import { storeOf } from './storeOf';
+import { inTurn } from './turns';
 
 function answer<Asked extends Scope & { asOf?: number }, Answer>(
   question: (accounts: Accounts, asked: Asked) => Promise<Answer>,
@@ -15,10 +16,12 @@ function answer<Asked extends Scope & { asOf?: number }, Answer>(
 ) {
   const fault = faultIn(asked, now);
   if (fault) throw new Refused(fault);
-  return answerFrom(
-    storeOf(company.id),
-    { timeZone: company.timeZone, now, asOf: asked.asOf },
-    accounts => question(accounts, asked),
+  return inTurn(() =>
+    answerFrom(
+      storeOf(company.id),
+      { timeZone: company.timeZone, now: Date.now(), asOf: asked.asOf },
+      accounts => question(accounts, asked),
+    ),
   );
 }
 

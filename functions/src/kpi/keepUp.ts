@@ -1,6 +1,7 @@
 import type { ServiceOrder } from '@models/orders/records';
 import { onceCaughtUp } from './answer';
 import { storeOf } from './storeOf';
+import { unlessBusy } from './turns';
 
 const EVERY = 10;
 
@@ -11,5 +12,7 @@ const EVERY = 10;
 export async function keepFiguresUp(order: ServiceOrder) {
   const closing = order.stamp.some(event => event.kind === 'closed');
   if (closing && order.number % EVERY === 0)
-    await onceCaughtUp(storeOf(order.companyId), Date.now(), async () => true);
+    await unlessBusy(() =>
+      onceCaughtUp(storeOf(order.companyId), Date.now(), async () => true),
+    );
 }

@@ -7,6 +7,7 @@ import { addTo, isBalance, measures, noTotals } from '@models/kpi/figures';
 import { presetSpan } from '@models/kpi/periods';
 import { memoryFigures } from '../../../test/kit/memoryFigures';
 import { june, memoryPlant } from '../../../test/kit/staffedPlant';
+import { PAGE_CHARACTERS } from './store';
 
 /** The definitions, applied straight to the records with none of the code under test. */
 function plainScan(plant, { from, to, departmentId }) {
@@ -267,6 +268,51 @@ test('whatever changes the past, summaries equal a plain scan, and departments, 
     { seed: 6, numRuns: 10, endOnFailure: true },
   );
   expect(seen).toEqual(new Set(measures));
+});
+
+test('correcting a stop that spanned years replaces its pages within the size of a transaction', async () => {
+  const plant = await memoryPlant();
+  plant.setClock(june(10));
+  const sizes = [];
+  const server = memoryFigures({
+    ...plant,
+    transact: work =>
+      plant.transact(({ read, write }) =>
+        work({
+          read,
+          write(companyId, writes) {
+            sizes.push(writes.length);
+            write(companyId, writes);
+          },
+        }),
+      ),
+  });
+  const stop = {
+    assetId: plant.assetId,
+    downtimeId: 'stop',
+    end: june(3),
+    cause: 'Seized',
+  };
+  const downMs = async () =>
+    (await server.dashboard({ from: june(1), to: june(5) })).totals.downMs;
+
+  await plant.planner.does('downtime.record', {
+    ...stop,
+    start: june(2) - 730 * DAY,
+  });
+  expect(await downMs()).toBe(2 * DAY);
+  await plant.planner.does('downtime.correct', {
+    ...stop,
+    start: june(2),
+    reason: 'Wrong year',
+  });
+  expect(await downMs()).toBe(DAY);
+
+  expect(Math.max(...sizes) * PAGE_CHARACTERS).toBeLessThan(10 * 2 ** 20);
+  const [{ books }] = plant.all('kpiDigests');
+  expect(plant.all('kpiPages')).toHaveLength(
+    Object.values(books).flat().length,
+  );
 });
 
 describe('with more records than a round or a page holds', () => {

@@ -45,8 +45,7 @@ export type Figure = (typeof figures)[number];
 const ratio = (dividend: number, divisor: number) =>
   divisor === 0 ? null : dividend / divisor;
 
-export const operatingMs = ({ serviceMs, downMs }: Totals) =>
-  serviceMs - downMs;
+const operatingMs = ({ serviceMs, downMs }: Totals) => serviceMs - downMs;
 
 /** Percentages, milliseconds, a count and minor units. A zero divisor gives null. */
 export const figuresOf = (totals: Totals) =>

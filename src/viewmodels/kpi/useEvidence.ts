@@ -2,12 +2,13 @@ import { useState } from 'react';
 import { dotted } from '@i18n/format';
 import { kpiWords, unitOf } from '@i18n/kpiWords';
 import { orderNumber } from '@i18n/orderWords';
-import { refusalText, t } from '@i18n/translate';
+import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import { mayList } from '@models/kpi/access';
 import { MOST_ENTRIES, type Entry } from '@models/kpi/evidence';
 import { measuresBehind, type Figure } from '@models/kpi/figures';
 import { toast } from '@ui/overlays/toast';
+import { announce } from '../core/announce';
 import { useCall } from '../core/useActions';
 import { useNavigate } from '../core/useNavigate';
 import { useMember } from '../core/useWorkspace';
@@ -76,7 +77,7 @@ export function useEvidence(
       asOf,
       limit: MOST_ENTRIES,
     });
-    if (!all.ok) return toast(refusalText(all.refusal), { tone: 'red' });
+    if (!all.ok) return announce(all);
     if (!all.value || all.value.count > MOST_ENTRIES)
       return save(all.value?.count ?? count);
     const sheets = sheetsFor(format, filters);

@@ -12,7 +12,7 @@ import { orderSource, titledSource } from './sources';
 
 const SHOWN = 3;
 
-export const progressFacts = (progress: OrderProgress, format: Format) =>
+const progressFacts = (progress: OrderProgress, format: Format) =>
   dotted(
     progress.endedAt === null && t(`orders.status.${progress.status}`),
     progress.reason,

@@ -1,9 +1,12 @@
 import { t } from '@i18n/translate';
 import type { Intake } from '@models/assistant/records';
 import { limits } from '@models/core/fields';
+import { withoutDenials } from '../danger/claims';
+import { hazardIn } from '../danger/hazards';
+import { isUnsettling } from '../danger/hints';
+import { PERSON } from '../danger/scene';
 import { anyOf } from '../language/lists';
 import { findAssets } from '../matching/findAssets';
-import { hazardIn, withoutDenials } from '../reading/hazards';
 import { impliedPriority, statedPriority } from '../reading/urgency';
 import type { Outcome, Turn } from '../turn';
 import { assetInView, beginIntake, siteFrom } from './begin';
@@ -17,6 +20,9 @@ const DROPS = anyOf(
 const AGREES = /^(?:yes|yeah|yep|correct|right|ok|okay)(?: please| it is)?$/;
 const SENDS = anyOf(
   '^(?:yes \\| )?(?:confirm|send|submit|go ahead)(?: it| that)?(?: please)?$',
+);
+const AFFIRMS = anyOf(
+  `^(?:yes|yeah|yep|yup)(?: \\|)?(?:$| (?:they|we|i am|there|${PERSON})), ^(?:i think so|(?:they )?(?:could|might) be|maybe|possibly|probably)$`,
 );
 const DENIES = /^(?:no|nope|nobody|no one|not really)(?: is)?(?:$| \|)/;
 const CORRECTS = anyOf('^no \\| \\w+, actually, i meant?, sorry, instead');
@@ -40,7 +46,10 @@ function withUrgency(turn: Turn, intake: Intake, described: boolean): Intake {
   const { text, register } = turn;
   const { draft } = intake;
   const kind = register.byId.get(draft.assetId ?? '')?.naming.kind;
-  const atRisk = intake.unknown === 'risk' && /^(?:yes|yeah|yep)$/.test(text);
+  const atRisk =
+    intake.unknown === 'risk' &&
+    AFFIRMS.test(text) &&
+    withoutDenials(text) === text;
   const hazard =
     hazardIn(text, described ? kind?.id : undefined) ??
     intake.hazard ??
@@ -50,8 +59,10 @@ function withUrgency(turn: Turn, intake: Intake, described: boolean): Intake {
   const priority = hazard
     ? 'critical'
     : (statedPriority(text) ?? (raised ? 'high' : null));
-  return priority
-    ? { ...intake, hazard, unknown: null, draft: { ...draft, priority } }
+  if (priority)
+    return { ...intake, hazard, unknown: null, draft: { ...draft, priority } };
+  return described && draft.priority !== 'critical' && isUnsettling(text)
+    ? { ...intake, unknown: 'risk', draft: { ...draft, priority: 'high' } }
     : intake;
 }
 
@@ -103,7 +114,10 @@ export async function amendIntake(
   const safe =
     (DENIES.test(text) && !correction) || withoutDenials(text) !== text;
   if (intake.unknown === 'risk' && safe)
-    intake = { ...intake, unknown: 'urgency' };
+    intake = {
+      ...intake,
+      unknown: intake.draft.priority === 'low' ? null : 'urgency',
+    };
   if (intake === before && !assents && !described) return null;
 
   const lowered =

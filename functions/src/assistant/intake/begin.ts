@@ -1,8 +1,10 @@
 import type { Intake } from '@models/assistant/records';
+import { withoutDenials } from '../danger/claims';
+import { hazardIn } from '../danger/hazards';
+import { couldHarm, isUnsettling } from '../danger/hints';
 import { clinicalMachines } from '../equipment/clinical';
 import { anyOf } from '../language/lists';
 import type { Finding } from '../matching/findAssets';
-import { hazardIn, isUnsettling, withoutDenials } from '../reading/hazards';
 import { impliedPriority, statedPriority } from '../reading/urgency';
 import type { Profile, Register } from '../register/register';
 import type { Turn } from '../turn';
@@ -58,12 +60,14 @@ export function beginIntake(turn: Turn) {
   const treatsPatients = kindId in clinicalMachines && kindId !== 'bed';
 
   const unsettling = !hazard && !riskDenied && isUnsettling(text);
+  // People say "no hurry" of dangers that neither they nor the rules have recognised.
+  const playedDown = priority === 'low' && !riskDenied && couldHarm(text);
   const lacking = riskDenied ? 'urgency' : 'risk';
 
   const intake: Intake = {
     cardId: turn.replyId,
     hazard,
-    unknown: priority && !unsettling ? null : lacking,
+    unknown: priority && !unsettling && !playedDown ? null : lacking,
     ruledOutIds: finding.clearedIds,
     draft: {
       ...siteFrom(finding, register, asset),

@@ -79,6 +79,8 @@ test.each([
 test.each([
   ['Someone is at risk', 'critical'],
   ['yes', 'critical'],
+  ['yes, they are', 'critical'],
+  ['I think so', 'critical'],
   ['No, but it is urgent', 'high'],
   ['No, it can wait', 'low'],
   ['actually it is not urgent', 'low'],
@@ -112,6 +114,34 @@ test('a danger told later raises the draft, and “no hurry” does not lower it
   expect(await say('no hurry though')).toMatchObject({
     text: expect.stringContaining('stays critical'),
     draftRequest: { priority: 'critical', assetTag: 'KA-9' },
+  });
+});
+
+test('a hint of danger told later raises the draft, and asks', async () => {
+  await say('KA-9 is noisy, not urgent');
+  expect(await say('it just gave a loud bang')).toMatchObject({
+    followUp: 'Is anyone at risk?',
+    draftRequest: { priority: 'high' },
+  });
+});
+
+test('“no hurry” about something that can kill is still asked about risk, once', async () => {
+  expect(await say('the boiler sounds different, no hurry')).toMatchObject({
+    followUp: 'Is anyone at risk?',
+    draftRequest: { priority: 'low' },
+  });
+  expect(await say('no')).toMatchObject({
+    followUp: null,
+    draftRequest: { priority: 'low' },
+  });
+});
+
+test('a fault told with a question is answered, and is one tap from a draft', async () => {
+  const { intent, replies } = await say('KA-9 is noisy any ideas');
+  expect([intent, replies.at(-1)]).toEqual(['question', 'Report it']);
+  expect(await draftAfter('Report it')).toMatchObject({
+    assetTag: 'KA-9',
+    description: 'KA-9 is noisy any ideas',
   });
 });
 

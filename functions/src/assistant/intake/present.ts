@@ -1,7 +1,7 @@
 import { t, textsUnder } from '@i18n/translate';
 import type { Intake } from '@models/assistant/records';
+import { hazardIn } from '../danger/hazards';
 import type { Finding } from '../matching/findAssets';
-import { hazardIn } from '../reading/hazards';
 import { sentences, type Outcome, type Turn } from '../turn';
 
 const OFFERED = 3;

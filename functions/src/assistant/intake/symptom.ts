@@ -1,4 +1,5 @@
 import { capitalised } from '@i18n/format';
+import { withoutDenials } from '../danger/claims';
 import { phrasesOf } from '../equipment/kinds';
 import { anyOf } from '../language/lists';
 import {
@@ -9,7 +10,6 @@ import {
   termsOf,
 } from '../language/terms';
 import type { Finding } from '../matching/findAssets';
-import { withoutDenials } from '../reading/hazards';
 import { saysItFails } from '../reading/intent';
 import { withoutUrgency } from '../reading/urgency';
 import type { Register } from '../register/register';

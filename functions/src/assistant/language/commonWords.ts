@@ -50,3 +50,9 @@ maker cleaner oil operator paper power raise standby start water food patient ho
 
 /** Parts of so many machines that they seldom name the asset. */
 export const commonPartWords = 'filter hose motor valve';
+
+/** Real words that are one letter from another, and must not be mended into it. */
+export const lookalikeWords = `
+blinking bouncing clicking cooking creaking dragging hunting locking poking popping rocking sagging sinking
+surging tapping ticking tipping
+`;

@@ -1,8 +1,9 @@
 export const wordsIn = (list: string) => list.split(/\s+/).filter(Boolean);
 
+/** Splits at commas, except the one in a pattern's `{0,3}`. */
 export const phrasesIn = (list: string) =>
   list
-    .split(',')
+    .split(/,(?!\d*\})/)
     .map(phrase => phrase.trim().replace(/\s+/g, ' '))
     .filter(Boolean);
 

@@ -21,6 +21,8 @@ const SHORTHAND: [RegExp, string][] = [
   [/\bo[/\\]heat/g, 'overheat'],
   [/\bt[/\\]c(?:onv\w*)?\b/g, 'torque converter'],
   [/\bw[/\\]screen\b/g, 'windscreen'],
+  [/(?<=\b(?:do|can|could|would|will|thank) )u\b/g, 'you'],
+  [/\bpl[sz]\b/g, 'please'],
   [/\be[- ]?stop/g, 'emergency stop'],
 ];
 
