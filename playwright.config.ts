@@ -2,6 +2,9 @@ import { defineConfig } from '@playwright/test';
 import { launchOptions } from './test/browser/chromium';
 import { addresses } from './test/emulators/addresses';
 
+/** These run last: the emulator stays slow once it holds a large import. */
+const BULK = 'exchange.spec.ts';
+
 export default defineConfig({
   outputDir: '.out/browser',
   reporter: 'list',
@@ -17,7 +20,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'flows', testDir: 'test/e2e' },
+    { name: 'flows', testDir: 'test/e2e', testIgnore: BULK },
+    { name: 'flows in bulk', testDir: 'test/e2e', testMatch: BULK },
     { name: 'screens', testDir: 'test/screens', testMatch: '*.screens.ts' },
   ],
 });

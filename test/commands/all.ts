@@ -50,7 +50,7 @@ main(async () => {
   // The emulator slows as it fills, so the flows get a fresh one.
   await withStack([], { browser: true }, async () => {
     await step('Flows in the browser', () =>
-      run('playwright', ['test', '--project=flows']),
+      run('playwright', ['test', '--project=flows*']),
     );
     await step('Indexes of the flows', checkIndexes);
   });

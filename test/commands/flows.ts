@@ -3,6 +3,6 @@ import { withStack } from '../emulators/stack';
 
 main(words =>
   withStack(words, { browser: true }, rest =>
-    run('playwright', ['test', '--project=flows', ...rest]),
+    run('playwright', ['test', '--project=flows*', ...rest]),
   ),
 );
