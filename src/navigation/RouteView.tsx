@@ -1,14 +1,6 @@
-import { Suspense, useMemo } from 'react';
+import { useMemo } from 'react';
 import { t } from '@i18n/translate';
-import {
-  DeadEnd,
-  Empty,
-  FrameContext,
-  Screen,
-  Skeleton,
-  useDesk,
-  type Frame,
-} from '@ui';
+import { DeadEnd, Empty, FrameContext, Screen, useDesk, type Frame } from '@ui';
 import { useNavigate } from '@viewmodels/core/useNavigate';
 import { CrashGuard } from '@views/shell/CrashGuard';
 import type { NamedRoute } from './route';
@@ -65,17 +57,7 @@ export function RouteView({ route, params, pane }: Props) {
 
   return (
     <FrameContext value={frame}>
-      <CrashGuard title={title}>
-        <Suspense
-          fallback={
-            <Screen title={title}>
-              <Skeleton />
-            </Screen>
-          }
-        >
-          {content}
-        </Suspense>
-      </CrashGuard>
+      <CrashGuard title={title}>{content}</CrashGuard>
     </FrameContext>
   );
 }

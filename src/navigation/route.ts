@@ -1,4 +1,4 @@
-import { lazy, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import type { TextKey } from '@i18n/translate';
 import type { Requirement } from '@models/access/permissions';
 import type { Glyph } from '@ui';
@@ -40,7 +40,3 @@ export const routeList = (table: RouteTable) =>
   }));
 
 export type NamedRoute = ReturnType<typeof routeList>[number];
-
-/** A screen that the browser fetches when it is first opened. */
-export const onDemand = <Params>(load: () => Promise<ComponentType<Params>>) =>
-  lazy(async () => ({ default: await load() })) as ComponentType<Params>;

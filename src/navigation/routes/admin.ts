@@ -3,7 +3,8 @@ import {
   useUnreadThreads,
 } from '@viewmodels/support/useThreads';
 import type { AdminParams } from '../params/admin';
-import { onDemand, type RouteTable } from '../route';
+import { onDemand } from '@ui/onDemand';
+import type { RouteTable } from '../route';
 
 const userScreens = () => import('@views/admin/UserScreens');
 const profileScreens = () => import('@views/admin/ProfileScreens');

@@ -1,5 +1,6 @@
 import type { AssetParams } from '../params/assets';
-import { onDemand, type RouteTable } from '../route';
+import { onDemand } from '@ui/onDemand';
+import type { RouteTable } from '../route';
 
 const section = 'Assets';
 const screens = () => import('@views/assets/screens');

@@ -1,5 +1,6 @@
 import type { AssistantParams } from '../params/assistant';
-import { onDemand, type RouteTable } from '../route';
+import { onDemand } from '@ui/onDemand';
+import type { RouteTable } from '../route';
 
 export const assistantRoutes: RouteTable<AssistantParams> = {
   Assistant: {

@@ -1,5 +1,6 @@
 import type { ExchangeParams } from '../params/exchange';
-import { onDemand, type RouteTable } from '../route';
+import { onDemand } from '@ui/onDemand';
+import type { RouteTable } from '../route';
 
 export const exchangeRoutes: RouteTable<ExchangeParams> = {
   Import: {

@@ -1,5 +1,6 @@
 import type { KpiParams } from '../params/kpi';
-import { onDemand, type RouteTable } from '../route';
+import { onDemand } from '@ui/onDemand';
+import type { RouteTable } from '../route';
 
 export const kpiRoutes: RouteTable<KpiParams> = {
   Dashboards: {

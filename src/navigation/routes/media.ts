@@ -1,6 +1,7 @@
 import { ScanScreen } from '@views/scan/ScanScreen';
 import type { MediaParams } from '../params/media';
-import { onDemand, type RouteTable } from '../route';
+import { onDemand } from '@ui/onDemand';
+import type { RouteTable } from '../route';
 
 export const mediaRoutes: RouteTable<MediaParams> = {
   Scan: {

@@ -1,5 +1,6 @@
 import type { PlanningParams } from '../params/planning';
-import { onDemand, type RouteTable } from '../route';
+import { onDemand } from '@ui/onDemand';
+import type { RouteTable } from '../route';
 
 const section = 'Plans';
 const planReaders = ['plan.manage', 'order.readAll'] as const;

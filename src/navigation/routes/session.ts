@@ -1,5 +1,6 @@
 import { SignInScreen } from '@views/session/SignInScreen';
-import { onDemand, routeList } from '../route';
+import { onDemand } from '@ui/onDemand';
+import { routeList } from '../route';
 
 /** The screens of someone who is not in a company. The first is where they start. */
 export const gateRoutes = routeList({

@@ -1,6 +1,7 @@
 import { useQueueLength } from '@viewmodels/stock/useStore';
 import type { StockParams } from '../params/stock';
-import { onDemand, type RouteTable } from '../route';
+import { onDemand } from '@ui/onDemand';
+import type { RouteTable } from '../route';
 
 const screens = () => import('@views/stock/screens');
 

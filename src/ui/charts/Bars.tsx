@@ -1,12 +1,13 @@
 import { sum } from 'es-toolkit';
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { dotted } from '@i18n/format';
 import { Column, Row } from '../layout';
+import { onDemand } from '../onDemand';
 import { Text } from '../Text';
 import { palette, seriesColours, space } from '../tokens';
 
-const BarPlot = lazy(() => import('./BarPlot'));
+const BarPlot = onDemand(async () => (await import('./BarPlot')).default, null);
 
 export interface Bar {
   /** Under the bar, so keep it short: "Jul". */
@@ -92,15 +93,13 @@ export function Bars({
               ]}
             />
             <View aria-hidden pointerEvents="none">
-              <Suspense>
-                <BarPlot
-                  stacks={bars.map(bar => bar.values)}
-                  height={HEIGHT}
-                  headroom={HEADROOM}
-                  valueText={slot < FULL_VALUE_WIDTH ? short : full}
-                  {...{ colours, slot, axisWidth }}
-                />
-              </Suspense>
+              <BarPlot
+                stacks={bars.map(bar => bar.values)}
+                height={HEIGHT}
+                headroom={HEADROOM}
+                valueText={slot < FULL_VALUE_WIDTH ? short : full}
+                {...{ colours, slot, axisWidth }}
+              />
             </View>
             <View style={[styles.targets, { left: axisWidth }]}>
               {bars.map((bar, index) => (
