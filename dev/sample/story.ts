@@ -1,5 +1,6 @@
 import type { DefaultProfileKey } from '@models/access/defaultProfiles';
 import { addDays, dayOf, HOUR, instantAt, MINUTE } from '@models/core/time';
+import { fold } from '@models/core/words';
 import type { Transact } from '@server/data/decideOn';
 import { foundPlant } from '../../test/kit/plant';
 
@@ -41,7 +42,7 @@ export async function beginStory(
   ) =>
     plant.hire(name, profile, {
       laborRate,
-      email: `${name.toLowerCase().replace(' ', '.')}@riverside.example`,
+      email: `${fold(name).replace(' ', '.')}@riverside.example`,
     });
 
   return {

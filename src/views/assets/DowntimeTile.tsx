@@ -18,6 +18,7 @@ function AssetTile({ asset, order }: { asset: Asset; order: ServiceOrder }) {
     <>
       <Tile
         icon="downtime"
+        blend="sea"
         label={t('assets.downtime.title')}
         count={total}
         add={order.open && start}
