@@ -1,9 +1,11 @@
+import '../emulators/connect';
 import { setTimeout as pause } from 'node:timers/promises';
 import { inMemoryPersistence } from 'firebase/auth';
+import { catalogueChanges } from '@models/queries/catalogues';
+import { ask, readRecords } from '@server/data/database';
 import { newId } from '@services/device/ids';
 import { openBackend } from '@services/firebase/backend';
 import { call } from '@services/firebase/call';
-import { listen } from '@services/firebase/listen';
 import { signIn } from '@services/session/account';
 import { adminSync } from '@sync/admin';
 import { assetSync } from '@sync/assets';
@@ -18,7 +20,20 @@ import { simulatedDevice } from './simulatedDevice';
 
 const areas = [adminSync, assetSync, orderSync, requestSync, stockSync];
 
-/** A simulated device on the emulators: the real callable, and the real listeners for a spell at a time. */
+// The emulator garbles a Node listener's stream while others are writing, so each feed is answered by a query.
+const answerOnce = companyId => (target, listener) => {
+  const asking = target.ref
+    ? readRecords([target.ref])
+    : ask(
+        companyId,
+        target.query ?? catalogueChanges(target.catalogue),
+        target.after,
+      );
+  void asking.then(records => listener.answer(records, records));
+  return () => {};
+};
+
+/** A simulated device on the emulators: the real callable, and the real feeds for a moment at a time. */
 export async function emulatedDevice(
   person,
   { onReply = reply => reply, ...options } = {},
@@ -31,9 +46,7 @@ export async function emulatedDevice(
     send: batch => call(backend, 'changes.send', batch).then(onReply),
     /** Gives the feeds that it listened to. */
     async hear(store) {
-      const feeds = openFeeds(store, (target, listener) =>
-        listen(backend, person.claims.companyId, target, listener),
-      );
+      const feeds = openFeeds(store, answerOnce(person.claims.companyId));
       const stop = keepStandingFeeds(store, feeds, areas);
       const deadline = Date.now() + 120_000;
       while (
