@@ -33,7 +33,7 @@ export interface OrderSummary extends Stored, OrderProgress, WorkSite, Slot {
   priority: Priority;
   createdAt: number;
   parts: Omit<PartLine, 'cost'>[];
-  /** Word beginnings of its number, title and asset. */
+  /** Word beginnings of its number, title and asset, once it has ended. Open orders are searched on the device. */
   searchKeys: string[];
 }
 

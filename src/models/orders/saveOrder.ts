@@ -57,7 +57,7 @@ export function saveOrder(
       before?.status === changed.status || changed.startedAt === null
         ? changed.statusChangedAt
         : at,
-    searchKeys: searchKeysOf(changed),
+    searchKeys: isOpen(changed) ? [] : searchKeysOf(changed),
     eventCount: changed.eventCount + events.length,
     stamp: [...earlier, ...stamped],
   };
