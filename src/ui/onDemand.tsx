@@ -1,5 +1,4 @@
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
-import { useErrorBoundary } from 'react-error-boundary';
 import { Screen } from './Screen';
 import { Skeleton } from './states';
 
@@ -20,14 +19,15 @@ export function onDemand<Props extends object>(
   let fetched: ComponentType<Props> | undefined;
   return function OnDemand(props: Props) {
     const [Component, setComponent] = useState(() => fetched);
-    const { showBoundary } = useErrorBoundary();
+    const [failure, setFailure] = useState<unknown>();
     useEffect(() => {
       if (!Component)
         load().then(
           loaded => setComponent(() => (fetched = loaded)),
-          showBoundary,
+          setFailure,
         );
-    }, [Component, showBoundary]);
+    }, [Component]);
+    if (failure) throw failure;
     return Component ? <Component {...props} /> : placeholder;
   };
 }
