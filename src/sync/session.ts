@@ -9,9 +9,10 @@ import {
 import { recordAt } from '@store/records';
 import type { AreaSync, Device, Workspace } from './context';
 import { feedKey } from './feeds/feed';
+import { ownUserFeed } from './feeds/standing';
 import { startPump } from './pump';
 import { signal } from './signal';
-import { openWorkspace, ownUserFeed } from './workspace';
+import { openWorkspace } from './workspace';
 
 export type SessionState =
   | { phase: 'opening' | 'signedOut' }

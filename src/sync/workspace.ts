@@ -11,8 +11,6 @@ import { keepStandingFeeds } from './feeds/standing';
 import { openOutbox } from './outbox/outbox';
 import { startPump } from './pump';
 
-export { ownUserFeed } from './feeds/standing';
-
 export async function openWorkspace(
   device: Device,
   claims: Claims,

@@ -1,11 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
-import { refusalText } from '@i18n/translate';
 import { answer, sortOrder, type Query } from '@models/queries/query';
 import type { Collection, Records } from '@models/records';
 import { fetchPage } from '@services/firebase/listen';
 import { recordsChanged, tableOf } from '@store/records';
 import { selectView } from '@store/view';
-import { toast } from '@ui/overlays/toast';
+import { announce } from './announce';
 import { useQuery } from './useRecords';
 import { useStored, useWorkspace } from './useWorkspace';
 
@@ -50,7 +49,7 @@ export function usePagedQuery<C extends Collection>(query: Query<C> | null) {
       last,
     );
     setFetching(false);
-    if (!page.ok) return toast(refusalText(page.refusal), { tone: 'red' });
+    if (!page.ok) return announce(page);
     store.dispatch(
       recordsChanged({
         records: page.value.map(record => ({

@@ -3,7 +3,7 @@ import { claimsHold } from '@models/access/membership';
 import { recordAt } from '@store/records';
 import { selectMember } from '@store/view';
 import { feedKey } from '@sync/feeds/feed';
-import { ownUserFeed } from '@sync/workspace';
+import { ownUserFeed } from '@sync/feeds/standing';
 import { useSession, useStored, useWorkspace } from '../core/useWorkspace';
 import { useStanding } from './useStanding';
 

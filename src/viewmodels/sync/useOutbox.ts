@@ -1,6 +1,7 @@
 import { dotted } from '@i18n/format';
 import { refusalText, t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
+import { refused } from '@models/changes/refusal';
 import { contested, workIn } from '@models/orders/heldWork';
 import { isWorker } from '@models/orders/states';
 import type { Chain } from '@store/outbox';
@@ -8,6 +9,7 @@ import { selectQueue } from '@store/view';
 import { moveHeldFiles } from '@sync/media/moveHeldFiles';
 import { confirm } from '@ui/overlays/confirm';
 import { toast } from '@ui/overlays/toast';
+import { announce } from '../core/announce';
 import {
   useMember,
   useOnline,
@@ -95,9 +97,9 @@ export function useHeldChain(chain: Chain) {
       description,
     });
     if (!sent.ok && sent.refusal.code !== 'common.idTaken')
-      return toast(refusalText(sent.refusal), { tone: 'red' });
+      return announce(sent);
     if (!(await moveHeldFiles(workspace, chain, requestId)))
-      return toast(refusalText({ code: 'common.notStored' }), { tone: 'red' });
+      return announce(refused('common.notStored'));
     await outbox.discard(ids);
     toast(t('sync.handedBack'));
   }
