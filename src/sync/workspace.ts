@@ -2,6 +2,7 @@ import type { Claims } from '@models/access/membership';
 import { newId } from '@services/device/ids';
 import { call } from '@services/firebase/call';
 import { listen } from '@services/firebase/listen';
+import { watchServerTime } from '@services/session/account';
 import { cachePrefix, openStore } from '@store/store';
 import { selectQueue } from '@store/view';
 import type { AreaSync, Device, Workspace } from './context';
@@ -10,6 +11,7 @@ import { openFeeds } from './feeds/feeds';
 import { keepStandingFeeds } from './feeds/standing';
 import { openOutbox } from './outbox/outbox';
 import { startPump } from './pump';
+import { signal } from './signal';
 
 export async function openWorkspace(
   device: Device,
@@ -26,8 +28,11 @@ export async function openWorkspace(
     saveCache: () => cache.flush(),
   });
 
-  const feeds = openFeeds(store, (target, listener) =>
-    listen(backend, claims.companyId, target, listener),
+  const serverTime = signal(0);
+  const feeds = openFeeds(
+    store,
+    (target, listener) => listen(backend, claims.companyId, target, listener),
+    serverTime.get,
   );
 
   const sender = startPump(async () =>
@@ -62,6 +67,7 @@ export async function openWorkspace(
   };
   const stops = [
     store.subscribe(sendWhatIsNew),
+    watchServerTime(backend, serverTime.set),
     online.subscribe(sender.nudge),
     keepStandingFeeds(store, feeds, areas),
     ...areas.map(area => area.start?.(workspace)),

@@ -37,6 +37,16 @@ export const refreshToken = ({ auth }: Backend) =>
 
 export const leaveAccount = ({ auth }: Backend) => signOut(auth);
 
+/** When each token was issued: a time that the server has reached, whatever the device's clock says. */
+export const watchServerTime = (
+  { auth }: Backend,
+  onTime: (at: number) => void,
+) =>
+  onIdTokenChanged(auth, async user => {
+    const token = await user?.getIdTokenResult().catch(() => undefined);
+    if (token) onTime(Number(token.claims.iat) * 1000);
+  });
+
 export const watchAccount = (
   { auth }: Backend,
   onChange: (account: Account | null) => void,

@@ -5,6 +5,8 @@ import { openStore } from '@store/store';
 import { memoryStorage } from '../../../test/kit/memoryDevice';
 import { openFeeds } from './feeds';
 
+const SERVER_TIME = 3_600_000;
+
 let store, feeds, listeners;
 beforeEach(async () => {
   ({ store } = await openStore(
@@ -12,11 +14,15 @@ beforeEach(async () => {
     memoryStorage(),
   ));
   listeners = [];
-  feeds = openFeeds(store, (target, listener) => {
-    const attached = { target, ...listener, live: true };
-    listeners.push(attached);
-    return () => (attached.live = false);
-  });
+  feeds = openFeeds(
+    store,
+    (target, listener) => {
+      const attached = { target, ...listener, live: true };
+      listeners.push(attached);
+      return () => (attached.live = false);
+    },
+    () => SERVER_TIME,
+  );
 });
 afterEach(() => feeds.close());
 
@@ -93,6 +99,26 @@ test('a catalogue is read page by page, and carries on from its cursor', async (
   expect(Object.keys(cached('assets'))).toHaveLength(CATALOGUE_PAGE + 1);
   expect(listeners[2].target.after).toEqual({ syncedAt: 7, id: 'b' });
 });
+
+test.each([1, CATALOGUE_PAGE])(
+  'a write that commits after %d later ones is still ahead of the cursor',
+  async length => {
+    const late = SERVER_TIME * 1000;
+    const page = Array.from({ length }, (_, index) => ({
+      id: `a${index}`,
+      syncedAt: late + 5e6,
+    }));
+    const release = feeds.keep({ catalogue: 'assets' });
+    listeners[0].answer(page, page);
+    // The next page's listener starts past the late write, so what it hears proves nothing.
+    listeners[1]?.answer([{ id: 'b', syncedAt: 2 * late }], []);
+    await delivered();
+    release();
+
+    feeds.keep({ catalogue: 'assets' });
+    expect(listeners.at(-1).target.after.syncedAt).toBeLessThan(late);
+  },
+);
 
 test('users of a feed share one listener, and closing detaches them all', () => {
   const release = feeds.keep({ query: orderQueries.open() });

@@ -1,4 +1,4 @@
-import { CATALOGUE_PAGE } from '@models/queries/catalogues';
+import { CATALOGUE_PAGE, settledCursor } from '@models/queries/catalogues';
 import type { Cursor } from '@models/queries/query';
 import type { AnyRecord, Filed } from '@models/records';
 import type { Listener, Target } from '@services/firebase/listen';
@@ -36,6 +36,7 @@ function cursorAfter(records: AnyRecord[]) {
 export function openFeeds(
   store: AppStore,
   listen: (target: Target, listener: Listener) => () => void,
+  serverTime = () => 0,
 ) {
   const running = new Map<string, Running>();
   let delivery = emptyDelivery();
@@ -56,10 +57,12 @@ export function openFeeds(
     store.dispatch(feedsChanged(statuses));
   }
 
-  function attach(entry: Running) {
+  /** `page` carries on a catalogue from the end of a full page, which may not have settled. */
+  function attach(entry: Running, page?: { after: Cursor; settled: boolean }) {
     const { feed } = entry;
     const collection = collectionOf(feed);
     const after =
+      page?.after ??
       delivery.cursors[collection] ??
       store.getState().records[collection]?.cursor ??
       null;
@@ -71,8 +74,14 @@ export function openFeeds(
           delivery.records.push({ collection, record });
         delivery.answers.set(feed, all);
         const cursor = 'catalogue' in feed && cursorAfter(all);
-        if (cursor) delivery.cursors[collection] = cursor;
-        if (cursor && all.length >= CATALOGUE_PAGE) attach(entry);
+        const safe =
+          cursor &&
+          page?.settled !== false &&
+          settledCursor(cursor, serverTime());
+        if (safe && safe.syncedAt >= (after?.syncedAt ?? 0))
+          delivery.cursors[collection] = safe;
+        if (cursor && all.length >= CATALOGUE_PAGE)
+          attach(entry, { after: cursor, settled: safe === cursor });
         else delivery.statuses[feedKey(feed)] = 'live';
         timer ??= setTimeout(deliver, 0);
       },
