@@ -6,8 +6,8 @@ import type { CompanyData } from '../companyData';
 import type { Entries, Shelf, Summary } from './entries';
 
 const REPAIRS_KEPT = 5000;
-/** Writes this recent are read again, in case one with the same commit time was still on its way. */
-const SETTLING_MS = 1000;
+/** Writes this recent are read again, in case one stamped earlier was still on its way. */
+const SETTLING_MS = 10_000;
 
 type EntryOn<S extends Shelf> =
   Entries[S] extends Map<string, infer Entry> ? Entry : never;
