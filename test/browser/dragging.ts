@@ -52,10 +52,26 @@ export async function pressAt(page: Page, start, by: 'mouse' | 'touch') {
 
 export const carried = (page: Page) => page.getByTestId('carried');
 
+/** A finger put down while the board is still gliding only stops it, and a sliding tray moves the card away. */
+async function atRest(page: Page, card: Locator) {
+  const positions = async () => [
+    await card.boundingBox(),
+    await page.evaluate(
+      `[...document.querySelectorAll('div')].reduce((sum, box) => sum + box.scrollTop, 0)`,
+    ),
+  ];
+  await expect(async () => {
+    const before = await positions();
+    await page.waitForTimeout(500);
+    expect(await positions()).toEqual(before);
+  }).toPass();
+}
+
 /** Lifts a card of the schedule: a mouse by pulling it a little, a finger by holding it. */
 export async function pickUp(page: Page, card: Locator, by: 'mouse' | 'touch') {
   await expect(carried(page)).toBeHidden();
   await card.click({ trial: true });
+  await atRest(page, card);
   const start = await centreOf(card);
   const hand = await pressAt(page, start, by);
   if (by === 'mouse') await hand.to({ x: start.x + 8, y: start.y });
