@@ -44,7 +44,8 @@ function HeldCard({ chain }: { chain: HeldChain }) {
         const { title, detail } = wordsOf(entry);
         return (
           <Well key={entry.id}>
-            <Text kind="strong">{dotted(title, format.stamp(entry.at))}</Text>
+            <Text kind="overline">{format.stamp(entry.at)}</Text>
+            <Text kind="strong">{title}</Text>
             {detail ? (
               <Text kind="note" selectable>
                 {detail}
