@@ -64,7 +64,8 @@ main(async words => {
     }),
     startMediaServer(ports.media, MEDIA),
   ]);
-  if (fresh && !empty) await buildSamplePlant(logins, 'riverside');
+  if (fresh && !empty)
+    await buildSamplePlant(logins, { companyId: 'riverside' });
 
   const save = () =>
     askEmulator(`${addresses().hub}/_admin/export`, 'POST', {

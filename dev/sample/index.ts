@@ -4,6 +4,7 @@ import type { Transact } from '@server/data/decideOn';
 import { HOUR } from '@models/core/time';
 import { withAccount } from '../../test/kit/accounts';
 import { memoryDatabase } from '../../test/kit/memoryDatabase';
+import type { PlantOptions } from '../../test/kit/plant';
 import { upload } from '../../test/kit/upload';
 import { addAssets } from './assets';
 import { addAssistant } from './assistant';
@@ -19,10 +20,13 @@ import { addSupport } from './support';
 const LIVE_HOURS = 3;
 
 /** Builds Riverside Dairy through the real commands, dated from today, and gives its company id. */
-export async function buildSamplePlant(logins: Login[], companyId?: string) {
+export async function buildSamplePlant(
+  logins: Login[],
+  options?: PlantOptions,
+) {
   const memory = memoryDatabase();
   let transact: Transact = memory.transact;
-  const story = await beginStory(work => transact(work), logins, companyId);
+  const story = await beginStory(work => transact(work), logins, options);
   for (const add of [
     addAssets,
     addStock,

@@ -2,7 +2,7 @@ import type { DefaultProfileKey } from '@models/access/defaultProfiles';
 import { addDays, dayOf, HOUR, instantAt, MINUTE } from '@models/core/time';
 import { fold } from '@models/core/words';
 import type { Transact } from '@server/data/decideOn';
-import { foundPlant } from '../../test/kit/plant';
+import { foundPlant, type PlantOptions } from '../../test/kit/plant';
 
 export interface Login {
   profile: string;
@@ -14,10 +14,10 @@ export interface Login {
 export async function beginStory(
   transact: Transact,
   logins: Login[],
-  companyId?: string,
+  options?: PlantOptions,
 ) {
   const plant = await foundPlant(transact, {
-    companyId,
+    ...options,
     name: 'Riverside Dairy',
     adminName: 'Grace Adeyemi',
   });

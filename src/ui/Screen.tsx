@@ -6,13 +6,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  Button,
-  ButtonRow,
-  offered,
-  type Action,
-  type Offered,
-} from './Button';
+import { Button, ButtonRow, offered, type Offered } from './Button';
+import { footActions, type Foot } from './foot';
 import { FormScroll } from './FormScroll';
 import { BannerHeight, useFrame, useGutter } from './frame';
 import { Header, type Tool } from './Header';
@@ -21,7 +16,7 @@ import { Note } from './Note';
 import { Loaded, type Load } from './states';
 import { palette, size, space } from './tokens';
 
-interface Props {
+interface Props extends Foot {
   title: string;
   /** In place of the title. */
   heading?: ReactNode;
@@ -31,11 +26,7 @@ interface Props {
   header?: ReactNode;
   /** Stays put above a list: search and filters. */
   controls?: ReactNode;
-  /** The bar at the foot; the last action is the main one. */
-  actions?: Offered<Action>;
-  /** Why the form was refused, shown in that bar. */
-  problem?: string | null;
-  /** Goes in that bar, above any actions. */
+  /** Goes in the bar at the foot, above any actions. */
   foot?: ReactNode;
   load?: Load;
   /** Turn off for a List, or anything else that scrolls by itself. */
@@ -72,7 +63,7 @@ export function Screen({
   // Beside its list a detail has no title bar, so its tools join the bar at the foot.
   const toolsAtFoot = place === 'beside' && Boolean(header);
   const tools = offered(props.tools);
-  const actions = offered(props.actions);
+  const actions = footActions(props);
   const hasButtons = actions.length > 0 || (toolsAtFoot && tools.length > 0);
   const hasBar = hasButtons || Boolean(foot);
   const waiting =
@@ -123,7 +114,7 @@ export function Screen({
           style={[styles.bar, { paddingBottom: Math.max(bottom, space.md) }]}
         >
           <Column style={column}>
-            <Note text={props.problem} />
+            <Note text={props.form?.problem} />
             {foot}
             {hasButtons && (
               <Row>

@@ -23,6 +23,8 @@ export interface PlantOptions {
   name?: string;
   adminName?: string;
   timeZone?: string;
+  /** Rewrites what people type. */
+  reword?<Input>(input: Input): Input;
 }
 
 /** A new company, driven through the server's own command code with a clock that can be set. */
@@ -35,6 +37,7 @@ export async function foundPlant(
     name = 'Northfield Works',
     adminName = 'Ada Moss',
     timeZone = ZONE,
+    reword = input => input,
   } = options;
   let clock: number | null = null;
   const now = () => clock ?? Date.now();
@@ -68,7 +71,7 @@ export async function foundPlant(
         {
           id: newId(),
           name: command,
-          input,
+          input: reword(input),
           at: now(),
           version,
           after: null,
@@ -119,7 +122,7 @@ export async function foundPlant(
   const founder = await decide(draft =>
     foundCompany(draft, {
       ...founding,
-      companyName: name,
+      companyName: reword({ name }).name,
       name: adminName,
       timeZone,
       currency: 'USD',
@@ -147,7 +150,7 @@ export async function foundPlant(
         id: id(fullName),
         companyId,
         profileId: defaultProfileId(companyId, profile),
-        name: fullName,
+        ...reword({ name: fullName }),
         email: emailOf(fullName),
         departmentIds: [],
         active: true,

@@ -1,4 +1,4 @@
-// Makes the two companies that the screens are pictured in: the sample plant, and one with nothing in it.
+// Makes the companies that the screens are pictured in: the sample plant, its wordy twin, and one with nothing in it.
 import { buildSamplePlant } from '../../dev/sample';
 import { defaultProfiles } from '@models/access/defaultProfiles';
 import { transact } from '@server/data/database';
@@ -6,15 +6,25 @@ import { newId } from '@services/device/ids';
 import { main, outPath, writeJson } from '../../scripts/shell';
 import { withAccount } from '../kit/accounts';
 import { foundPlant } from '../kit/plant';
+import { wordy } from './wordy';
 
-main(async () => {
-  const domain = `${newId().slice(0, 6).toLowerCase()}.example.com`;
+const newDomain = () => `${newId().slice(0, 6).toLowerCase()}.example.com`;
+
+async function samplePlant(reword?) {
+  const domain = newDomain();
   const logins = defaultProfiles.map(({ key }) => ({
     profile: key,
     email: `${key}@${domain}`,
     password: newId(),
   }));
-  const sampleId = await buildSamplePlant(logins);
+  return {
+    companyId: await buildSamplePlant(logins, { reword }),
+    logins: Object.fromEntries(logins.map(login => [login.profile, login])),
+  };
+}
+
+main(async () => {
+  const domain = newDomain();
 
   const empty = await foundPlant(transact, { name: 'Harbor Clinic' });
   const newcomers = await Promise.all(
@@ -30,10 +40,10 @@ main(async () => {
   );
 
   writeJson(outPath('screens-companies.json'), {
-    full: {
-      companyId: sampleId,
-      logins: Object.fromEntries(logins.map(login => [login.profile, login])),
-    },
+    full: await samplePlant(),
+    wordy: process.env.SIZES?.includes('long')
+      ? await samplePlant(wordy)
+      : null,
     empty: {
       companyId: empty.companyId,
       logins: Object.fromEntries(newcomers),

@@ -4,6 +4,7 @@ import { expect, test } from '@playwright/test';
 import { outPath } from '../../scripts/shell';
 import { newDevice, signIn } from '../browser/visit';
 
+/** A size that ends in `-long` shows the company whose text is as long as it may be. */
 const SIZES = (process.env.SIZES ?? 'phone,desk').split(',');
 const SETTLE_MS = 700;
 
@@ -31,11 +32,13 @@ async function deviceFor(browser, login, size) {
  */
 export function shots(list) {
   for (const { name, as, path, empty, act } of list) {
-    for (const size of SIZES) {
-      test(`${name} ${size}`, async ({ browser }) => {
+    for (const variant of SIZES) {
+      const [size, long] = variant.split('-');
+      if (long && (empty || !as)) continue;
+      test(`${name} ${variant}`, async ({ browser }) => {
         const company = JSON.parse(
           readFileSync(outPath('screens-companies.json'), 'utf8'),
-        )[empty ? 'empty' : 'full'];
+        )[empty ? 'empty' : long ? 'wordy' : 'full'];
         const page = as
           ? await deviceFor(browser, company.logins[as], size)
           : await newDevice(browser, size, faults);
@@ -53,7 +56,7 @@ export function shots(list) {
           await page.evaluate('document.fonts.ready');
           await page.waitForTimeout(SETTLE_MS);
           await page.screenshot({
-            path: outPath('screens', `${name}-${size}.png`),
+            path: outPath('screens', `${name}-${variant}.png`),
           });
 
           const { violations } = process.env.SKIP_AXE

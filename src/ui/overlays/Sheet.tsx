@@ -1,13 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { t } from '@i18n/translate';
-import {
-  ButtonRow,
-  IconButton,
-  offered,
-  type Action,
-  type Offered,
-} from '../Button';
+import { ButtonRow, IconButton, offered } from '../Button';
+import { footActions, type Foot } from '../foot';
 import { Column, Row } from '../layout';
 import { ListRow } from '../ListRow';
 import { Note } from '../Note';
@@ -16,16 +11,13 @@ import { space } from '../tokens';
 import { confirmDiscard } from './confirm';
 import { SheetFrame } from './SheetFrame';
 
-interface Props {
+interface Props extends Foot {
   title: string;
   subtitle?: string;
   /** Under the title, and not scrolled away: a search box. */
   controls?: ReactNode;
-  actions?: Offered<Action>;
-  /** Its refusals show above the buttons, and closing asks first while it holds typed text. */
-  form?: { problem: string | null; dirty: boolean; submit(): unknown };
-  /** The main button, which submits the form. */
-  submit?: Omit<Action, 'onPress'>;
+  /** Closing asks first while it holds typed text. */
+  form?: Foot['form'] & { dirty: boolean };
   onClose(): void;
   children?: ReactNode;
 }
@@ -35,17 +27,12 @@ export function Sheet({
   title,
   subtitle,
   controls,
-  form,
-  submit,
   onClose,
   children,
-  ...props
+  ...foot
 }: Props) {
-  const { problem, dirty } = form ?? {};
-  const actions = offered([
-    ...(props.actions ?? []),
-    form && submit && { ...submit, onPress: form.submit },
-  ]);
+  const { problem, dirty } = foot.form ?? {};
+  const actions = footActions(foot);
   async function close() {
     if (!dirty || (await confirmDiscard())) onClose();
   }

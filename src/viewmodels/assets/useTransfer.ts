@@ -134,17 +134,17 @@ export function useTransfer(params: Routes['Transfer']) {
   }
 
   return {
-    form,
+    form:
+      form.refusal?.code === 'assets.movedMeanwhile'
+        ? { ...form, problem: `${form.problem} ${t('assets.moving.again')}` }
+        : form,
     load,
     mode,
     batch,
     add,
     departments,
     locations: useLocationChoices(),
-    problem:
-      form.refusal?.code === 'assets.movedMeanwhile'
-        ? `${form.problem} ${t('assets.moving.again')}`
-        : form.problem,
+
     switchMode: {
       label: t(`assets.moving.${mode}.other`),
       onPress() {

@@ -40,7 +40,13 @@ export function useOrderEditor(order: ServiceOrder) {
   const { value, error: stepsError, onChange: setSteps } = form.field('steps');
   const steps = value ?? [];
   return {
-    form,
+    form: {
+      ...form,
+      submit() {
+        setSteps(steps.filter(step => step.text.trim()));
+        return form.submit();
+      },
+    },
     stepsError,
     addStep: () => setSteps([...steps, { id: newId(), text: '' }]),
     steps: steps.map((step, index) => {
@@ -60,9 +66,5 @@ export function useOrderEditor(order: ServiceOrder) {
         remove: () => setSteps(others),
       };
     }),
-    save() {
-      setSteps(steps.filter(step => step.text.trim()));
-      return form.submit();
-    },
   };
 }

@@ -7,7 +7,7 @@ interface Props {
   title: string;
   form: { problem: string | null; submit(): unknown };
   /** In place of a plain Save. */
-  submit?: Partial<Action>;
+  submit?: Partial<Omit<Action, 'onPress'>>;
   /** Beside it. */
   other?: Action | false;
   children: ReactNode;
@@ -20,16 +20,9 @@ export function AdminForm({ title, form, submit, other, children }: Props) {
     <Screen
       title={title}
       width="form"
-      problem={form.problem}
-      actions={[
-        other,
-        {
-          label: t('common.save'),
-          icon: 'confirm',
-          onPress: form.submit,
-          ...submit,
-        },
-      ]}
+      actions={[other]}
+      form={form}
+      submit={{ label: t('common.save'), icon: 'confirm', ...submit }}
     >
       {!online && (
         <Note tone="amber" icon="offline" text={t('admin.needsConnection')} />

@@ -68,7 +68,7 @@ function ProfileEditor({ profile }: { profile?: Profile }) {
     );
   }
   return (
-    <AdminForm title={title} form={form} submit={{ onPress: editor.save }}>
+    <AdminForm title={title} form={{ ...form, submit: editor.save }}>
       <FormCard
         icon="profile"
         title={t('admin.profiles.one')}

@@ -57,10 +57,8 @@ function AssetForm({ form, asset, children }: FormProps) {
       title={t(asset ? 'assets.form.edit' : 'assets.form.create')}
       width="form"
       header={asset && <ContextChip icon="asset" label={taggedName(asset)} />}
-      problem={form.problem}
-      actions={[
-        { label: t('assets.form.save'), icon: 'confirm', onPress: form.submit },
-      ]}
+      form={form}
+      submit={{ label: t('assets.form.save'), icon: 'confirm' }}
     >
       <FormCard
         icon="asset"

@@ -126,15 +126,12 @@ export function TransferScreen(params: Routes['Transfer']) {
           label={dotted(tally, count > 0 && t('assets.moving.scanMore'))}
         />
       }
-      problem={transfer.problem}
-      actions={[
-        {
-          icon: 'confirm',
-          label: t(`assets.moving.${mode}.submit`, { count }),
-          disabled: count === 0,
-          onPress: form.submit,
-        },
-      ]}
+      form={form}
+      submit={{
+        icon: 'confirm',
+        label: t(`assets.moving.${mode}.submit`, { count }),
+        disabled: count === 0,
+      }}
     >
       <PickedAssets picked={picked} add={transfer.add} onScan={scan} />
       <FormCard

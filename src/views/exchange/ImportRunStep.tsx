@@ -4,6 +4,7 @@ import {
   Card,
   Column,
   IconPlate,
+  Note,
   Row,
   Screen,
   Text,
@@ -92,7 +93,7 @@ export function ImportRunStep({
           onPress: onChoose,
         },
       ]}
-      problem={run.problem}
+      foot={run.problem && <Note text={run.problem} />}
       actions={actions[state]}
     >
       <Card>

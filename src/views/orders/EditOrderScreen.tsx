@@ -23,14 +23,14 @@ function OrderEditor({
   order: ServiceOrder;
   context: string;
 }) {
-  const { form, steps, stepsError, addStep, save } = useOrderEditor(order);
+  const { form, steps, stepsError, addStep } = useOrderEditor(order);
   return (
     <Screen
       title={t('orders.actions.edit')}
       width="form"
       header={<ContextChip icon="order" label={context} />}
-      problem={form.problem}
-      actions={[{ label: t('common.save'), icon: 'confirm', onPress: save }]}
+      form={form}
+      submit={{ label: t('common.save'), icon: 'confirm' }}
     >
       <FormCard
         icon="edit"

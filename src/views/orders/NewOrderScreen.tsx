@@ -12,14 +12,8 @@ export function NewOrderScreen({ assetId }: { assetId?: string }) {
     <Screen
       title={t('orders.actions.create')}
       width="form"
-      problem={form.problem}
-      actions={[
-        {
-          label: t('orders.create.action'),
-          icon: 'confirm',
-          onPress: form.submit,
-        },
-      ]}
+      form={form}
+      submit={{ label: t('orders.create.action'), icon: 'confirm' }}
     >
       <FormCard icon="order" title={t('requests.form.card')}>
         <ReportFields form={form} />

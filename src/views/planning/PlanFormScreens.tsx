@@ -49,8 +49,8 @@ function PlanForm({ title, action, header, form, children }: Props) {
       title={title}
       header={header}
       width="form"
-      problem={form.problem}
-      actions={[{ label: action, icon: 'confirm', onPress: form.submit }]}
+      form={form}
+      submit={{ label: action, icon: 'confirm' }}
     >
       <FormCard
         icon="tool"

@@ -23,14 +23,8 @@ export function NewRequestScreen(link: Routes['NewRequest']) {
           <ContextChip icon="followUp" label={t('orders.actions.followUp')} />
         )
       }
-      problem={form.problem}
-      actions={[
-        {
-          label: t('requests.actions.send'),
-          icon: 'send',
-          onPress: form.submit,
-        },
-      ]}
+      form={form}
+      submit={{ label: t('requests.actions.send'), icon: 'send' }}
     >
       <FormCard
         icon="request"
@@ -51,10 +45,8 @@ function RequestEditor({ request }: { request: ServiceRequest }) {
     <Screen
       title={t('requests.actions.edit')}
       width="form"
-      problem={form.problem}
-      actions={[
-        { label: t('common.save'), icon: 'confirm', onPress: form.submit },
-      ]}
+      form={form}
+      submit={{ label: t('common.save'), icon: 'confirm' }}
     >
       <FormCard icon="request" title={t('requests.form.card')}>
         <ReportFields form={form} />

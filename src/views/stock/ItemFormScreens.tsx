@@ -23,14 +23,8 @@ function ItemForm({ item }: { item?: StockItem }) {
       width="form"
       load={load}
       header={item && <ContextChip icon="stock" label={item.sku} />}
-      problem={form.problem}
-      actions={[
-        {
-          label: t('stock.actions.save'),
-          icon: 'confirm',
-          onPress: form.submit,
-        },
-      ]}
+      form={form}
+      submit={{ label: t('stock.actions.save'), icon: 'confirm' }}
     >
       <FormCard
         icon="stock"

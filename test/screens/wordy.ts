@@ -1,0 +1,27 @@
+import { cloneDeepWith } from 'es-toolkit';
+import { limits } from '@models/core/fields';
+
+const WORDS =
+  ' of the Hochdruckreinigungsanlagenwartungsabteilung at the far end of the second floor, beside the old loading bay';
+
+const lengths = {
+  name: limits.name,
+  title: limits.title,
+  text: limits.title,
+  category: limits.name,
+  manufacturer: limits.name,
+  serial: limits.name,
+  cause: limits.title,
+  description: 600,
+  reason: 600,
+  note: 600,
+  notes: 600,
+};
+
+/** The same input with its names and titles as long as they may be, and a word too long for a line. */
+export const wordy = input =>
+  cloneDeepWith(input, (value, key) =>
+    typeof value === 'string' && value && key in lengths
+      ? value.padEnd(lengths[key], WORDS).trim()
+      : undefined,
+  );
