@@ -18,10 +18,15 @@ const lengths = {
   notes: 600,
 };
 
+function stretched(text, length) {
+  const [, words, fileEnding] = /^(.*?)(\.\w{3,4}|)$/s.exec(text);
+  return words.padEnd(length - fileEnding.length, WORDS).trim() + fileEnding;
+}
+
 /** The same input with its names and titles as long as they may be, and a word too long for a line. */
 export const wordy = input =>
   cloneDeepWith(input, (value, key) =>
     typeof value === 'string' && value && key in lengths
-      ? value.padEnd(lengths[key], WORDS).trim()
+      ? stretched(value, lengths[key])
       : undefined,
   );
