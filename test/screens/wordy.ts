@@ -13,8 +13,8 @@ const lengths = {
   serial: limits.name,
   cause: limits.title,
   description: 600,
-  reason: 600,
-  note: 600,
+  reason: limits.title,
+  note: limits.title,
   notes: 600,
 };
 
