@@ -32,6 +32,7 @@ export const loadChange = (before: number, added: number, format: Format) => ({
 export const planLogWords = (entry: PlanLogEntry) => ({
   title: t(`planning.log.${entry.kind}`, {
     count: 'count' in entry ? entry.count : undefined,
+    context: 'assetRetired' in entry ? 'retired' : undefined,
   }),
   detail:
     'from' in entry && entry.from !== entry.to

@@ -127,6 +127,7 @@ export const planningText = {
     edited: 'Edited',
     turnedOn: 'Turned on',
     turnedOff: 'Turned off',
+    turnedOff_retired: 'Turned off: its asset was retired',
     skipped: 'Skipped {{count}} missed orders',
     skipped_one: 'Skipped 1 missed order',
     due: 'Next due: {{from}} → {{to}}',

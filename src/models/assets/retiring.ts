@@ -1,6 +1,7 @@
 import type { Scene } from '../changes/command';
 import { refuse } from '../changes/refusal';
 import { requiredText } from '../core/fields';
+import { retirePlans } from '../planning/planLog';
 import { assetCommand, onAsset, whileInService } from './assetCommand';
 import { appendEntry } from './log';
 import type { Asset } from './records';
@@ -37,8 +38,7 @@ export const retiringCommands = {
     decide(asset, { reason }, scene) {
       const obstacle = retiringObstacle(asset);
       if (obstacle) refuse(obstacle);
-      for (const id of asset.planIds)
-        scene.patch('plans', id, { active: false });
+      retirePlans(scene, asset.planIds);
       logService(scene, asset, 'retired', reason);
     },
   }),

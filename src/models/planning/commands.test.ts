@@ -1,3 +1,4 @@
+import { planLogWords } from '@i18n/planningWords';
 import { memoryDatabase } from '../../../test/kit/memoryDatabase';
 import { june, memoryPlant } from '../../../test/kit/staffedPlant';
 import { planInput, weeklyPlan } from '../../../test/kit/weeklyPlan';
@@ -83,6 +84,22 @@ test('a retired asset among many refuses them all', async () => {
   await retire();
   expect(await create({ assetIds })).toBe('planning.assetRetired');
   expect(plant.all('plans')).toEqual([]);
+});
+
+test('retiring an asset adds a line to the history of each plan that it turns off', async () => {
+  const on = await weeklyPlan(plant, 'on');
+  const off = await weeklyPlan(plant, 'off');
+  await plant.planner2.does('plan.switch', { planId: off, active: false });
+  await retire();
+
+  const historyOf = async id =>
+    (await plant.read('plans', id)).log
+      .slice(1)
+      .map(entry => [planLogWords(entry).title, entry.userId]);
+  expect(await historyOf(on)).toEqual([
+    ['Turned off: its asset was retired', plant.planner.id],
+  ]);
+  expect(await historyOf(off)).toEqual([['Turned off', plant.planner2.id]]);
 });
 
 test('retiring an asset turns its plans off, and they cannot be turned on', async () => {

@@ -14,7 +14,7 @@ import {
 import { dayOf, type Day } from '../core/time';
 import { estimateField, stepTextField } from '../orders/editing';
 import { priorities } from '../orders/terms';
-import type { PlanHappening, PreventivePlan } from './records';
+import { savePlan } from './planLog';
 import { daysBetween, dueAfterSkip, missedBy } from './recurrence';
 
 export const planLimits = {
@@ -22,7 +22,6 @@ export const planLimits = {
   perAsset: 100,
   /** Ten years: the longest interval, and the furthest that a due date may be from today. */
   days: 3653,
-  logEntries: 500,
 } as const;
 
 export const intervalField = z.number().int().min(1).max(planLimits.days);
@@ -65,15 +64,6 @@ const checkedDue = (scene: Scene, due: Day) =>
 function requireInService({ lifecycle, tag }: Asset) {
   if (lifecycle === 'retired')
     refuse('planning.assetRetired', { field: 'assetIds', values: { tag } });
-}
-
-function savePlan(scene: Scene, plan: PreventivePlan, what: PlanHappening) {
-  const { at, actor } = scene;
-  const entry = { ...what, at, userId: actor.id, userName: actor.name };
-  scene.save('plans', {
-    ...plan,
-    log: [...plan.log, entry].slice(-planLimits.logEntries),
-  });
 }
 
 export const planningCommands = {

@@ -3,7 +3,8 @@ import type { Day } from '../core/time';
 import type { Priority } from '../orders/terms';
 
 export type PlanHappening =
-  | { kind: 'created' | 'turnedOn' | 'turnedOff' }
+  | { kind: 'created' | 'turnedOn' }
+  | { kind: 'turnedOff'; assetRetired?: true }
   /** `from` and `to` are the next due date before and after. */
   | { kind: 'edited'; from: Day; to: Day }
   | { kind: 'skipped'; from: Day; to: Day; count: number };

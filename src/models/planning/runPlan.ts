@@ -4,6 +4,7 @@ import { addDays, dayOf, endOfDay, type Day } from '../core/time';
 import { openOrder } from '../orders/opening';
 import { siteFor } from '../orders/site';
 import { usualDeadline } from '../orders/states';
+import { retirePlans } from './planLog';
 import type { PreventivePlan } from './records';
 
 export const awaitsRun = (plan: PreventivePlan, today: Day) =>
@@ -17,16 +18,6 @@ export function runPlan(draft: Draft, planId: string, now: number) {
   const today = dayOf(now, timeZone);
   if (!awaitsRun(plan, today)) return 'idle';
 
-  if (draft.get('assets', plan.assetId).lifecycle === 'retired') {
-    draft.save('plans', { ...plan, active: false });
-    return 'idle';
-  }
-  const served = { ...plan, servedOn: today };
-  if (plan.lastOrderId && draft.find('orders', plan.lastOrderId)?.open) {
-    draft.save('plans', served);
-    return 'blocked';
-  }
-
   const id = `${plan.id}_${today}`;
   // The plan signs its own order, so its owner is told like anyone else.
   const actor = {
@@ -35,9 +26,21 @@ export function runPlan(draft: Draft, planId: string, now: number) {
     name: plan.title,
     permissions: [],
   };
+  const scene = sceneOf(draft, { actor, company, changeId: id, at: now, now });
+
+  if (draft.get('assets', plan.assetId).lifecycle === 'retired') {
+    retirePlans(scene, [planId]);
+    return 'idle';
+  }
+  const served = { ...plan, servedOn: today };
+  if (plan.lastOrderId && draft.find('orders', plan.lastOrderId)?.open) {
+    draft.save('plans', served);
+    return 'blocked';
+  }
+
   const dueOn = dayOf(usualDeadline(plan.priority, now), timeZone);
   openOrder(
-    sceneOf(draft, { actor, company, changeId: id, at: now, now }),
+    scene,
     {
       ...siteFor(draft, { assetId: plan.assetId, locationId: null }),
       id,
