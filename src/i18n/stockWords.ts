@@ -1,5 +1,5 @@
 import type { PartRequest, StockItem, StockMove } from '@models/stock/records';
-import { dotted, type Format } from './format';
+import { capitalised, dotted, type Format } from './format';
 import { t } from './translate';
 
 /** "2.5", from thousandths. */
@@ -17,14 +17,33 @@ export const onHandText = ({ onHand, unit }: StockItem, format: Format) =>
     ? t('stock.onHand', { quantity: quantityText(onHand, unit, format) })
     : t('stock.noneOnHand');
 
+/** Why an entry that arrived out of order changed the balance as it did. */
+function lateText(move: StockMove, format: Format) {
+  const { kind, qty, balance, counted = balance, laterCountAt } = move;
+  const arrived = format.stamp(move.recordedAt);
+  if (laterCountAt) {
+    const cause = kind === 'count' ? 'replaced' : qty > 0 ? 'missing' : 'found';
+    return t(`stock.ledger.late.${cause}`, {
+      arrived,
+      counted: format.stamp(laterCountAt),
+    });
+  }
+  const quantity = signedQuantity(balance - counted, format);
+  return (
+    counted !== balance && t('stock.ledger.late.moved', { arrived, quantity })
+  );
+}
+
 export function moveWords(move: StockMove, format: Format) {
   const opening = move.kind === 'count' && move.seq === 1;
   return {
     title: t(`stock.ledger.kinds.${opening ? 'opening' : move.kind}`, {
       number: move.orderNumber,
       cost: format.money(move.unitCost),
+      quantity: bareQuantity(move.counted ?? move.balance, format),
     }),
-    detail: dotted(format.dateTime(move.at), move.userName, move.note),
+    byline: dotted(capitalised(format.dateTime(move.at)), move.userName),
+    remark: dotted(move.note, lateText(move, format)),
   };
 }
 

@@ -135,6 +135,27 @@ test('a part requested offline survives a restart and reaches the store', async 
     .toMatchObject([{ orderId, qty: 2000, status: 'requested' }]);
 });
 
+test('a part issued offline before a count is charged, and the ledger says why stock stays as counted', async ({
+  plant,
+  open,
+}) => {
+  const store = await stockroom(plant);
+  await store.request(await plant.order(), 2);
+  const page = await open(plant.storekeeper, {
+    path: `/stock/${store.itemId}`,
+  });
+  await button(page, 'Issue').click();
+  await page.context().setOffline(true);
+  await button(dialog(page), 'Issue').click();
+  await expect(text(page, /1 change will be sent/)).toBeVisible();
+  await store.count(1);
+
+  await page.context().setOffline(false);
+  await expect(text(page, /showed these as missing/)).toBeVisible();
+  expect(await store.item()).toMatchObject({ onHand: 1000 });
+  expect(await plant.all('consumptions')).toMatchObject([{ cost: 2000 }]);
+});
+
 test('a return goes back on the shelf and comes off the consumption chart', async ({
   plant,
   open,

@@ -33,10 +33,7 @@ test('a second count made offline does not undo what someone else issued after i
   await store.issue(request, 2);
 
   await device.sync();
-  const [[mistyped, corrected]] = device.queue().held;
-  await device.outbox.discard([mistyped.id]);
-  await device.outbox.retry(corrected.id);
-  await device.sync();
+  expect(device.queue().held).toEqual([]);
   expect(await store.item()).toMatchObject({ onHand: 1000 });
 });
 

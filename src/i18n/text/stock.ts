@@ -126,9 +126,20 @@ export const stockText = {
     balance: 'Balance {{quantity}}',
     empty:
       'Nothing has moved yet. Receive or count this item to start its ledger.',
+    late: {
+      moved:
+        'Stock had moved by {{quantity}} when this count arrived ({{arrived}}).',
+      replaced:
+        'This arrived ({{arrived}}) after a newer count ({{counted}}), which stands.',
+      missing:
+        'The count ({{counted}}) showed these as missing. Their issue arrived later ({{arrived}}).',
+      found:
+        'The count ({{counted}}) had already found these. Their entry arrived later ({{arrived}}).',
+    },
     kinds: {
       opening: 'Opening count',
-      count: 'Counted',
+      count: 'Counted {{quantity}}',
+      correction: 'Count corrected',
       receipt: 'Received at {{cost}}',
       issue: 'Issued to #{{number}}',
       return: 'Returned from #{{number}}',

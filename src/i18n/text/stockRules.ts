@@ -45,9 +45,9 @@ export const stockRuleText = {
     stillOnHand: 'Some is still on hand. Count it to 0 before archiving it.',
     overLimit: 'This makes the item’s quantity or value too large to keep.',
     movedSinceCount:
-      'This item’s stock changed after it was counted. Discard this count and count again.',
-    countedSinceReceipt:
-      'This item was counted after this receipt, so the count should include it. Discard this receipt, and check the item’s quantity and cost.',
+      'More has been issued since this count than it found. Retry once every receipt is in, or discard it and count again.',
+    countTooOld:
+      'This item has moved too often since this count. Discard it and count again.',
     tooManyRequests: 'An order can have {{limit}} part requests at most.',
     notAuthor: 'Only the person who asked for this part can withdraw it.',
     orderEnded: 'Its order is closed or cancelled, so its parts are final.',

@@ -10,7 +10,7 @@ export type StockRefusal =
   | 'stillOnHand'
   | 'overLimit'
   | 'movedSinceCount'
-  | 'countedSinceReceipt'
+  | 'countTooOld'
   | 'tooManyRequests'
   | 'notAuthor'
   | 'orderEnded'

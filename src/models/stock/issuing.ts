@@ -6,10 +6,10 @@ import { orderAudience } from '../notifications/audience';
 import { saveOrder } from '../orders/saveOrder';
 import type { PartLine } from '../orders/terms';
 import type { StockRefusal } from './codes';
-import { postMove } from './ledger';
 import { lineCost, quantityField, UNIT } from './quantities';
 import type { PartRequest } from './records';
 import { announce, byStore, onPartRequest, whileWaiting } from './requesting';
+import { countedSince, moveStock, seenSeqField } from './shelf';
 import { decidedAs, orderFreedOf, whilePart } from './waitingParts';
 
 /** What was issued and has not come back. */
@@ -32,6 +32,11 @@ function withLine(parts: PartLine[], line: PartLine, sign: 1 | -1) {
     )
     .filter(({ qty }) => qty > 0);
 }
+
+const handoverInput = onPartRequest.extend({
+  qty: quantityField,
+  seenSeq: seenSeqField,
+});
 
 /** A quantity of a request's item that is about to cross the store's counter. */
 function handover(scene: Scene, partRequestId: string, qty: number) {
@@ -58,15 +63,17 @@ export const issuingCommands = {
   'part.issue': defineCommand({
     ...byStore,
     guard: whileWaiting,
-    input: onPartRequest.extend({ qty: quantityField }),
-    decide({ partRequestId, qty }, scene) {
+    input: handoverInput,
+    decide({ partRequestId, qty, seenSeq }, scene) {
       // These checks come before the order is read, so that the store's device can make them.
       const { request, lineAt, atMost } = handover(scene, partRequestId, qty);
       atMost(request.qty, 'overRequested');
       const item = scene.get('stockItems', request.itemId);
       if (item.unit !== request.unit)
         refuse('stock.unitChanged', { values: { unit: item.unit } });
-      atMost(item.onHand, 'overOnHand');
+      // What a later count found is what this issue left.
+      if (!countedSince(scene, item, seenSeq))
+        atMost(item.onHand, 'overOnHand');
 
       const line = lineAt(lineCost(qty, item.unitCost));
       const freed = orderFreedOf(scene, request);
@@ -81,7 +88,7 @@ export const issuingCommands = {
         issuedQty: qty,
       };
       scene.save('partRequests', issued);
-      postMove(scene, item, { kind: 'issue', qty: -qty, request });
+      moveStock(scene, item, { kind: 'issue', qty: -qty, request, seenSeq });
       scene.save('consumptions', {
         ...line,
         id: request.id,
@@ -104,11 +111,8 @@ export const issuingCommands = {
   'part.return': defineCommand({
     ...byStore,
     guard: whilePart('issued'),
-    input: onPartRequest.extend({
-      qty: quantityField,
-      note: optionalText(limits.title),
-    }),
-    decide({ partRequestId, qty, note }, scene) {
+    input: handoverInput.extend({ note: optionalText(limits.title) }),
+    decide({ partRequestId, qty, note, seenSeq }, scene) {
       const { request, lineAt, atMost } = handover(scene, partRequestId, qty);
       atMost(keptQty(request), 'overIssued');
       const order = scene.get('orders', request.orderId);
@@ -123,12 +127,13 @@ export const issuingCommands = {
         ...request,
         returnedQty: request.returnedQty + qty,
       });
-      postMove(scene, scene.get('stockItems', request.itemId), {
+      moveStock(scene, scene.get('stockItems', request.itemId), {
         kind: 'return',
         qty,
         unitCost,
         note,
         request,
+        seenSeq,
       });
       saveOrder(
         scene,

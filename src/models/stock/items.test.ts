@@ -1,4 +1,4 @@
-import { june, memoryPlant } from '../../../test/kit/staffedPlant';
+import { memoryPlant } from '../../../test/kit/staffedPlant';
 import { stockroom } from '../../../test/kit/stockroom';
 import { lowStockNotice } from './lowStock';
 import { averageCost, lineCost } from './quantities';
@@ -61,37 +61,6 @@ test('a unit can change until the item is issued, and never under a waiting requ
   expect(await store.issue(request, 1)).toBe('stock.unitChanged');
   expect(await store.issue(await store.request(orderId, 1), 1)).toBe('applied');
   expect(await store.edit({ unit: 'pcs' })).toBe('stock.unitFixed');
-});
-
-test('a count that arrives late stands, unless stock moved after it was taken', async () => {
-  plant.setClock(june(1, '10:00'));
-  await store.receive(5, 1000);
-  plant.setClock(june(1, '12:00'));
-  expect(await store.count(2, { at: june(1, '09:00') })).toBe(
-    'stock.movedSinceCount',
-  );
-  expect(await store.count(7, { at: june(1, '11:00') })).toBe('applied');
-  expect(await store.item()).toMatchObject({ onHand: 7000 });
-});
-
-test('a receipt that arrives late is not added on top of a count that found its goods', async () => {
-  plant.setClock(june(1, '10:00'));
-  await store.count(8);
-  plant.setClock(june(1, '12:00'));
-  expect(await store.receive(5, 1000, { at: june(1, '09:00') })).toBe(
-    'stock.countedSinceReceipt',
-  );
-  expect(await store.receive(1, 1000, { at: june(1, '11:00') })).toBe(
-    'applied',
-  );
-  expect(await store.item()).toMatchObject({ onHand: 9000 });
-});
-
-test('a receipt just after a count is taken from a device whose clock is a little slow', async () => {
-  await store.count(8);
-  expect(await store.receive(1, 1000, { at: plant.now() - 25_000 })).toBe(
-    'applied',
-  );
 });
 
 test('only an empty item is archived, and stock that turns up restores it', async () => {

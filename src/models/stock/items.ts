@@ -10,16 +10,13 @@ import {
   optionalText,
   requiredText,
 } from '../core/fields';
-import { MINUTE } from '../core/time';
-import { postMove } from './ledger';
+import { post } from './ledger';
 import { levelField, quantityField } from './quantities';
 import type { StockItem } from './records';
+import { countStock, moveStock, seenSeqField } from './shelf';
 
 /** The kind of unique key that reserves an item's SKU. */
 export const SKU_KEY = 'sku';
-
-/** How far apart two devices may date the same moment, after the server's correction. */
-const CLOCKS_APART = MINUTE;
 
 const onItem = z.object({ itemId: idField });
 const noteField = optionalText(limits.title);
@@ -52,14 +49,14 @@ const itemEditInput = onItem.extend({
 export const countInput = onItem.extend({
   counted: levelField,
   note: noteField,
-  /** The latest ledger entry that the server had confirmed to the counter's device. */
-  seenSeq: z.number().int().min(0).default(0),
+  seenSeq: seenSeqField,
 });
 
 export const receiptInput = onItem.extend({
   qty: quantityField,
   unitCost: moneyField,
   note: noteField,
+  seenSeq: seenSeqField,
 });
 
 function claimSku(scene: Scene, { id, sku }: StockItem) {
@@ -83,13 +80,13 @@ function createItem(
     everIssued: false,
   };
   claimSku(scene, item);
-  if (onHand > 0) postMove(scene, item, { kind: 'count', qty: onHand });
+  if (onHand > 0) post(scene, item, { kind: 'count', qty: onHand });
   else scene.save('stockItems', item);
 }
 
 function editItem(input: z.output<typeof itemEditInput>, scene: Scene) {
   const item = scene.get('stockItems', input.itemId);
-  const { unitCost = item.unitCost } = input;
+
   const edited: StockItem = {
     ...item,
     sku: input.sku ?? item.sku,
@@ -97,6 +94,7 @@ function editItem(input: z.output<typeof itemEditInput>, scene: Scene) {
     unit: input.unit ?? item.unit,
     shelf: input.shelf ?? item.shelf,
     minLevel: input.minLevel ?? item.minLevel,
+    unitCost: input.unitCost ?? item.unitCost,
   };
   if (item.everIssued && edited.unit !== item.unit)
     refuse('stock.unitFixed', { field: 'unit' });
@@ -104,36 +102,10 @@ function editItem(input: z.output<typeof itemEditInput>, scene: Scene) {
     claimSku(scene, edited);
     releaseKey(scene, SKU_KEY, item.sku);
   }
-  if (unitCost !== item.unitCost)
-    postMove(scene, edited, { kind: 'revaluation', qty: 0, unitCost });
+  if (edited.unitCost !== item.unitCost)
+    post(scene, edited, { kind: 'revaluation', qty: 0 });
   else if (isEqual(edited, item)) refuse('stock.nothingChanged');
   else scene.save('stockItems', edited);
-}
-
-function countItem(
-  { itemId, counted, note, seenSeq }: z.output<typeof countInput>,
-  scene: Scene,
-) {
-  const item = scene.get('stockItems', itemId);
-  // A count that arrives late must not undo what was issued or received after it was taken.
-  if (item.moveSeq > seenSeq && item.movedAt > scene.at)
-    refuse('stock.movedSinceCount');
-  postMove(
-    scene,
-    { ...item, countedAt: scene.at },
-    { kind: 'count', qty: counted - item.onHand, note },
-  );
-}
-
-function receiveItem(
-  { itemId, ...receipt }: z.output<typeof receiptInput>,
-  scene: Scene,
-) {
-  const item = scene.get('stockItems', itemId);
-  // A count taken after the goods came in has found them already.
-  if (item.countedAt > scene.at + CLOCKS_APART)
-    refuse('stock.countedSinceReceipt');
-  postMove(scene, item, { kind: 'receipt', ...receipt });
 }
 
 const byKeeper = {
@@ -158,13 +130,18 @@ export const itemCommands = {
   'stock.count': defineCommand({
     ...byKeeper,
     input: countInput,
-    decide: countItem,
+    decide: ({ itemId, ...count }, scene) =>
+      countStock(scene, scene.get('stockItems', itemId), count),
   }),
 
   'stock.receive': defineCommand({
     ...byKeeper,
     input: receiptInput,
-    decide: receiveItem,
+    decide: ({ itemId, ...receipt }, scene) =>
+      moveStock(scene, scene.get('stockItems', itemId), {
+        ...receipt,
+        kind: 'receipt',
+      }),
   }),
 
   'stock.archive': defineCommand({

@@ -18,6 +18,8 @@ export interface StockItem extends Stored {
   movedAt: number;
   /** When it was last counted, the opening quantity aside, or 0. */
   countedAt: number;
+  /** The ledger entry of that count. */
+  countSeq?: number;
   /** Once orders have used it, its unit is fixed. */
   everIssued: boolean;
 }
@@ -26,11 +28,16 @@ export interface StockItem extends Stored {
 export interface StockMove extends Stored {
   itemId: string;
   seq: number;
-  kind: 'receipt' | 'issue' | 'return' | 'count' | 'revaluation';
+  /** A correction offsets a receipt, issue or return that a count had seen before it arrived. */
+  kind: 'receipt' | 'issue' | 'return' | 'count' | 'correction' | 'revaluation';
   /** What it added to the stock on hand; negative if it took some away. */
   qty: number;
   /** On hand after it. */
   balance: number;
+  /** What a count found. Its balance also holds what moved before it arrived. */
+  counted?: number;
+  /** When the count was taken that this entry corrects, or that replaced this count. */
+  laterCountAt?: number;
   /** What one unit of this entry was worth. */
   unitCost: number;
   partRequestId: string | null;

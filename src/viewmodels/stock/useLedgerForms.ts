@@ -4,11 +4,9 @@ import { useFormat } from '@i18n/useFormat';
 import { countInput, receiptInput } from '@models/stock/items';
 import { averageCost } from '@models/stock/quantities';
 import type { StockItem } from '@models/stock/records';
-import { recordAt } from '@store/records';
 import { useCommandForm } from '../core/useCommandForm';
-import { useEntryForm } from '../core/useEntryForm';
-import { useWorkspace } from '../core/useWorkspace';
 import { finishing } from './finishing';
+import { useSeenSeq } from './useStore';
 
 export interface ItemTask {
   item: StockItem;
@@ -18,7 +16,13 @@ export interface ItemTask {
 export function useReceipt({ item, onClose }: ItemTask) {
   const format = useFormat();
   const form = useCommandForm('stock.receive', {
-    initial: { itemId: item.id, qty: null, unitCost: item.unitCost, note: '' },
+    initial: {
+      itemId: item.id,
+      qty: null,
+      unitCost: item.unitCost,
+      note: '',
+      seenSeq: useSeenSeq(item.id),
+    },
     onDone: finishing('stock.done.received', onClose),
   });
   const { data: typed } = receiptInput.safeParse(form.values);
@@ -35,18 +39,13 @@ export function useReceipt({ item, onClose }: ItemTask) {
 
 export function useCount({ item, onClose }: ItemTask) {
   const format = useFormat();
-  const { store, outbox } = useWorkspace();
-  // Not `item.moveSeq`: this device's waiting entries raise that, and would hide as many of others'.
-  const confirmedSeq = () =>
-    recordAt(store.getState().records, {
-      collection: 'stockItems',
-      id: item.id,
-    })?.moveSeq;
-  const form = useEntryForm({
-    schema: countInput,
-    initial: { itemId: item.id, counted: null, note: '' },
-    send: count =>
-      outbox.submit('stock.count', { ...count, seenSeq: confirmedSeq() }),
+  const form = useCommandForm('stock.count', {
+    initial: {
+      itemId: item.id,
+      counted: null,
+      note: '',
+      seenSeq: useSeenSeq(item.id),
+    },
     onDone: finishing('stock.done.counted', onClose),
   });
   const { data: typed } = countInput.safeParse(form.values);

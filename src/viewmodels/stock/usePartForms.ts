@@ -10,7 +10,7 @@ import { useCommandForm } from '../core/useCommandForm';
 import { useNewId } from '../core/useNewId';
 import { useTable } from '../core/useRecords';
 import { finishing } from './finishing';
-import { useItemLists } from './useStore';
+import { useItemLists, useSeenSeq } from './useStore';
 
 interface PartTask {
   request: PartRequest;
@@ -54,13 +54,22 @@ export function useNewPartRequest(
 
 export const useIssue = ({ request, onClose }: PartTask) =>
   useCommandForm('part.issue', {
-    initial: { partRequestId: request.id, qty: request.qty },
+    initial: {
+      partRequestId: request.id,
+      qty: request.qty,
+      seenSeq: useSeenSeq(request.itemId),
+    },
     onDone: finishing('stock.done.issued', onClose),
   });
 
 export const useReturn = ({ request, onClose }: PartTask) =>
   useCommandForm('part.return', {
-    initial: { partRequestId: request.id, qty: keptQty(request), note: '' },
+    initial: {
+      partRequestId: request.id,
+      qty: keptQty(request),
+      note: '',
+      seenSeq: useSeenSeq(request.itemId),
+    },
     onDone: finishing('stock.done.returned', onClose),
   });
 

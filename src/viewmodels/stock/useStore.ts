@@ -4,9 +4,9 @@ import { holds } from '@models/access/permissions';
 import { fold } from '@models/core/words';
 import { isLow } from '@models/stock/quantities';
 import { stockQueries } from '@models/stock/queries';
-import type { ById } from '@store/records';
+import { recordAt, type ById } from '@store/records';
 import { useQuery, useTable } from '../core/useRecords';
-import { useMember } from '../core/useWorkspace';
+import { useMember, useStored } from '../core/useWorkspace';
 
 /** Puts "M8" before "M10". Comparing these is many times quicker on a phone than a collator. */
 const sortKey = (name: string) =>
@@ -23,6 +23,13 @@ const shelved = weakMapMemoize((byId: ById<'stockItems'>) => {
 
 /** The items by name, sorted once for every screen that shows them. */
 export const useItemLists = () => shelved(useTable('stockItems'));
+
+/** An item's latest confirmed ledger entry. Counting this device's waiting entries would hide as many of others'. */
+export const useSeenSeq = (id: string) =>
+  useStored(
+    ({ records }) =>
+      recordAt(records, { collection: 'stockItems', id })?.moveSeq ?? 0,
+  );
 
 /** The part requests that wait for the store, for those who may answer them. */
 export const usePartQueue = () =>
