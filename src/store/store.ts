@@ -25,22 +25,30 @@ export interface State {
 export const cachePrefix = ({ userId, companyId }: Claims) =>
   `cache:${userId}:${companyId}:`;
 
+const cacheSettings = (claims: Claims, storage: Storage) => ({
+  keyPrefix: `${cachePrefix(claims)}table:`,
+  version: FORMAT_VERSION,
+  throttle: 200,
+  // With a timeout, a slow read would be overwritten by an empty table.
+  timeout: 0,
+  // Left to itself, redux-persist encodes each table twice and keeps the text in memory.
+  serialize: false,
+  deserialize: false,
+  storage: {
+    ...storage,
+    getItem: async (key: string): Promise<unknown> =>
+      JSON.parse((await storage.getItem(key)) ?? 'null'),
+    setItem: (key: string, table: unknown) =>
+      storage.setItem(key, JSON.stringify(table)),
+  },
+});
+
 /** One user's store, with the cache read back. Only confirmed records go through redux-persist. */
 export async function openStore(claims: Claims, storage: Storage) {
+  const settings = cacheSettings(claims, storage);
   const tables = deviceCollections.map(key => [
     key,
-    // With a timeout, a slow read would be overwritten by an empty table.
-    persistReducer(
-      {
-        key,
-        keyPrefix: cachePrefix(claims),
-        storage,
-        version: FORMAT_VERSION,
-        throttle: 200,
-        timeout: 0,
-      },
-      tableReducer(key),
-    ),
+    persistReducer({ ...settings, key }, tableReducer(key)),
   ]);
   const store = configureStore<State>({
     reducer: {

@@ -4,7 +4,12 @@ import {
   initializeAuth,
   type Persistence,
 } from 'firebase/auth';
-import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import {
+  connectFirestoreEmulator,
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
+} from 'firebase/firestore';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 import type { Settings } from '@config/settings';
 
@@ -15,7 +20,12 @@ export function openBackend(
 ) {
   const app = initializeApp(firebase, name);
   const auth = initializeAuth(app, { persistence });
-  const firestore = getFirestore(app);
+  // The store is the cache, so the SDK need not keep its own copy of what no listener wants.
+  const firestore = initializeFirestore(app, {
+    localCache: memoryLocalCache({
+      garbageCollector: memoryEagerGarbageCollector(),
+    }),
+  });
   const functions = getFunctions(app, region);
   if (emulators) {
     connectAuthEmulator(auth, `http://${emulators.host}:${emulators.auth}`, {
