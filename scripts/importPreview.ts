@@ -5,6 +5,7 @@ import { parseArgs } from 'node:util';
 import { findingPlace, findingWords, usualDefaults } from '@i18n/importWords';
 import { refusalText } from '@i18n/translate';
 import type { ImportRow } from '@models/exchange/calls';
+import { encodings } from '@models/exchange/encodings';
 import { keyFields } from '@models/exchange/importFields';
 import { pathText } from '@models/exchange/placeIndex';
 import { planImport } from '@models/exchange/planImport';
@@ -13,7 +14,7 @@ import { UNIT } from '@models/stock/quantities';
 import { readSpreadsheet } from '@services/exchange/readSpreadsheet';
 
 const USAGE =
-  'Usage: npm run import:preview -- assets|stock FILE [--day-first|--month-first] [--decimal-comma|--decimal-point]';
+  'Usage: npm run import:preview -- assets|stock FILE [--day-first|--month-first] [--decimal-comma|--decimal-point] [--encoding NAME]';
 const MONEY_DIGITS = 2;
 const defaults = usualDefaults();
 const amount = (minorUnits = 0) => minorUnits / 10 ** MONEY_DIGITS;
@@ -48,20 +49,37 @@ async function preview() {
       'month-first': flag,
       'decimal-comma': flag,
       'decimal-point': flag,
+      encoding: { type: 'string' },
     },
   });
   if ((kind !== 'assets' && kind !== 'stock') || !name) throw new Error(USAGE);
+  const encoding = encodings.find(known => known === flags.encoding);
+  if (flags.encoding && !encoding)
+    throw new Error(`--encoding takes one of ${encodings.join(', ')}.`);
 
   // npm runs scripts from the project's root, wherever the user is.
   const file = path.resolve(process.env.INIT_CWD ?? '.', name);
-  const opened = await readSpreadsheet(kind, {
-    name,
-    size: (await stat(file)).size,
-    read: () => readFile(file),
-  });
+  const opened = await readSpreadsheet(
+    kind,
+    {
+      name,
+      size: (await stat(file)).size,
+      read: () => readFile(file),
+    },
+    encoding,
+  );
   if (!opened.ok) throw new Error(refusalText(opened.refusal));
 
-  const sheet = opened.value.likeliest;
+  const { likeliest: sheet, spellings } = opened.value;
+  if (spellings.length > 0 && !encoding)
+    throw new Error(
+      [
+        'This file is not UTF-8, and does not name its encoding. Add the option whose spelling is right:',
+        ...spellings.map(
+          one => `  --encoding ${one.encoding.padEnd(14)}${one.sample}`,
+        ),
+      ].join('\n'),
+    );
   for (const field of [keyFields[kind], 'name'] as const) {
     if (sheet.columns[field] === undefined)
       throw new Error(

@@ -4,7 +4,7 @@ import type { Format } from './format';
 import { t } from './translate';
 
 /** A plain date in a fixed pattern, whatever the zone of the device. */
-export const plainDay = (day: string, momentPattern: string) =>
+export const plainDay = (day: string, momentPattern = 'D MMM YYYY') =>
   moment.utc(day).format(momentPattern);
 
 export const longDay = (day: string) => plainDay(day, 'dddd D MMMM');
@@ -37,8 +37,8 @@ export const planLogWords = (entry: PlanLogEntry) => ({
   detail:
     'from' in entry && entry.from !== entry.to
       ? t('planning.log.due', {
-          from: plainDay(entry.from, 'D MMM YYYY'),
-          to: plainDay(entry.to, 'D MMM YYYY'),
+          from: plainDay(entry.from),
+          to: plainDay(entry.to),
         })
       : null,
 });

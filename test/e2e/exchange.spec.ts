@@ -1,3 +1,4 @@
+import { createSinglebyteEncoder } from '@exodus/bytes/single-byte.js';
 import { labelPapers, labelSlot } from '@models/exchange/labelPapers';
 import { transact } from '@server/data/database';
 import { downloadFrom, giveCsv } from '../browser/files';
@@ -47,7 +48,7 @@ test('an empty company imports 1,200 assets, prints their labels and scans one',
   await expect(button(phone, 'New request')).toBeVisible();
 });
 
-test('a storekeeper fixes a column, answers a question, and the export imports back as it is', async ({
+test('a storekeeper fixes a column, answers two questions, and the export imports back as it is', async ({
   plant,
   open,
 }) => {
@@ -55,12 +56,16 @@ test('a storekeeper fixes a column, answers a question, and the export imports b
   await giveCsv(
     button(page, 'Choose a file'),
     'store.csv',
-    'Our ref;Item Name;QTY\n0042;Vedação;1.250\n0043;=Bearing;4\n0044;Belt;some',
+    createSinglebyteEncoder('windows-1250')(
+      'Our ref;Item Name;QTY\n0042;Těsnění;1.250\n0043;=Bearing;4\n0044;Belt;some',
+    ),
   );
 
   await pick(page, 'SKU', 'Our ref');
   await expect(button(page, 'Import')).toBeDisabled();
   await choice(page, '1250').click();
+  await expect(button(page, 'Import')).toBeDisabled();
+  await choice(page, 'Těsnění').click();
   await expect(text(page, 'Row 4, QTY')).toBeVisible();
   expect(await plant.all('stockItems')).toEqual([]);
 
@@ -72,7 +77,7 @@ test('a storekeeper fixes a column, answers a question, and the export imports b
   await page.goto('/export');
   const exported = await downloadFrom(button(page, 'Export stock'));
   expect(exported.toString()).toContain(
-    '0042,Vedação,pcs,1250,0,0.00,,No\r\n0043,"\'=Bearing",pcs,4,',
+    '0042,Těsnění,pcs,1250,0,0.00,,No\r\n0043,"\'=Bearing",pcs,4,',
   );
   await page.goto('/import/stock');
   await giveCsv(button(page, 'Choose a file'), 'stock.csv', exported);

@@ -15,22 +15,26 @@ const NOTHING = {
   mayAddPlaces: true,
 };
 
-export function openContent(kind, content) {
+export function openContent(kind, content, encoding?) {
   const bytes = new Uint8Array(Buffer.from(content));
-  return readSpreadsheet(kind, {
-    name: 'file',
-    size: bytes.length,
-    read: async () => bytes,
-  });
+  return readSpreadsheet(
+    kind,
+    {
+      name: 'file',
+      size: bytes.length,
+      read: async () => bytes,
+    },
+    encoding,
+  );
 }
 
 /** What the review shows for a file, and the batch that it would send. */
 export async function reviewOf(
   kind,
   content,
-  { holdings = NOTHING, update = false, ...choices } = {},
+  { holdings = NOTHING, update = false, encoding, ...choices } = {},
 ) {
-  const opened = await openContent(kind, content);
+  const opened = await openContent(kind, content, encoding);
   if (!opened.ok) throw new Error(opened.refusal.code);
   const sheet = opened.value.likeliest;
   const defaults = usualDefaults();

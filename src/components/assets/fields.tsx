@@ -6,7 +6,6 @@ import { MINUTE, type Day } from '@models/core/time';
 import {
   Button,
   CalendarInput,
-  Chip,
   Chips,
   ChipsField,
   Column,
@@ -16,56 +15,10 @@ import {
   Text,
   TextField,
   type ChoosingProps,
-  type FieldProps,
   type TextFieldProps,
 } from '@ui';
-import { ChoiceSheet, DayField, InstantField } from '../fields';
+import { DayField, InstantField } from '../fields';
 import { downtimeLooks } from './DowntimeCard';
-
-const LIKELY_CHIPS = 6;
-
-/** The likeliest departments as chips, and the rest a search away. */
-export function DepartmentChips(
-  props: Omit<FieldProps & ChoosingProps<string>, 'label'>,
-) {
-  const { choices, value, onChange } = props;
-  const [browsing, setBrowsing] = useState(false);
-  const label = t('assets.fields.department');
-  return (
-    <Field
-      {...props}
-      label={label}
-      hint={choices.length ? undefined : t('assets.moving.noOtherDepartment')}
-    >
-      <Row wrap role="radiogroup" aria-label={label}>
-        {choices
-          .filter((one, index) => index < LIKELY_CHIPS || one.value === value)
-          .map(choice => (
-            <Chip
-              key={choice.value}
-              label={choice.label}
-              selected={choice.value === value}
-              onPress={() => onChange(choice.value)}
-            />
-          ))}
-        {choices.length > LIKELY_CHIPS && (
-          <Chip
-            icon="search"
-            label={t('assets.moving.otherDepartment')}
-            onPress={() => setBrowsing(true)}
-          />
-        )}
-      </Row>
-      {browsing && (
-        <ChoiceSheet
-          {...props}
-          label={label}
-          onClose={() => setBrowsing(false)}
-        />
-      )}
-    </Field>
-  );
-}
 
 /** A moment that is now, unless the user says otherwise. */
 export function EarlierField({

@@ -36,7 +36,6 @@ export const assetLogText = {
     alreadyThere: 'Already in {{place}}',
     destination: 'Destination',
     destinationHint: 'Each move is added to the transfer log',
-    otherDepartment: 'Another',
     noOtherDepartment:
       'There is no other department yet. An admin can add one.',
     earlier: 'It happened earlier',

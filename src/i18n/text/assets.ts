@@ -8,6 +8,7 @@ export const assetText = {
   downtime: downtimeText,
   title: 'Assets',
   one: 'Asset',
+  another: 'Another',
   count_zero: 'No assets',
   count_one: '1 asset',
   count: '{{count}} assets',
@@ -130,7 +131,6 @@ export const assetText = {
     renameHint: 'Past log entries keep the name that it had then.',
     seeAssets: 'See its assets',
     assetLabels: 'Print its assets’ labels',
-
     addInside: 'Add a place inside',
     archive: 'Archive',
     restore: 'Restore',

@@ -1,3 +1,4 @@
+import type { Encoding } from '@models/exchange/encodings';
 import type { ProblemCause, RemarkCause } from '@models/exchange/problems';
 import type { Wording } from '../wording';
 
@@ -51,7 +52,30 @@ export const importText = {
     location_one: '1 location will be added',
     location: '{{count, number}} locations will be added',
   },
+  encodings: {
+    'windows-1252': 'Western European',
+    'windows-1250': 'Central European',
+    'windows-1254': 'Turkish',
+    'windows-1251': 'Cyrillic',
+    'windows-1257': 'Baltic',
+    'windows-1253': 'Greek',
+    'windows-1255': 'Hebrew',
+    'windows-1256': 'Arabic',
+    'windows-1258': 'Vietnamese',
+    'windows-874': 'Thai',
+    'shift-jis': 'Japanese',
+    gbk: 'Simplified Chinese',
+    big5: 'Traditional Chinese',
+    'euc-kr': 'Korean',
+    macintosh: 'Western European (Mac)',
+    'iso-8859-2': 'Central European (ISO)',
+    'iso-8859-15': 'Western European (ISO)',
+    'koi8-r': 'Cyrillic (KOI8)',
+    ibm866: 'Cyrillic (DOS)',
+    'utf-8': 'Unicode, with damaged letters',
+  } satisfies Wording<Encoding>,
   questions: {
+    spelling: 'Which spelling is right?',
     dayOrder: 'Which date is “{{text}}”?',
     decimalMark: 'Which number is “{{text}}”?',
     hint: 'The file does not show it. Your answer goes for every cell like this.',
@@ -110,6 +134,7 @@ export const importText = {
       'The spreadsheet has cut this code down to “{{text}}”. Format the column as text and enter it again.',
     formulaError:
       '“{{text}}” is left by a formula that failed. Fix it, or clear the cell.',
+    lostLetters: 'A letter of “{{text}}” is damaged. Type it again.',
     notNumber: '“{{text}}” is not a number.',
     unclearNumber:
       '“{{text}}” is ambiguous: its mark could be for thousands or for decimals.',
@@ -130,8 +155,6 @@ export const importText = {
     stickerTaken: '“{{text}}” is already on another asset.',
     unitFixed: 'Orders have used this item, so its unit stays “{{text}}”.',
     rounded: '“{{text}}” is rounded to {{figure}}.',
-    guessedLetters:
-      'If the letters of “{{text}}” look wrong, save the file as CSV UTF-8 or .xlsx and choose it again.',
     placeKept:
       'The asset stays where it is. To put it in “{{text}}”, transfer or move it.',
     lifecycleKept:

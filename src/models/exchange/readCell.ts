@@ -35,6 +35,7 @@ function readValue(
         : readNumber(cell, QUANTITY_DECIMALS, decimalMark);
   }
   if (FORMULA_ERROR.test(text)) return { cause: 'formulaError' };
+  if (text.includes('\ufffd')) return { cause: 'lostLetters' };
   if (holds === 'lifecycle')
     return { value: RETIRED.test(text) ? 'retired' : 'active' };
   return holds === 'code' && SHORTENED.test(text)

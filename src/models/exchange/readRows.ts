@@ -6,10 +6,9 @@ import type { Finding, ProblemCause, RemarkCause } from './problems';
 import { readCell, type Conventions } from './readCell';
 import { dayOrderIn, isUnclearDay } from './readDays';
 import { decimalMarkIn, isUnclearNumber } from './readNumbers';
-import { isFilled, type Cell, type Table, type TableRow } from './table';
+import { isFilled, type Cell, type TableRow } from './table';
 
-export interface ReadingChoices
-  extends Conventions, Pick<Table, 'guessedLetters'> {
+interface ReadingChoices extends Conventions {
   kind: ImportKind;
   header: TableRow;
   columns: Columns;
@@ -68,20 +67,6 @@ function surveyColumns(body: TableRow[], choices: ReadingChoices) {
     };
   });
   return { columns, questions };
-}
-
-/** The first value that a wrong code page would spoil, for the user to check. */
-function lettersToCheck(
-  rows: Reading['rows'],
-  kind: ImportKind,
-): Reading['remarks'] {
-  for (const { line, values } of rows)
-    for (const { name: field } of importFields[kind]) {
-      const text = values[field];
-      if (typeof text === 'string' && /[^ -~]/.test(text))
-        return [{ line, field, text, cause: 'guessedLetters' }];
-    }
-  return [];
 }
 
 /** Turns the rows under a header into values. A row with any problem is left out whole. */
@@ -143,7 +128,5 @@ export function readRows(rows: TableRow[], choices: ReadingChoices): Reading {
     reading.rows.push({ line, values });
     reading.remarks.push(...remarks);
   }
-  if (choices.guessedLetters)
-    reading.remarks.push(...lettersToCheck(reading.rows, kind));
   return reading;
 }

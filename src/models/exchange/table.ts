@@ -10,8 +10,6 @@ export interface TableRow {
 export interface Table {
   name: string;
   rows: TableRow[];
-  /** It was text in a code page, which a file does not name. */
-  guessedLetters?: boolean;
 }
 
 /** One line of text, without the invisible characters that exports and pasting leave. */

@@ -1,15 +1,18 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { maxBy } from 'es-toolkit';
 import Papa from 'papaparse';
 import { refuse } from '@models/changes/refusal';
 import type { ImportKind } from '@models/exchange/calls';
 import { findHeader, HEADER_WITHIN } from '@models/exchange/columns';
 import { unguarded } from '@models/exchange/csv';
+import type { Encoding } from '@models/exchange/encodings';
 import { tidy } from '@models/exchange/table';
-import { decodeText } from './decodeText';
 import { rowCollector, SPREADSHEET_ROWS } from './rowCollector';
 
 const DELIMITERS = [',', ';', '\t', '|', ', ', '; '];
 const SAMPLE_CHARACTERS = 100_000;
+/** Some exports pad their cells with zero bytes, but none has one in its first line. */
+const NOT_TEXT = /^.*\0/;
 
 /** The parser's own guess is misled by title rows and decimal commas, so the header decides. */
 function fitOf(kind: ImportKind, sample: string, delimiter: string) {
@@ -25,9 +28,13 @@ function fitOf(kind: ImportKind, sample: string, delimiter: string) {
   return header.matched + even.length / (rows.length + 1);
 }
 
-export function readDelimited(kind: ImportKind, bytes: Uint8Array) {
-  const { text: decoded, guessedLetters } = decodeText(bytes);
-  const text = decoded.replace(/\r\n?/g, '\n');
+export function readDelimited(
+  kind: ImportKind,
+  bytes: Uint8Array,
+  encoding?: Encoding,
+) {
+  const text = legacyHookDecode(bytes, encoding).replace(/\r\n?/g, '\n');
+  if (NOT_TEXT.test(text)) refuse('exchange.unreadable');
   const sample = text.slice(0, SAMPLE_CHARACTERS);
   const { rows, add } = rowCollector();
   let line = 0;
@@ -45,5 +52,5 @@ export function readDelimited(kind: ImportKind, bytes: Uint8Array) {
       );
     },
   });
-  return [{ name: '', rows, guessedLetters }];
+  return [{ name: '', rows }];
 }

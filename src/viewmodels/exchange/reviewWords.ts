@@ -1,5 +1,5 @@
-import moment from 'moment';
 import { dotted, type Format } from '@i18n/format';
+import { plainDay } from '@i18n/planningWords';
 import { t } from '@i18n/translate';
 import {
   importLimits,
@@ -13,8 +13,7 @@ import { UNIT } from '@models/stock/quantities';
 import type { Worksheet } from '@services/exchange/readSpreadsheet';
 
 const SAMPLED_ROWS = 200;
-
-const plainDay = (day: string) => moment.utc(day).format('D MMM YYYY');
+export const LONGEST_SAMPLE = 80;
 
 /** Both readings of a date such as 03/04/2021. */
 export const dayOrderChoices = (text: string) =>
@@ -50,7 +49,7 @@ export function columnChoices({ header, rows }: Worksheet) {
       label:
         String(name) ||
         t('exchange.import.columns.unnamed', { position: value + 1 }),
-      hint: sample?.slice(0, 60),
+      hint: sample?.slice(0, LONGEST_SAMPLE),
     };
   });
 }

@@ -1,25 +1,34 @@
+import { once } from 'es-toolkit';
 import { useEffect, useRef, useState } from 'react';
 import { dotted } from '@i18n/format';
 import type { WordedFinding } from '@i18n/importWords';
 import { refusalText, t } from '@i18n/translate';
+import { refused } from '@models/changes/refusal';
 import {
   importLimits,
   type ImportBatch,
   type ImportKind,
 } from '@models/exchange/calls';
+import type { Encoding } from '@models/exchange/encodings';
 import {
   NOT_STARTED,
   sendImport,
   type ImportProgress,
 } from '@models/exchange/sendImport';
 import { pickSpreadsheet } from '@services/exchange/pickSpreadsheet';
+import type { IncomingFile } from '@services/exchange/ports';
 import type { Spreadsheet } from '@services/exchange/readSpreadsheet';
 import { toast } from '@ui/overlays/toast';
+import { announce } from '../core/announce';
 import { useCall } from '../core/useActions';
 import { templateTable } from './exportTables';
 import { useSaveCsv } from './useSaveCsv';
 
-export type PickedSpreadsheet = Spreadsheet & { turn: number };
+export interface PickedSpreadsheet extends Spreadsheet {
+  /** Counts the files picked, so that each gets a review of its own. */
+  turn: number;
+  readAs(encoding: Encoding): unknown;
+}
 
 export interface ImportJob {
   batch: ImportBatch;
@@ -46,21 +55,32 @@ export function useImport(kind: ImportKind) {
     return () => void (onScreen.current = false);
   }, []);
 
-  async function choose() {
-    const complain = (text: string) =>
-      file ? toast(text, { tone: 'red' }) : setProblem(text);
-    try {
-      const picked = await pickSpreadsheet();
-      if (!picked) return;
-      const { readSpreadsheet } =
-        await import('@services/exchange/readSpreadsheet');
-      const opened = await readSpreadsheet(kind, picked);
-      if (!opened.ok) return complain(refusalText(opened.refusal));
+  async function open(picked: IncomingFile, turn: number, encoding?: Encoding) {
+    const { readSpreadsheet } =
+      await import('@services/exchange/readSpreadsheet');
+    const opened = await readSpreadsheet(kind, picked, encoding);
+    if (opened.ok) {
       setRun(null);
-      setFile({ ...opened.value, turn: (file?.turn ?? 0) + 1 });
-    } catch {
-      complain(refusalText({ code: 'exchange.unreadable' }));
+      setFile({
+        ...opened.value,
+        turn,
+        readAs: async other => announce(await open(picked, turn, other)),
+      });
     }
+    return opened;
+  }
+
+  async function choose() {
+    const opened = await pickSpreadsheet()
+      .then(
+        picked =>
+          picked &&
+          open({ ...picked, read: once(picked.read) }, (file?.turn ?? 0) + 1),
+      )
+      .catch(() => refused('exchange.unreadable'));
+    if (!opened || opened.ok) return;
+    if (file) announce(opened);
+    else setProblem(refusalText(opened.refusal));
   }
 
   async function start(job: ImportJob, from = NOT_STARTED) {

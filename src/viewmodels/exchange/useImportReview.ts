@@ -6,6 +6,7 @@ import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import { naturalKey, sortedBy } from '@models/assets/listing';
 import type { ImportKind } from '@models/exchange/calls';
+import type { Columns } from '@models/exchange/columns';
 import {
   importFields,
   keyFields,
@@ -16,12 +17,12 @@ import { planImport } from '@models/exchange/planImport';
 import type { Conventions } from '@models/exchange/readCell';
 import { readRows } from '@models/exchange/readRows';
 import { tidy } from '@models/exchange/table';
-import type { Worksheet } from '@services/exchange/readSpreadsheet';
 import { useOnline } from '../core/useWorkspace';
 import {
   columnChoices,
   dayOrderChoices,
   decimalMarkChoices,
+  LONGEST_SAMPLE,
   rowWords,
 } from './reviewWords';
 import { useHoldings } from './useHoldings';
@@ -29,24 +30,38 @@ import type { ImportJob, PickedSpreadsheet } from './useImport';
 
 const ROWS_SHOWN = 4;
 const NOT_IN_FILE = -1;
-const UNANSWERED: Conventions = { dayOrder: null, decimalMark: null };
+const UNANSWERED: Conventions & { columns: Columns } = {
+  dayOrder: null,
+  decimalMark: null,
+  columns: {},
+};
 const DEFAULTED = {
   assets: ['department', 'location'],
   stock: ['unit'],
 } as const;
-
-const choicesFor = (sheet: Worksheet) => ({ ...sheet, ...UNANSWERED });
 
 /** What a file would do, worked out again at every change of the user's choices. */
 export function useImportReview(kind: ImportKind, file: PickedSpreadsheet) {
   const format = useFormat();
   const online = useOnline();
   const { holdings, load } = useHoldings(kind);
-  const [sheet, setSheet] = useState(() => choicesFor(file.likeliest));
+  const [answers, setAnswers] = useState({
+    ...UNANSWERED,
+    name: file.likeliest.name,
+  });
   const [typed, setTyped] = useState(usualDefaults);
   const [update, setUpdate] = useState(false);
 
   const { moneyDigits } = format;
+  const sheet = useMemo(() => {
+    const read =
+      file.sheets.find(({ name }) => name === answers.name) ?? file.likeliest;
+    return {
+      ...read,
+      ...answers,
+      columns: { ...read.columns, ...answers.columns },
+    };
+  }, [answers, file]);
   const defaults = useMemo(
     () => pickBy(mapValues(typed, tidy), Boolean),
     [typed],
@@ -76,7 +91,9 @@ export function useImportReview(kind: ImportKind, file: PickedSpreadsheet) {
   const inFile = columnChoices(sheet);
   const { dayOrder, decimalMark } = reading.questions;
   const unanswered = Boolean(
-    (dayOrder && !sheet.dayOrder) || (decimalMark && !sheet.decimalMark),
+    (file.spellings.length > 0 && !file.encoding) ||
+    (dayOrder && !sheet.dayOrder) ||
+    (decimalMark && !sheet.decimalMark),
   );
   const blanks = DEFAULTED[kind]
     .filter(
@@ -96,10 +113,10 @@ export function useImportReview(kind: ImportKind, file: PickedSpreadsheet) {
       };
     });
   const match = (field: FieldName, column: number) =>
-    setSheet({
-      ...sheet,
+    setAnswers({
+      ...answers,
       columns: {
-        ...sheet.columns,
+        ...answers.columns,
         [field]: column === NOT_IN_FILE ? undefined : column,
       },
     });
@@ -130,24 +147,31 @@ export function useImportReview(kind: ImportKind, file: PickedSpreadsheet) {
     sheets: {
       choices: file.sheets.map(({ name }) => ({ value: name, label: name })),
       value: sheet.name,
-      onChange: (chosen: string) =>
-        setSheet(
-          choicesFor(file.sheets.find(({ name }) => name === chosen) ?? sheet),
-        ),
+      onChange: (name: string) => setAnswers({ ...UNANSWERED, name }),
+    },
+    spelling: file.spellings.length > 0 && {
+      label: t('exchange.import.questions.spelling'),
+      choices: file.spellings.map(({ encoding, sample }) => ({
+        value: encoding,
+        label: sample.slice(0, LONGEST_SAMPLE),
+        hint: t(`exchange.import.encodings.${encoding}`),
+      })),
+      value: file.encoding,
+      onChange: file.readAs,
     },
     dayOrder: dayOrder !== undefined && {
       label: t('exchange.import.questions.dayOrder', { text: dayOrder }),
       choices: dayOrderChoices(dayOrder),
       value: sheet.dayOrder,
       onChange: (order: Conventions['dayOrder']) =>
-        setSheet({ ...sheet, dayOrder: order }),
+        setAnswers({ ...answers, dayOrder: order }),
     },
     decimalMark: decimalMark !== undefined && {
       label: t('exchange.import.questions.decimalMark', { text: decimalMark }),
       choices: decimalMarkChoices(decimalMark),
       value: sheet.decimalMark,
       onChange: (mark: Conventions['decimalMark']) =>
-        setSheet({ ...sheet, decimalMark: mark }),
+        setAnswers({ ...answers, decimalMark: mark }),
     },
     fields: importFields[kind].map(({ name }) => ({
       label: t(`exchange.fields.${name}`),

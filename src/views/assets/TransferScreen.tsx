@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { DepartmentChips, EarlierField } from '@components/assets/fields';
+import { EarlierField } from '@components/assets/fields';
+import { LikelyChips } from '@components/assets/LikelyChips';
 import { ChoiceSheet, SelectField } from '@components/fields';
 import { dotted } from '@i18n/format';
 import { t } from '@i18n/translate';
@@ -140,8 +141,14 @@ export function TransferScreen(params: Routes['Transfer']) {
         hint={t('assets.moving.destinationHint')}
       >
         {mode === 'transfer' && (
-          <DepartmentChips
+          <LikelyChips
             required
+            label={t('assets.fields.department')}
+            hint={
+              transfer.departments.length === 0
+                ? t('assets.moving.noOtherDepartment')
+                : undefined
+            }
             choices={transfer.departments}
             {...form.field('toDeptId')}
           />

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { LikelyChips } from '@components/assets/LikelyChips';
 import { SelectField } from '@components/fields';
 import { Tallies } from '@components/exchange/Tallies';
 import { t } from '@i18n/translate';
@@ -87,7 +88,7 @@ export function ImportReviewStep({
 }
 
 function Questions({ review }: { review: ImportReview }) {
-  const { sheets, missingKey, dayOrder, decimalMark } = review;
+  const { sheets, missingKey, spelling, dayOrder, decimalMark } = review;
   return (
     <>
       {sheets.choices.length > 1 && (
@@ -99,8 +100,9 @@ function Questions({ review }: { review: ImportReview }) {
         tone="amber"
         text={missingKey && t('exchange.import.noKey', { context: missingKey })}
       />
-      {(dayOrder || decimalMark) && (
+      {(spelling || dayOrder || decimalMark) && (
         <Card stripe={review.unanswered ? 'amber' : 'green'}>
+          {spelling && <LikelyChips {...spelling} />}
           {dayOrder && <ChipsField {...dayOrder} />}
           {decimalMark && <ChipsField {...decimalMark} />}
           <Text kind="caption">{t('exchange.import.questions.hint')}</Text>
