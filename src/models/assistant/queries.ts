@@ -32,11 +32,11 @@ export const assistantQueries = {
       orderBy: ['endedAt', 'desc'],
       limit: 20,
     }),
-  repairsWorded: (key: string) =>
+  repairsWorded: (keys: string[]) =>
     query('orderSummaries', {
-      where: [closed, corrective, ['searchKeys', 'array-contains', key]],
+      where: [closed, corrective, ['searchKeys', 'array-contains-any', keys]],
       orderBy: ['endedAt', 'desc'],
-      limit: 20,
+      limit: 40,
     }),
   numbered: (number: number) =>
     query('orderSummaries', { where: [['number', '==', number]], limit: 1 }),

@@ -5,7 +5,7 @@ export const samples = {
   ),
   repairsSince: [[0]],
   closedOn: [['asset', 'corrective']],
-  repairsWorded: [['leak']],
+  repairsWorded: [[['leak', 'seal']]],
   numbered: [[1]],
   plansOn: [['asset']],
 };

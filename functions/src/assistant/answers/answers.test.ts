@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { textsUnder } from '@i18n/translate';
 import { smallSite } from '../../../../test/assistant/smallSite';
 import { kinds } from '../equipment/kinds';
@@ -53,6 +54,51 @@ test('a repair on a like asset is found by its words', async () => {
 });
 
 test.each([
+  ['what fixed a leaking seal before?', 0],
+  ['has PU-210 had a leaking seal before?', 1],
+])('“%s” takes %i queries of the orders', async (text, count) => {
+  const say = site.talkAs(site.t2, { fresh: true });
+  await say('hello');
+  const asked = jest.spyOn(site.data, 'ask');
+  expect(cited(await say(text))).toContain(repairId);
+  expect(
+    asked.mock.calls.filter(
+      ([{ collection }]) => collection === 'orderSummaries',
+    ),
+  ).toHaveLength(count);
+});
+
+test('the closest of many repairs is found within the budget of reads', async () => {
+  const closest = await site.order('closed', { title: 'Noisy hot bearing' });
+  const summary = await site.read('orderSummaries', closest);
+  await site.decide(draft => {
+    for (const number of range(300))
+      draft.save('orderSummaries', {
+        ...summary,
+        id: `later-${number}`,
+        title: ['Noisy fan', 'Hot casing', 'Dry bearing'][number % 3],
+        endedAt: summary.endedAt + 1 + number,
+      });
+  });
+  const say = site.talkAs(site.t2);
+  await say('hello');
+  site.data.reads = 0;
+  const reply = await say('has KA-9 had a noisy hot bearing before?');
+  expect(cited(reply)).toEqual([closest]);
+  expect(site.data.reads).toBeLessThan(100);
+});
+
+test('a repair that is not in the index is still found', async () => {
+  const say = site.talkAs(site.t2);
+  await say('hello');
+  const orderId = await site.order('closed', { title: 'Keypad sticks' });
+  expect(cited(await say('what fixed a sticking keypad before?'))).toEqual([
+    orderId,
+  ]);
+});
+
+test.each([
+  'what fixed a leaking seal before?',
   'what fixed PU-21 last time?',
   'how many seal kits do we have?',
   'when was PU-21 last serviced?',

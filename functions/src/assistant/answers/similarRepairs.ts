@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { countBy, sortBy, uniq, uniqBy } from 'es-toolkit';
 import { assistantQueries } from '@models/assistant/queries';
 import type { OrderSummary } from '@models/orders/records';
 import { searchKeyFor } from '@models/orders/search';
@@ -14,7 +14,8 @@ import type { Profile } from '../register/register';
 import type { Turn } from '../turn';
 
 const SHOWN = 3;
-const KEYS_ASKED = 2;
+const LEADING_WORDS = 2;
+const READ_FOR_EACH = 20;
 const ASKING = new Set(
   termsOf(`time previous previously past history similar happen happened seen show list earlier bring
     part tool solve solved cause problem issue fault order usually wrong`),
@@ -45,9 +46,35 @@ function mostAlike(orders: OrderSummary[], words: Token[], least: number) {
   });
   return scored
     .filter(({ shared }) => shared >= least)
-    .sort((a, b) => b.shared - a.shared)
+    .sort(
+      (a, b) =>
+        b.shared - a.shared || (b.order.endedAt ?? 0) - (a.order.endedAt ?? 0),
+    )
     .slice(0, SHOWN)
     .map(({ order }) => order);
+}
+
+/** Those whose titles share the most words, and the latest with a leading word, whose notes may hold the rest. */
+function indexedRepairs({ register, lookUp }: Turn, words: Token[]) {
+  const lists = words.map(({ term }) => register.repairsWith(term));
+  const shared = countBy(lists.flat(), id => id);
+  const best = sortBy(Object.entries(shared), [([, count]) => -count]);
+  const ids = [
+    best.map(([id]) => id),
+    ...lists.slice(0, LEADING_WORDS),
+  ].flatMap(list => list.slice(0, READ_FOR_EACH));
+  return lookUp.read('orderSummaries', uniq(ids));
+}
+
+/** A word that is rare in the index may be in repairs too old, or too new, to be there. */
+function unindexedRepairs({ register, lookUp }: Turn, words: Token[]) {
+  const keys = words
+    .slice(0, LEADING_WORDS)
+    .filter(({ term }) => register.repairsWith(term).length < READ_FOR_EACH)
+    .map(keyOf);
+  return keys.length > 0
+    ? lookUp.ask(assistantQueries.repairsWorded(keys))
+    : [];
 }
 
 /** Repairs like the fault in hand: on the same asset if there are any, otherwise anywhere in the company. */
@@ -72,18 +99,14 @@ export async function similarRepairs(turn: Turn, asset: Profile | undefined) {
   const similar = mostAlike(own, words, 1);
   if (similar.length > 0) return { kind: 'similar' as const, orders: similar };
 
-  const worded = await Promise.all(
-    words
-      .slice(0, KEYS_ASKED)
-      .map(word => lookUp.ask(assistantQueries.repairsWorded(keyOf(word)))),
-  );
+  const latest = { kind: 'latest' as const, orders: own.slice(0, SHOWN) };
+  if (words.length === 0) return latest;
+
   const sought = [...words, ...tokensOf(asset?.name ?? '').slice(-1)];
-  const elsewhere = mostAlike(
-    others(worded.flat()),
-    sought,
-    Math.min(2, sought.length),
-  );
-  return elsewhere.length > 0
-    ? { kind: 'elsewhere' as const, orders: elsewhere }
-    : { kind: 'latest' as const, orders: own.slice(0, SHOWN) };
+  const alike = (orders: OrderSummary[]) =>
+    mostAlike(others(orders), sought, Math.min(2, sought.length));
+  const indexed = alike(await indexedRepairs(turn, sought));
+  const orders =
+    indexed.length > 0 ? indexed : alike(await unindexedRepairs(turn, words));
+  return orders.length > 0 ? { kind: 'elsewhere' as const, orders } : latest;
 }

@@ -1,28 +1,27 @@
 import { isEqual } from 'es-toolkit';
 import { assistantQueries } from '@models/assistant/queries';
+import { resumed, settledBy } from '@models/queries/bookmark';
 import type { Query } from '@models/queries/query';
 import type { Collection, Records } from '@models/records';
 import type { CompanyData } from '../companyData';
 import type { Entries, Shelf, Summary } from './entries';
 
 const REPAIRS_KEPT = 5000;
-/** Writes this recent are read again, in case one stamped earlier was still on its way. */
-const SETTLING_MS = 10_000;
 
 type EntryOn<S extends Shelf> =
   Entries[S] extends Map<string, infer Entry> ? Entry : never;
 
 function follower<S extends Shelf, C extends Collection>(
   shelf: S,
-  since: (cursor: number) => Query<C>,
+  since: (syncedAt: number) => Query<C>,
   entryOf: (record: Records[C]) => EntryOn<S> | null,
   most = Infinity,
 ) {
   return async (data: CompanyData, summary: Summary, now: number) => {
-    const cursor = summary.cursors[shelf] ?? 0;
-    const query = since(cursor);
+    const mark = resumed(summary.bookmarks[shelf] ?? { syncedAt: 0 }, now);
+    const query = since(mark.syncedAt);
     const found = new Map<string, EntryOn<S> | null>();
-    let latest = cursor;
+    let latest = mark.syncedAt;
     let page: Records[C][] = [];
     do {
       page = await data.ask(query, page.at(-1));
@@ -39,7 +38,10 @@ function follower<S extends Shelf, C extends Collection>(
       if (entry) entries.set(id, entry);
       else entries.delete(id);
     }
-    summary.cursors[shelf] = Math.min(latest, (now - SETTLING_MS) * 1000);
+    summary.bookmarks[shelf] = {
+      ...mark,
+      syncedAt: Math.min(latest, settledBy(now)),
+    };
     return { read: found.size, changed };
   };
 }
@@ -49,7 +51,7 @@ const { changedSince, repairsSince } = assistantQueries;
 const followers = {
   assets: follower(
     'assets',
-    cursor => changedSince('assetCards', cursor),
+    since => changedSince('assetCards', since),
     ({ id, tag, name, category, locationId, departmentId, lifecycle }) =>
       lifecycle === 'retired'
         ? null
@@ -57,30 +59,33 @@ const followers = {
   ),
   locations: follower(
     'locations',
-    cursor => changedSince('locations', cursor),
+    since => changedSince('locations', since),
     ({ id, name, parentId, archived }) =>
       archived ? null : { id, name, parentId },
   ),
   departments: follower(
     'departments',
-    cursor => changedSince('departments', cursor),
+    since => changedSince('departments', since),
     ({ id, name }) => ({ id, name, parentId: null }),
   ),
   items: follower(
     'items',
-    cursor => changedSince('stockItems', cursor),
+    since => changedSince('stockItems', since),
     ({ id, sku, name, archived }) => (archived ? null : { id, sku, name }),
   ),
   repairs: follower(
     'repairs',
     repairsSince,
-    ({ assetId, title, endedAt }) =>
-      assetId ? { assetId, title, endedAt: endedAt ?? 0 } : null,
+    ({ assetId, title, endedAt }) => ({
+      assetId,
+      title,
+      endedAt: endedAt ?? 0,
+    }),
     REPAIRS_KEPT,
   ),
 };
 
-/** Reads what was written since a shelf's cursor. With no cursor, that builds the shelf. */
+/** Reads what was written since a shelf's bookmark. With none, that builds the shelf. */
 export async function catchUp(
   data: CompanyData,
   summary: Summary,

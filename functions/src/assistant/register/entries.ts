@@ -1,3 +1,5 @@
+import type { Bookmark } from '@models/queries/bookmark';
+
 export interface AssetEntry {
   id: string;
   tag: string;
@@ -13,21 +15,26 @@ export interface PlaceEntry {
   parentId: string | null;
 }
 
+export interface RepairEntry {
+  assetId: string | null;
+  title: string;
+  endedAt: number;
+}
+
 /** The names by which a company's records are found. It holds no costs or quantities. */
 export interface Entries {
   assets: Map<string, AssetEntry>;
   locations: Map<string, PlaceEntry>;
   departments: Map<string, PlaceEntry>;
   items: Map<string, { id: string; sku: string; name: string }>;
-  repairs: Map<string, { assetId: string; title: string; endedAt: number }>;
+  repairs: Map<string, RepairEntry>;
 }
 
 export type Shelf = keyof Entries;
 
 export interface Summary {
   entries: Entries;
-  /** The commit time up to which each shelf has been read. */
-  cursors: Partial<Record<Shelf, number>>;
+  bookmarks: Partial<Record<Shelf, Bookmark>>;
 }
 
 export const emptySummary = (): Summary => ({
@@ -38,5 +45,5 @@ export const emptySummary = (): Summary => ({
     items: new Map(),
     repairs: new Map(),
   },
-  cursors: {},
+  bookmarks: {},
 });

@@ -16,6 +16,7 @@ import {
 import { speller } from '../language/typos';
 import type { AssetEntry, Entries, PlaceEntry } from './entries';
 import { pastWording } from './pastWording';
+import { repairFinder } from './repairFinder';
 import { tagFinder } from './tags';
 
 /** What a name and category say. Many assets share one. */
@@ -96,7 +97,9 @@ export function registerOf(entries: Entries) {
   }
 
   const past = pastWording(
-    [...entries.repairs.values()].filter(({ assetId }) => byId.has(assetId)),
+    [...entries.repairs.values()].flatMap(({ assetId, title }) =>
+      assetId && byId.has(assetId) ? { assetId, title } : [],
+    ),
   );
   const locations = withTerms(entries.locations);
   const placeName = (id: string | null) =>
@@ -111,6 +114,7 @@ export function registerOf(entries: Entries) {
     departments: withTerms(entries.departments),
     kinds: new Set(assets.flatMap(({ naming }) => naming.kind ?? [])),
     findTags: tagFinder(assets),
+    repairsWith: repairFinder(entries),
     mend: speller([
       ...equipmentWords,
       ...past.usualWords,

@@ -1,4 +1,6 @@
 import { range } from 'es-toolkit';
+import { MINUTE } from '@models/core/time';
+import { answer } from '@models/queries/query';
 import { smallSite } from '../../../../test/assistant/smallSite';
 
 let site;
@@ -25,6 +27,22 @@ test('a new, renamed or retired asset is known at the next message', async () =>
 
   await site.admin.does('asset.retire', { ...churn, reason: 'Sold' });
   expect(await tagFor(say, 'CH-1 is stuck')).toBeNull();
+});
+
+test('an asset that commits minutes after a later-stamped one is not missed for good', async () => {
+  const start = site.now();
+  const card = await site.read('assetCards', site.assetId);
+  const cards = [{ ...card, syncedAt: start * 1000 }];
+  site.data.ask = async query =>
+    query.collection === 'assetCards' ? answer(query, cards) : [];
+  const say = site.talkAs(site.requester);
+  site.setClock(start + 4 * MINUTE);
+  expect(await tagFor(say, 'the churn is stuck')).toBeNull();
+
+  const syncedAt = start * 1000 - 1;
+  cards.push({ ...card, id: 'churn', tag: 'CH-1', name: 'Churn', syncedAt });
+  site.setClock(start + 9 * MINUTE);
+  expect(await tagFor(say, 'the churn is stuck')).toBe('CH-1');
 });
 
 test('it learns the company’s own words from past repairs', async () => {

@@ -46,7 +46,7 @@ export function registerCache() {
         shelf =>
           wanted === 'all' ||
           wanted.includes(shelf) ||
-          !(shelf in summary.cursors),
+          !(shelf in summary.bookmarks),
       );
       await Promise.all(
         shelves.map(async shelf => {

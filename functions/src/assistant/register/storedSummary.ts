@@ -6,7 +6,7 @@ import { emptySummary, type Summary } from './entries';
 /** A document holds 1 MiB. */
 const PART_LENGTH = 900_000;
 /** Raise it when the entries change shape: the summary is then built afresh. */
-const EDITION = 1;
+const EDITION = 2;
 
 const partId = ({ companyId }: CompanyData, part: number) =>
   `${companyId}_${EDITION}_${part}`;
@@ -18,17 +18,20 @@ export async function loadSummary(data: CompanyData): Promise<Summary> {
     return draft.getAll('assistantIndex', ids).map(part => part.packed);
   });
   if (packed.length === 0) return emptySummary();
-  const { entries, cursors } = JSON.parse(
+  const { entries, bookmarks } = JSON.parse(
     gunzipSync(Buffer.from(packed.join(''), 'base64')).toString(),
-  ) as Pick<Summary, 'cursors'> & {
+  ) as Pick<Summary, 'bookmarks'> & {
     entries: Record<keyof Summary['entries'], [string, never][]>;
   };
-  return { cursors, entries: mapValues(entries, pairs => new Map(pairs)) };
+  return { bookmarks, entries: mapValues(entries, pairs => new Map(pairs)) };
 }
 
-export function saveSummary(data: CompanyData, { entries, cursors }: Summary) {
+export function saveSummary(
+  data: CompanyData,
+  { entries, bookmarks }: Summary,
+) {
   const packed = gzipSync(
-    JSON.stringify({ cursors, entries: mapValues(entries, map => [...map]) }),
+    JSON.stringify({ bookmarks, entries: mapValues(entries, map => [...map]) }),
   ).toString('base64');
   const parts = Math.ceil(packed.length / PART_LENGTH);
   return data.commit(draft => {
