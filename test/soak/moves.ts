@@ -135,6 +135,7 @@ const moves = {
       note: mark,
     }),
   ],
+  'stock.count': [4, 'stockItems', ({ id }, { roll, mark }) => ({ itemId: id, counted: roll.between(0, 6000), note: mark })],
 };
 
 const weighted = Object.entries(moves).flatMap(([name, [weight]]) =>
