@@ -10,7 +10,7 @@ export interface AdminScene extends Scene {
   rank: Profile;
 }
 
-export interface Moment {
+interface Moment {
   changeId: string;
   now: number;
 }

@@ -1,7 +1,7 @@
 import { difference } from 'es-toolkit';
 import type { Profile } from './records';
 
-export interface Branch {
+interface Branch {
   profile: Profile;
   depth: number;
 }
@@ -37,5 +37,3 @@ export const lossesFrom = (
       lost: difference(profile.permissions, permissions),
     }))
     .filter(({ lost }) => lost.length > 0);
-
-export type Loss = ReturnType<typeof lossesFrom>[number];

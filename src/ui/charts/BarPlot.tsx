@@ -3,8 +3,9 @@ import { StyleSheet } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { Text } from '../Text';
 import { palette, typeface } from '../tokens';
+import { roundStep } from './roundStep';
 
-export interface BarPlotProps {
+interface BarPlotProps {
   stacks: number[][];
   colours: readonly string[];
   height: number;
@@ -17,14 +18,6 @@ export interface BarPlotProps {
 }
 
 const WIDEST_BAR = 44;
-const MOST_RULES = 4;
-
-/** The smallest of 1, 2, 5, 10, 20… that reaches the top in a few steps. */
-function axisStep(top: number) {
-  const rough = top / MOST_RULES;
-  const power = 10 ** Math.floor(Math.log10(rough));
-  return power * ([1, 2, 5].find(factor => factor * power >= rough) ?? 10);
-}
 
 export default function BarPlot({
   stacks,
@@ -36,7 +29,7 @@ export default function BarPlot({
   valueText,
 }: BarPlotProps) {
   const top = Math.max(...stacks.map(values => sum(values)));
-  const step = top > 0 ? (axisWidth ? axisStep(top) : top) : 1;
+  const step = axisWidth ? roundStep(top) : top || 1;
   const sections = Math.max(1, Math.ceil(top / step));
   const barWidth = Math.min(WIDEST_BAR, slot * 0.64);
   const spacing = slot - barWidth;

@@ -9,7 +9,7 @@ import { palette, seriesColours, space } from '../tokens';
 
 const BarPlot = onDemand(async () => (await import('./BarPlot')).default, null);
 
-export interface Bar {
+interface Bar {
   /** Under the bar, so keep it short: "Jul". */
   label: string;
   /** In the readout and for screen readers: "July 2026". */

@@ -5,6 +5,7 @@ import { Column, Row } from '../layout';
 import { Text } from '../Text';
 import { palette, space } from '../tokens';
 import { Curve } from './Curve';
+import { roundStep } from './roundStep';
 
 interface Step {
   label: string;
@@ -24,16 +25,13 @@ const HEIGHT = 162;
 const INSET = 10;
 const AXIS_WIDTH = 54;
 const LABEL_WIDTH = 48;
-const RULES = 4;
 
 /** Round values that enclose the data. They need not start at zero, or 99% and 99.9% would look alike. */
 function scaleFor(values: number[]) {
   const high = Math.max(0, ...values);
   const least = Math.min(...values);
   const low = least < high ? least : 0;
-  const rough = Math.max(high - low, high / 10_000) / RULES || 1;
-  const power = 10 ** Math.floor(Math.log10(rough));
-  const gap = power * ([1, 2, 5].find(size => size * power >= rough) ?? 10);
+  const gap = roundStep(Math.max(high - low, high / 10_000));
   const last = Math.max(1, Math.ceil(high / gap));
   const first = Math.min(last - 1, Math.floor(low / gap));
   return {

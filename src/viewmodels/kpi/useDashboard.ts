@@ -36,24 +36,22 @@ export function useDashboard(params: ScopeParams) {
     const quantity = by === 'cost' ? 'cost' : 'downMs';
     const size = (sums: Totals) => ({ ...sums, ...figuresOf(sums) })[quantity];
     const assets = worst[by];
-    const largest = Math.max(...assets.map(asset => size(asset.totals)));
     const share = sumOf(assets, asset => size(asset.totals)) / size(totals);
     return {
-      by,
       title: t(`kpi.worst.${by}`),
-      summary:
+      hint:
         assets.length === 0
           ? t('kpi.worst.none')
           : t('kpi.worst.share', {
               count: assets.length,
               share: t('kpi.percent', { value: Math.round(100 * share) }),
             }),
-      assets: assets.map(({ assetId, tag, name, totals: sums }) => ({
+      full: (amount: number) => words.exact(quantity, amount),
+      entries: assets.map(({ assetId, tag, name, totals: sums }) => ({
         id: assetId,
-        name: `${tag} ${name}`,
-        value: words.exact(quantity, size(sums)),
-        fraction: size(sums) / largest,
-        open: () => navigate.to('Dashboards', { ...params, assetId }),
+        title: `${tag} ${name}`,
+        amount: size(sums),
+        onPress: () => navigate.to('Dashboards', { ...params, assetId }),
       })),
     };
   }

@@ -1,11 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { t } from '@i18n/translate';
 import type { Figure } from '@models/kpi/figures';
 import type { ScopeParams } from '@navigation/params/kpi';
 import {
   Button,
-  Card,
   Chips,
   Column,
   Empty,
@@ -15,9 +13,11 @@ import {
   Text,
   useDesk,
 } from '@ui';
+import { Ranking } from '@ui/charts/Ranking';
+import { TotalCard } from '@ui/charts/TotalCard';
 import { useDashboard, type Board } from '@viewmodels/kpi/useDashboard';
 import { Answered } from './Answered';
-import { CardTitle, DepartmentsCard, RankingCard } from './Breakdowns';
+import { DepartmentsCard } from './DepartmentsCard';
 import { CostCard, FigureCard, TrendChart } from './FigureCards';
 import { ScopeChips } from './ScopeChips';
 import { SideBySide } from './SideBySide';
@@ -28,8 +28,7 @@ function ReliabilityCard({ board }: { board: Board }) {
   const [figure, setFigure] = useState<Figure>('availability');
   const reading = board.reading(figure);
   return (
-    <Card style={styles.fills}>
-      <CardTitle>{reading.trendName}</CardTitle>
+    <TotalCard title={reading.trendName} fills>
       <Chips
         label={t('kpi.figure')}
         choices={RELIABILITY.map(value => ({
@@ -40,7 +39,7 @@ function ReliabilityCard({ board }: { board: Board }) {
         onChange={setFigure}
       />
       <TrendChart reading={reading} />
-    </Card>
+    </TotalCard>
   );
 }
 
@@ -68,8 +67,10 @@ function Figures({ board }: { board: Board }) {
       </SideBySide>
       {!desk && cards('onTime')}
       <SideBySide>
-        {board.rankings.map(ranking => (
-          <RankingCard key={ranking.by} {...ranking} />
+        {board.rankings.map(({ title, hint, ...ranking }) => (
+          <TotalCard key={title} title={title} hint={hint} fills>
+            <Ranking {...ranking} />
+          </TotalCard>
         ))}
       </SideBySide>
       {board.departments.length > 1 && <DepartmentsCard {...board} />}
@@ -136,5 +137,3 @@ export function DashboardScreen(params: ScopeParams) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ fills: { flexGrow: 1 } });

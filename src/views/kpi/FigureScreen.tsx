@@ -14,10 +14,10 @@ import {
   Text,
   Well,
 } from '@ui';
+import { TotalCard } from '@ui/charts/TotalCard';
 import type { EvidenceList } from '@viewmodels/kpi/useEvidence';
 import { useFigure, type Explained } from '@viewmodels/kpi/useFigure';
 import { Answered } from './Answered';
-import { CardTitle } from './Breakdowns';
 import { ChangeMark, TrendChart } from './FigureCards';
 import { ScopeChips } from './ScopeChips';
 import { SideBySide } from './SideBySide';
@@ -32,8 +32,9 @@ function Explanation({ reading, current, previous }: Explained) {
           <ChangeMark reading={reading} />
         </Row>
         <Text kind="note">{t(`${words}.meaning`)}</Text>
-        <Divider />
-        <CardTitle>{t('kpi.working.title')}</CardTitle>
+        <TrendChart reading={reading} />
+      </Card>
+      <TotalCard title={t('kpi.working.title')}>
         <Well>
           <Text kind="caption">{t(`${words}.formula`)}</Text>
           <Text kind="heading" selectable>
@@ -49,11 +50,7 @@ function Explanation({ reading, current, previous }: Explained) {
           <Text selectable>{previous.result}</Text>
         </Well>
         <Text kind="caption">{t(`${words}.rule`)}</Text>
-      </Card>
-      <Card>
-        <CardTitle>{reading.trendName}</CardTitle>
-        <TrendChart reading={reading} />
-      </Card>
+      </TotalCard>
     </>
   );
 }
@@ -100,8 +97,7 @@ export function FigureScreen(params: KpiParams['Figure']) {
       <Answered asking={asking}>
         <SideBySide>
           {explained && <Explanation {...explained} />}
-          <Card>
-            <CardTitle>{t('kpi.records.title')}</CardTitle>
+          <TotalCard title={t('kpi.records.title')}>
             {evidence.choices.length > 1 && (
               <Chips
                 label={t('kpi.records.title')}
@@ -117,7 +113,7 @@ export function FigureScreen(params: KpiParams['Figure']) {
             ) : (
               <Text kind="note">{t('kpi.records.denied')}</Text>
             )}
-          </Card>
+          </TotalCard>
         </SideBySide>
       </Answered>
     </Screen>

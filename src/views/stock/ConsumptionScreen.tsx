@@ -1,5 +1,4 @@
 import { CostRanking } from '@components/stock/CostRanking';
-import { TotalCard } from '@components/stock/TotalCard';
 import { PartLines, UsageBars } from '@components/stock/UsageCharts';
 import { dotted } from '@i18n/format';
 import { orderNumber } from '@i18n/orderWords';
@@ -7,6 +6,7 @@ import { quantityText } from '@i18n/stockWords';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import { Chips, Empty, Note, Screen, Sheet } from '@ui';
+import { TotalCard } from '@ui/charts/TotalCard';
 import { Halves } from '@ui/Halves';
 import { useNavigate } from '@viewmodels/core/useNavigate';
 import { useConsumption } from '@viewmodels/stock/useConsumption';
@@ -49,27 +49,29 @@ export function ConsumptionScreen() {
           <Halves>
             <CostRanking
               title={t('stock.usage.byItem')}
-              ranked={usage.items}
-              describe={({ itemId, itemName, qty, unit }) => ({
-                id: itemId,
-                title: itemName,
-                detail: quantityText(qty, unit, format),
-                onPress:
-                  mayOpen('StockItem') && (() => to('StockItem', { itemId })),
-              })}
+              entries={usage.items.map(
+                ({ itemId, itemName, qty, unit, cost }) => ({
+                  id: itemId,
+                  amount: cost,
+                  title: itemName,
+                  detail: quantityText(qty, unit, format),
+                  onPress:
+                    mayOpen('StockItem') && (() => to('StockItem', { itemId })),
+                }),
+              )}
             />
             <CostRanking
               title={t('stock.usage.byOrder')}
-              ranked={usage.orders}
-              describe={order => ({
+              entries={usage.orders.map(order => ({
                 id: order.orderId,
+                amount: order.cost,
                 title: order.title,
                 detail: dotted(
                   orderNumber(order),
                   t('stock.usage.items', { count: order.lines.length }),
                 ),
                 onPress: () => openOrder(order.orderId),
-              })}
+              }))}
             />
           </Halves>
         </>

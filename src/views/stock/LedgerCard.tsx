@@ -1,8 +1,8 @@
 import { ShowMore } from '@components/ShowMore';
 import { MoveRow } from '@components/stock/MoveRow';
-import { TotalCard } from '@components/stock/TotalCard';
 import { t } from '@i18n/translate';
 import { Column, Loaded, Text } from '@ui';
+import { TotalCard } from '@ui/charts/TotalCard';
 import { useSyncMarks } from '@viewmodels/core/useRecords';
 import type { ItemLedger } from '@viewmodels/stock/useItem';
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { PartRequestCard } from '@components/stock/PartRequestCard';
-import { TotalCard } from '@components/stock/TotalCard';
 import { PartLines } from '@components/stock/UsageCharts';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import { ContextChip, Empty, Loaded, Screen, SectionTitle } from '@ui';
+import { TotalCard } from '@ui/charts/TotalCard';
 import { useNavigate } from '@viewmodels/core/useNavigate';
 import { usePartActions } from '@viewmodels/stock/usePartActions';
 import { useOrderParts } from '@viewmodels/stock/useOrderParts';

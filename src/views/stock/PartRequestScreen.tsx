@@ -6,6 +6,7 @@ import { quantityText } from '@i18n/stockWords';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import { Card, Fact, FactGrid, ListRow, Screen, Text } from '@ui';
+import { TotalCard } from '@ui/charts/TotalCard';
 import { useNavigate } from '@viewmodels/core/useNavigate';
 import { useRecord } from '@viewmodels/core/useRecords';
 import { usePartActions } from '@viewmodels/stock/usePartActions';
@@ -63,10 +64,9 @@ export function PartRequestScreen({
   return (
     <Screen title={title} header={header} actions={actions}>
       <HeldNote mark={mark} />
-      <Card>
-        <Text kind="heading">{t('stock.requests.progress')}</Text>
+      <TotalCard title={t('stock.requests.progress')}>
         <PartProgress request={request} />
-      </Card>
+      </TotalCard>
       <Card rows>
         <ListRow
           icon={request.orderOpen ? 'order' : 'locked'}

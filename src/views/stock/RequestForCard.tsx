@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { TotalCard } from '@components/stock/TotalCard';
 import { dotted } from '@i18n/format';
 import { orderNumber } from '@i18n/orderWords';
 import { t } from '@i18n/translate';
 import type { ServiceOrder } from '@models/orders/records';
 import { Column, ListRow, Text } from '@ui';
+import { TotalCard } from '@ui/charts/TotalCard';
 import { RequestPartSheet } from './RequestPartSheet';
 
 export function RequestForCard({

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { TotalCard } from '@components/stock/TotalCard';
 import { MeasureChips, UsageBars } from '@components/stock/UsageCharts';
 import { quantityText } from '@i18n/stockWords';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import type { StockItem } from '@models/stock/records';
 import { Loaded, Note, Text } from '@ui';
+import { TotalCard } from '@ui/charts/TotalCard';
 import { useUsage } from '@viewmodels/stock/useUsage';
 
 export function UsageCard({ item: { id, unit } }: { item: StockItem }) {

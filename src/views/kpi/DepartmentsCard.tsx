@@ -1,60 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { dotted } from '@i18n/format';
 import { t } from '@i18n/translate';
-import {
-  Card,
-  Column,
-  corner,
-  IconPlate,
-  ListRow,
-  palette,
-  Row,
-  seriesColours,
-  size,
-  space,
-  Text,
-  Touch,
-  useDesk,
-} from '@ui';
+import { Column, ListRow, palette, Row, size, Text, Touch, useDesk } from '@ui';
+import { TotalCard } from '@ui/charts/TotalCard';
 import type { Board } from '@viewmodels/kpi/useDashboard';
-
-export const CardTitle = ({ children }: { children: string }) => (
-  <Text role="heading" aria-level={2} kind="heading">
-    {children}
-  </Text>
-);
-
-export function RankingCard({
-  by,
-  title,
-  summary,
-  assets,
-}: Board['rankings'][number]) {
-  return (
-    <Card style={styles.fills}>
-      <Row gap="md">
-        <IconPlate icon={by === 'cost' ? 'ranking' : 'downtime'} />
-        <Column gap="none" grow>
-          <CardTitle>{title}</CardTitle>
-          <Text kind="caption">{summary}</Text>
-        </Column>
-      </Row>
-      {assets.map(asset => (
-        <Touch key={asset.id} onPress={asset.open} style={styles.ranked}>
-          <Row justify="space-between">
-            <Text lines={1} style={styles.shrinks}>
-              {asset.name}
-            </Text>
-            <Text kind="strong">{asset.value}</Text>
-          </Row>
-          <View style={styles.track}>
-            <View style={[styles.bar, { width: `${100 * asset.fraction}%` }]} />
-          </View>
-        </Touch>
-      ))}
-    </Card>
-  );
-}
 
 type Cells = Board['total'];
 
@@ -93,8 +42,7 @@ export function DepartmentsCard({
   const only = (cells: Cells, figure: Cells[number]['figure']) =>
     cells.filter(cell => cell.figure === figure);
   return (
-    <Card>
-      <CardTitle>{t('kpi.departments')}</CardTitle>
+    <TotalCard title={t('kpi.departments')}>
       {useDesk() ? (
         <>
           <TableRow
@@ -133,21 +81,11 @@ export function DepartmentsCard({
           ))}
         </Column>
       )}
-    </Card>
+    </TotalCard>
   );
 }
 
 const styles = StyleSheet.create({
-  fills: { flexGrow: 1, gap: space.hair },
-  shrinks: { flexShrink: 1 },
-  ranked: { minHeight: size.target, justifyContent: 'flex-end', gap: space.xs },
-  track: { borderRadius: corner.round, backgroundColor: palette.tag },
-  bar: {
-    height: space.xs,
-    minWidth: space.xs,
-    borderRadius: corner.round,
-    backgroundColor: seriesColours[1],
-  },
   pointable: { backgroundColor: palette.card },
   line: {
     minHeight: size.target,
