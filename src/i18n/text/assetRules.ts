@@ -34,6 +34,8 @@ export const assetRuleText = {
       'Department and location change only by a transfer or a move, so that the log stays complete.',
     archived: '{{name}} is archived. Restore it, or choose another.',
     insideItself: 'A location cannot go inside itself.',
+    tooDeep:
+      'Locations go {{limit}} levels deep at most. Choose a place further out.',
     retired: 'This asset is retired.',
     notRetired: 'This asset is already in service.',
     openOrders: 'Close or cancel its open orders before retiring it.',

@@ -5,6 +5,7 @@ export type AssetRefusal =
   | 'placeByLog'
   | 'archived'
   | 'insideItself'
+  | 'tooDeep'
   | 'retired'
   | 'notRetired'
   | 'openOrders'

@@ -4,6 +4,7 @@ import { refuse } from '../changes/refusal';
 import { idField, limits, optionalId, requiredText } from '../core/fields';
 import { saveOrder } from '../orders/saveOrder';
 import { tradeKey } from './keys';
+import { nest } from './nesting';
 import type { Department, Location } from './records';
 
 export const ORDERS_PER_RENAME = 100;
@@ -14,9 +15,6 @@ const onDepartment = z.object({ departmentId: idField });
 const onLocation = z.object({ locationId: idField });
 /** Open orders that should show the new name. The device finds them, and the server checks each. */
 const orderIds = z.array(idField).max(ORDERS_PER_RENAME).default([]);
-
-const newDepartment = onDepartment.extend({ name });
-const newLocation = onLocation.extend({ name, parentId: optionalId });
 
 /** A place that something is being put in, which must not be archived. */
 export function openPlace<C extends 'departments' | 'locations'>(
@@ -41,49 +39,13 @@ function saveDepartment(scene: Scene, next: Department, before?: Department) {
 }
 
 function saveLocation(scene: Scene, next: Location, before?: Location) {
+  if (next.parentId !== before?.parentId) {
+    if (next.parentId) openPlace(scene, 'locations', next.parentId, 'parentId');
+    nest(scene, next, before?.parentId ?? null);
+  }
   const from = before ? locationKey(before) : null;
   tradeKey(scene, 'location', next.id, from, locationKey(next));
   scene.save('locations', next);
-}
-
-export function createDepartment(
-  input: z.output<typeof newDepartment>,
-  scene: Scene,
-) {
-  saveDepartment(scene, {
-    id: input.departmentId,
-    companyId: scene.company.id,
-    name: input.name,
-    archived: false,
-  });
-}
-
-/** One change that creates several must give each a random `qrCode` of its own. */
-export function createLocation(
-  { locationId, ...fields }: z.output<typeof newLocation>,
-  scene: Scene,
-  qrCode = scene.changeId,
-) {
-  if (fields.parentId)
-    openPlace(scene, 'locations', fields.parentId, 'parentId');
-  saveLocation(scene, {
-    ...fields,
-    id: locationId,
-    companyId: scene.company.id,
-    qrCode,
-    archived: false,
-  });
-}
-
-function checkNewParent(scene: Scene, locationId: string, parentId: string) {
-  let above = openPlace(scene, 'locations', parentId, 'parentId');
-  const passed = new Set([locationId]);
-  while (!passed.has(above.id)) {
-    if (!above.parentId) return;
-    passed.add(above.id);
-    above = scene.get('locations', above.parentId);
-  }
-  refuse('assets.insideItself', { field: 'parentId' });
 }
 
 function renameOnOrders(
@@ -105,8 +67,14 @@ export const placeCommands = {
     subject: ['departments', 'departmentId'],
     creates: true,
     permission,
-    input: newDepartment,
-    decide: createDepartment,
+    input: onDepartment.extend({ name }),
+    decide: (input, scene) =>
+      saveDepartment(scene, {
+        id: input.departmentId,
+        companyId: scene.company.id,
+        name: input.name,
+        archived: false,
+      }),
   }),
 
   'department.rename': defineCommand({
@@ -135,8 +103,15 @@ export const placeCommands = {
     subject: ['locations', 'locationId'],
     creates: true,
     permission,
-    input: newLocation,
-    decide: createLocation,
+    input: onLocation.extend({ name, parentId: optionalId }),
+    decide: ({ locationId, ...fields }, scene) =>
+      saveLocation(scene, {
+        ...fields,
+        id: locationId,
+        companyId: scene.company.id,
+        qrCode: scene.changeId,
+        archived: false,
+      }),
   }),
 
   'location.edit': defineCommand({
@@ -146,8 +121,6 @@ export const placeCommands = {
     decide(input, scene) {
       const { locationId, parentId } = input;
       const before = scene.get('locations', locationId);
-      if (parentId && parentId !== before.parentId)
-        checkNewParent(scene, locationId, parentId);
       saveLocation(scene, { ...before, name: input.name, parentId }, before);
       renameOnOrders(scene, 'location', locationId, input);
     },

@@ -11,6 +11,8 @@ export interface Location extends Stored {
   parentId: string | null;
   qrCode: string;
   archived: boolean;
+  /** How many places lie one level inside it, two levels inside it, and so on. */
+  innerCounts?: number[];
 }
 
 export const lifecycles = ['active', 'down', 'inRepair', 'retired'] as const;

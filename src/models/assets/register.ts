@@ -47,11 +47,9 @@ const assetEdit = newAsset
   .partial()
   .extend(onAsset.shape);
 
-/** One change that creates several must give each a random `qrCode` of its own. */
-export function createAsset(
+function createAsset(
   { assetId: id, ...fields }: z.output<typeof newAsset>,
   scene: Scene,
-  qrCode = scene.changeId,
 ) {
   scene.prefetch(placeRefs(fields));
   openPlace(scene, 'departments', fields.departmentId, 'departmentId');
@@ -67,7 +65,7 @@ export function createAsset(
     id,
     companyId: scene.company.id,
     lifecycle: 'active',
-    qrCode,
+    qrCode: scene.changeId,
     stickerCode: null,
     openRequestIds: [],
     openOrderIds: [],
@@ -77,7 +75,7 @@ export function createAsset(
   });
 }
 
-export function editAsset(
+function editAsset(
   { assetId, ...fields }: z.output<typeof assetEdit>,
   scene: Scene,
 ) {

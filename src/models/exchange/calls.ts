@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LOCATION_LEVELS } from '../assets/nesting';
 import { defineCall } from '../calls/call';
 import type { Refusal } from '../changes/refusal';
 import { MINUTE } from '../core/time';
@@ -8,7 +9,6 @@ export const importLimits = {
   columns: 256,
   fileMegabytes: 15,
   unpackedMegabytes: 80,
-  locationLevels: 12,
   rowsPerCall: 200,
 } as const;
 
@@ -43,7 +43,7 @@ const importRow = z.object({
   line: z.number().int(),
   values: importValues,
   /** The names of a new asset's location and of those around it, outermost first. */
-  path: z.array(key).max(importLimits.locationLevels),
+  path: z.array(key).max(LOCATION_LEVELS),
 });
 
 const importBatch = z.object({

@@ -1,8 +1,8 @@
 import { memoize } from 'es-toolkit';
 import { lineOf } from '../assets/locationTree';
+import { LOCATION_LEVELS } from '../assets/nesting';
 import type { Department, Location } from '../assets/records';
 import { comparable } from '../changes/uniqueKeys';
-import { importLimits } from './calls';
 import { placeNameRule } from './importFields';
 import type { CellReading } from './problems';
 import { tidy } from './table';
@@ -76,7 +76,7 @@ export function placeIndex(
       const inner = !byPath.has(placeKey(text)) && byEnding.get(placeKey(text));
       if (inner === 'several') return { cause: 'unclearPlace' };
       const names = inner || namesIn(text);
-      if (names.length === 0 || names.length > importLimits.locationLevels)
+      if (names.length === 0 || names.length > LOCATION_LEVELS)
         return { cause: 'badPath' };
 
       let found: FoundPlace = { path: [], missing: [] };
