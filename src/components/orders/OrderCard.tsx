@@ -1,16 +1,12 @@
 import type { ComponentProps } from 'react';
 import { dueText, orderNumber } from '@i18n/orderWords';
-import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import type { OrderSummary, ServiceOrder } from '@models/orders/records';
 import { closedLate, isOverdue } from '@models/orders/states';
-import type { WorkSite } from '@models/orders/terms';
 import {
   Avatar,
   Card,
   Column,
-  FactBox,
-  FactGrid,
   Icon,
   palette,
   Row,
@@ -20,26 +16,7 @@ import {
 } from '@ui';
 import { SyncBadge } from '../sync/SyncBadge';
 import { PriorityBadge, StatusBadge, statusLooks } from './badges';
-
-export function SiteBoxes({ site }: { site: WorkSite }) {
-  if (!site.locationName) return null;
-  return (
-    <FactGrid>
-      {site.assetTag && (
-        <FactBox
-          label={t('orders.fields.asset')}
-          value={site.assetTag}
-          detail={site.assetName}
-        />
-      )}
-      <FactBox
-        label={t('orders.fields.location')}
-        value={site.locationName}
-        detail={site.departmentName}
-      />
-    </FactGrid>
-  );
-}
+import { SiteBoxes } from './site';
 
 export interface ListCardProps extends Partial<
   ComponentProps<typeof SyncBadge>

@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 import { capitalised } from '@i18n/format';
-import { assetName, orderNumber } from '@i18n/orderWords';
+import { orderNumber } from '@i18n/orderWords';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import type { OrderSummary } from '@models/orders/records';
@@ -8,12 +8,13 @@ import { isOpen, isOverdue } from '@models/orders/states';
 import { Card, Fact, FactGrid, Icon, palette, Row, Spacer, Text } from '@ui';
 import { SyncBadge } from '../sync/SyncBadge';
 import { PriorityBadge, StatusBadge } from './badges';
+import { SiteFacts, type SiteFactsProps } from './site';
 
 type Tap = (() => void) | false;
 
 interface Props extends Partial<ComponentProps<typeof SyncBadge>> {
   order: OrderSummary;
-  onAsset?: Tap;
+  onAsset: SiteFactsProps['onAsset'];
   onAssignee?: Tap;
   onDeadline?: Tap;
 }
@@ -46,17 +47,7 @@ export function OrderFacts({
         {order.title}
       </Text>
       <FactGrid>
-        <Fact
-          icon="tool"
-          label={t('orders.fields.asset')}
-          value={assetName(order) ?? t('orders.noAsset')}
-          onPress={onAsset}
-        />
-        <Fact
-          icon="location"
-          label={t('orders.fields.location')}
-          value={order.locationName ?? t('common.none')}
-        />
+        <SiteFacts site={order} onAsset={onAsset} />
         <Fact
           icon="person"
           label={t('orders.fields.assignee')}

@@ -5,7 +5,8 @@ import { useFormat } from '@i18n/useFormat';
 import type { RequestStatus, ServiceRequest } from '@models/requests/records';
 import { Badge, Card, Row, Spacer, Tag, Text } from '@ui';
 import { PriorityBadge, statusLooks, type Look } from '../orders/badges';
-import { SiteBoxes, type ListCardProps } from '../orders/OrderCard';
+import type { ListCardProps } from '../orders/OrderCard';
+import { SiteBoxes } from '../orders/site';
 import { SyncBadge } from '../sync/SyncBadge';
 
 export const requestLooks: Record<RequestStatus, Look> = {
@@ -16,7 +17,7 @@ export const requestLooks: Record<RequestStatus, Look> = {
 };
 
 /** Once a request has an order, it shows that order's state. */
-export const requestState = ({ status, progress }: ServiceRequest) =>
+const requestState = ({ status, progress }: ServiceRequest) =>
   progress
     ? {
         ...statusLooks[progress.status],

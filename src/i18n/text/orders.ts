@@ -76,6 +76,8 @@ export const orderText = {
     },
     emptyBody:
       'An order begins as a request. Once a planner approves it, it shows here.',
+    emptyBody_own:
+      'An order shows here as soon as a planner assigns it to you.',
   },
   actions: {
     create: 'New order',
@@ -209,7 +211,6 @@ export const orderText = {
     to: 'To',
     rate: '{{rate}} an hour',
     since: 'since {{when}}',
-    running: 'Running',
     empty: {
       title: 'No hours yet',
       body: 'The clock runs from each start or resume to the next pause or close.',

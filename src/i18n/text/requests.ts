@@ -9,7 +9,6 @@ export const requestText = {
     approved: 'Approved',
     rejected: 'Rejected',
     withdrawn: 'Withdrawn',
-    duplicate: 'Duplicate',
   },
   source: { form: 'By form', qr: 'By QR code', ai: 'With the assistant' },
   noSite: 'Not given',
@@ -25,7 +24,8 @@ export const requestText = {
       myRequests: 'No requests yet',
       allRequests: 'No requests yet',
     },
-    emptyBody:
+    emptyBody: 'A request shows here as soon as someone reports a fault.',
+    emptyBody_own:
       'Something broken? Scan its code or fill in the short form, and follow the repair here.',
   },
   actions: {

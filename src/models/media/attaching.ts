@@ -3,6 +3,7 @@ import { holds, type Actor, type Permission } from '../access/permissions';
 import type { Scene } from '../changes/command';
 import { refuse } from '../changes/refusal';
 import { idField, limits, requiredText } from '../core/fields';
+import { DAY } from '../core/time';
 import type { ServiceOrder } from '../orders/records';
 import { saveOrder } from '../orders/saveOrder';
 import { checkFile } from './checkFile';
@@ -15,9 +16,14 @@ export const fileFields = onFile.extend({
   name: requiredText(limits.title),
   mime: z.string().max(limits.name),
   size: z.number().int().min(0),
-  seconds: z.number().min(0).nullable().default(null),
+  seconds: z
+    .number()
+    .min(0)
+    .max(DAY / 1000)
+    .nullable()
+    .default(null),
 });
-export type FileInput = z.output<typeof fileFields>;
+type FileInput = z.output<typeof fileFields>;
 
 /** An owner, with the order whose history tells of its files. */
 export interface Holder extends Owner {

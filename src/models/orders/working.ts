@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Scene } from '../changes/command';
 import { refuse } from '../changes/refusal';
-import { idField, requiredText } from '../core/fields';
+import { idField, limits, requiredText } from '../core/fields';
 import { editLabor, laborEditsField, laborEntry, stopClock } from './labor';
 import { onOrder, orderCommand } from './orderCommand';
 import type { ServiceOrder } from './records';
@@ -79,7 +79,7 @@ export const workingCommands = {
     input: onOrder.extend({
       stepId: idField,
       done: z.boolean(),
-      seenText: z.string().optional(),
+      seenText: z.string().max(limits.title).optional(),
     }),
     decide(order, { stepId, done, seenText }, scene) {
       const { text } =

@@ -5,7 +5,7 @@ import type { Workspace } from '../context';
 import { startPump } from '../pump';
 
 /** How many of an order's events the device has, counting from the first to the first gap. */
-export function eventsAtHand(tables: Tables, orderId: string) {
+function eventsAtHand(tables: Tables, orderId: string) {
   const events = tableOf(tables, 'events');
   let count = 0;
   while (events[`${orderId}_${count + 1}`]) count++;

@@ -15,6 +15,9 @@ import { byLabel } from '../core/useSiteChoices';
 import { useMember, useWorkspace } from '../core/useWorkspace';
 import { thisMinute } from './useOrderForms';
 
+/** A clock that has run for longer than this was probably forgotten. */
+const LONG_SHIFT = 10 * HOUR;
+
 export type LaborEdit = z.input<typeof laborEditsField>[number];
 export type SaveLabor = (edit: LaborEdit) => Promise<Result<unknown>>;
 
@@ -84,7 +87,12 @@ export function useEndingLabor(order: ServiceOrder, field: Bound<LaborEdit[]>) {
   };
 
   const current = preview(edits);
+  const running = order.labor.find(
+    entry => entry.end === null && !edits.some(({ id }) => id === entry.id),
+  );
   return {
+    running,
+    forgotten: running !== undefined && Date.now() - running.start > LONG_SHIFT,
     labor: current.kind === 'accepted' ? current.value.labor : order.labor,
     save,
   };

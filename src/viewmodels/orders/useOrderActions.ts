@@ -6,8 +6,9 @@ import { useActions } from '../core/useActions';
 import { useNavigate } from '../core/useNavigate';
 import { useTable } from '../core/useRecords';
 import { useOrderReport } from '../exchange/useOrderReport';
+import { useFollowUp } from '../requests/useFollowUp';
 
-export type OrderTask =
+type OrderTask =
   | 'pause'
   | 'close'
   | 'cancel'
@@ -21,6 +22,7 @@ export function useOrderActions() {
   const { may, run } = useActions();
   const navigate = useNavigate();
   const saveReport = useOrderReport();
+  const followUp = useFollowUp();
   const orders = useTable('orders');
   const [opened, setOpened] = useState<{
     kind: OrderTask;
@@ -74,18 +76,6 @@ export function useOrderActions() {
       icon: 'edit',
       onPress: () => navigate.to('EditOrder', { orderId }),
     };
-    const followUp: Action | false = !order.open &&
-      may('request.create') && {
-        label: t('orders.actions.followUp'),
-        icon: 'followUp',
-        onPress: () =>
-          navigate.to('NewRequest', {
-            followUpOrderId: orderId,
-            title: order.title,
-            assetId: order.assetId ?? undefined,
-            locationId: order.locationId ?? undefined,
-          }),
-      };
 
     const next: Offered<Action> = [
       direct('start', 'start', t('orders.done.started', { number })),
@@ -122,7 +112,7 @@ export function useOrderActions() {
       deadline,
       comment,
       edit,
-      followUp,
+      followUp: !order.open && followUp(orderId, order),
       openChecklist: open('checklist'),
     };
   }

@@ -4,7 +4,9 @@ import { holds, meets } from '@models/access/permissions';
 import { readsAll } from '@models/access/reads';
 import { orderViews, type OrderView } from '@models/orders/listing';
 import { orderReaders } from '@models/orders/visible';
+import { requestQueries } from '@models/requests/queries';
 import { useNavigate } from '../core/useNavigate';
+import { useQuery } from '../core/useRecords';
 import { useMember } from '../core/useWorkspace';
 import {
   requestViews,
@@ -13,39 +15,46 @@ import {
 } from '../requests/useRequestList';
 import { useOpenOrders } from './useOpenOrders';
 
+function useOrderViews(): OrderView[] {
+  const { actor } = useMember();
+  const everyones = holds(actor, 'order.readAll') && holds(actor, 'order.work');
+  return meets(actor, orderReaders)
+    ? orderViews.filter(view => view !== 'mine' || everyones)
+    : [];
+}
+
+function useRequestViews(): readonly RequestView[] {
+  const { actor } = useMember();
+  const made = useQuery(requestQueries.madeBy(actor.id)).records;
+  if (readsAll(actor, 'requests')) return requestViews;
+  // An outside provider has requests only after sending held work to the planner.
+  const ordersOnly =
+    meets(actor, orderReaders) &&
+    !holds(actor, 'request.create') &&
+    made.length === 0;
+  return ordersOnly ? [] : ['myRequests'];
+}
+
 /** Which list the Orders tab shows, and the choices between them. */
 export function useWorkTab(linked: string | undefined) {
-  const { actor } = useMember();
   const navigate = useNavigate();
   const [picked, setPicked] = useState({ linked, show: linked });
   if (linked !== picked.linked)
     setPicked({ linked, show: linked ?? picked.show });
 
-  const everyones = holds(actor, 'order.readAll') && holds(actor, 'order.work');
-  const forOrders: OrderView[] = meets(actor, orderReaders)
-    ? orderViews.filter(view => view !== 'mine' || everyones)
-    : [];
-  const forRequests: readonly RequestView[] = readsAll(actor, 'requests')
-    ? requestViews
-    : ['myRequests'];
+  const forOrders = useOrderViews();
+  const forRequests = useRequestViews();
+  const [[firstOrders], [firstRequests]] = [forOrders, forRequests];
+  const openCount = useOpenOrders().records.length;
+  const undecidedCount = useUndecidedRequests().records.length;
   const requestView =
     forRequests.find(view => view === picked.show) ??
-    (forOrders.length > 0 ? undefined : forRequests[0]);
+    (firstOrders ? undefined : firstRequests);
   const creates =
     navigate.mayOpen('NewOrder') && !requestView ? 'NewOrder' : 'NewRequest';
 
-  const ordersChoice = {
-    value: 'open',
-    label: t('orders.list.orders', { count: useOpenOrders().records.length }),
-  };
-  const requestsChoice = {
-    value: forRequests[0] ?? '',
-    label: t('orders.list.requests', {
-      count: useUndecidedRequests().records.length,
-    }),
-  };
   return {
-    title: t(forOrders.length > 0 ? 'orders.title' : 'requests.title'),
+    title: t(firstOrders ? 'orders.title' : 'requests.title'),
     requestView,
     orderView: forOrders.find(view => view === picked.show) ?? 'open',
     orderChoices: forOrders.map(value => ({
@@ -56,8 +65,16 @@ export function useWorkTab(linked: string | undefined) {
       value: value as string,
       label: t(`requests.list.views.${value}`),
     })),
-    ordersChoice,
-    requestsChoice,
+    ordersChoice: firstOrders && {
+      value: firstOrders as string,
+      label: t('orders.list.orders', { count: openCount }),
+    },
+    requestsChoice: firstRequests && {
+      value: firstRequests as string,
+      label: t('orders.list.requests', { count: undecidedCount }),
+    },
+    /** Which of those two choices is showing. */
+    segment: requestView ? firstRequests : firstOrders,
     show(show: string) {
       setPicked({ linked, show });
       if (linked) navigate.to('Orders', { show });
@@ -70,6 +87,11 @@ export function useWorkTab(linked: string | undefined) {
       ),
       icon: 'add' as const,
       onPress: () => navigate.to(creates),
+    },
+    scan: navigate.mayOpen('Scan') && {
+      label: t('requests.actions.scan'),
+      icon: 'scan' as const,
+      onPress: () => navigate.to('Scan'),
     },
   };
 }

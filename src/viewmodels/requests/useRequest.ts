@@ -9,10 +9,12 @@ import { useActions } from '../core/useActions';
 import { useNavigate } from '../core/useNavigate';
 import { useRecord, useSyncMarks } from '../core/useRecords';
 import { useStored } from '../core/useWorkspace';
+import { useFollowUp } from './useFollowUp';
 
 export function useRequest(requestId: string) {
   const { may, run } = useActions();
   const navigate = useNavigate();
+  const followUp = useFollowUp();
   const { record: request, load } = useRecord('requests', requestId);
   const mark = useSyncMarks()('requests', requestId);
   const deciding = useAwaitsApproval()(requestId);
@@ -34,7 +36,7 @@ export function useRequest(requestId: string) {
   }
 
   function actionsOn(current: ServiceRequest): Offered<Action> {
-    const { orderId, progress, title, assetId, locationId } = current;
+    const { orderId, progress } = current;
     return [
       may('request.withdraw', current) && {
         label: t('requests.actions.withdraw'),
@@ -59,17 +61,7 @@ export function useRequest(requestId: string) {
       orderId !== null &&
         progress &&
         !isOpen(progress) &&
-        may('request.create') && {
-          label: t('orders.actions.followUp'),
-          icon: 'followUp',
-          onPress: () =>
-            navigate.to('NewRequest', {
-              followUpOrderId: orderId,
-              title,
-              assetId: assetId ?? undefined,
-              locationId: locationId ?? undefined,
-            }),
-        },
+        followUp(orderId, current),
       orderId !== null &&
         navigate.mayOpen('Order') && {
           label: t('requests.actions.openOrder'),

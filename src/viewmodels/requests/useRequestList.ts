@@ -38,5 +38,5 @@ export function useRequestList(view: RequestView) {
           ),
       )
     : pages.records;
-  return { ...pages, requests, text, setText };
+  return { ...pages, requests, search: { value: text, onChange: setText } };
 }

@@ -16,9 +16,6 @@ import { useOrderForm, type TaskProps } from '@viewmodels/orders/useOrderForms';
 import { Checklist } from './Checklist';
 import { LaborSheet, type LaborSheetProps } from './LaborSheet';
 
-/** A clock that has run for longer than this was probably forgotten. */
-const LONG_SHIFT_MS = 10 * 3_600_000;
-
 interface LooseEndsProps {
   order: ServiceOrder;
   edits: Bound<LaborEdit[]>;
@@ -28,16 +25,13 @@ interface LooseEndsProps {
 /** What is still open on an order that is about to end: downtime, part requests and the clock. */
 function LooseEnds({ order, edits, runningAgain }: LooseEndsProps) {
   const format = useFormat();
-  const { labor, save } = useEndingLabor(order, edits);
+  const { labor, running, forgotten, save } = useEndingLabor(order, edits);
   const { line } = useLaborSoFar(labor);
   const [adjusting, setAdjusting] = useState(false);
   const [editing, setEditing] = useState<Pick<LaborSheetProps, 'entry'> | null>(
     null,
   );
-  const running = order.labor.find(
-    entry =>
-      entry.end === null && !edits.value?.some(({ id }) => id === entry.id),
-  );
+
   const answers = [
     { value: true, label: t('orders.close.running'), icon: 'running' },
     { value: false, label: t('orders.close.stillDown'), icon: 'downtime' },
@@ -61,11 +55,7 @@ function LooseEnds({ order, edits, runningAgain }: LooseEndsProps) {
       )}
       {order.startedAt !== null && (
         <Note
-          tone={
-            running && format.now - running.start > LONG_SHIFT_MS
-              ? 'amber'
-              : 'blue'
-          }
+          tone={forgotten ? 'amber' : 'blue'}
           icon="labor"
           title={running && line}
           text={

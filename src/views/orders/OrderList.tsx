@@ -3,76 +3,36 @@ import { OrderCard } from '@components/orders/OrderCard';
 import { OrderFilterSheet } from '@components/orders/OrderFilterSheet';
 import { ShowMore } from '@components/ShowMore';
 import { t } from '@i18n/translate';
-import type { OrderView } from '@models/orders/listing';
-import {
-  DeadEnd,
-  Empty,
-  IconButton,
-  List,
-  Row,
-  Screen,
-  SearchBox,
-  useDesk,
-} from '@ui';
+import { DeadEnd, Empty, List } from '@ui';
 import { useNavigate } from '@viewmodels/core/useNavigate';
 import { useSyncMarks } from '@viewmodels/core/useRecords';
 import { useOrderList } from '@viewmodels/orders/useOrderList';
 import { useTechnicians } from '@viewmodels/orders/useTechnicians';
-import type { ListFrame } from './listFrame';
+import { ListFrame, type WorkListProps } from './ListFrame';
 
-export function OrderList({
-  view,
-  title,
-  create,
-  header,
-  pills,
-  selectedId,
-}: ListFrame & { view: OrderView }) {
-  const desk = useDesk();
+export function OrderList({ tab, selectedId }: WorkListProps) {
   const navigate = useNavigate();
   const marks = useSyncMarks();
   const technicians = useTechnicians();
-  const list = useOrderList(view);
+  const list = useOrderList(tab.orderView);
   const [filtering, setFiltering] = useState(false);
 
-  const controls = (
-    <>
-      {!desk && pills}
-      <Row>
-        <SearchBox
-          placeholder={t('orders.list.search')}
-          value={list.text}
-          onChange={list.setText}
-        />
-        <IconButton
-          look="card"
-          icon="filter"
-          label={t('orders.list.filters')}
-          marked={list.filtered}
-          onPress={() => setFiltering(true)}
-        />
-        {navigate.mayOpen('Scan') && (
-          <IconButton
-            look="card"
-            icon="scan"
-            label={t('requests.actions.scan')}
-            onPress={() => navigate.to('Scan')}
-          />
-        )}
-      </Row>
-      {desk && pills}
-    </>
-  );
   return (
-    <Screen
-      title={title}
-      tools={[create]}
-      header={header}
-      controls={controls}
-      scroll={false}
+    <ListFrame
+      tab={tab}
+      search={{ ...list.search, placeholder: t('orders.list.search') }}
+      finders={[
+        {
+          icon: 'filter',
+          label: t('orders.list.filters'),
+          marked: list.filtered,
+          onPress: () => setFiltering(true),
+        },
+        tab.scan,
+      ]}
     >
       <List
-        key={view}
+        key={tab.orderView}
         items={list.orders}
         load={list.load}
         onEndReached={list.loadMore}
@@ -98,9 +58,11 @@ export function OrderList({
           ) : (
             <Empty
               icon="order"
-              title={t(`orders.list.empty.${view}`)}
-              body={t('orders.list.emptyBody')}
-              actions={[create]}
+              title={t(`orders.list.empty.${tab.orderView}`)}
+              body={t('orders.list.emptyBody', {
+                context: list.seesOthers ? null : 'own',
+              })}
+              actions={[tab.create]}
             />
           )
         }
@@ -113,6 +75,6 @@ export function OrderList({
           onClose={() => setFiltering(false)}
         />
       )}
-    </Screen>
+    </ListFrame>
   );
 }

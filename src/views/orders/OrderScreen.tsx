@@ -18,7 +18,6 @@ export function OrderScreen({ orderId }: { orderId: string }) {
   const [menuOpen, setMenuOpen] = useState(false);
 
   const shown = order ?? summary?.record;
-  const assetId = navigate.mayOpen('Asset') && shown?.assetId;
   const actions = order && on(order);
   const main = actions
     ? offered([
@@ -47,7 +46,8 @@ export function OrderScreen({ orderId }: { orderId: string }) {
               order={shown}
               mark={mark}
               onAsset={
-                assetId ? () => navigate.to('Asset', { assetId }) : false
+                navigate.mayOpen('Asset') &&
+                (assetId => navigate.to('Asset', { assetId }))
               }
               onAssignee={actions?.schedule && actions.schedule.onPress}
               onDeadline={actions?.deadline && actions.deadline.onPress}

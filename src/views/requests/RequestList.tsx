@@ -1,47 +1,28 @@
 import { RequestCard } from '@components/requests/RequestCard';
 import { ShowMore } from '@components/ShowMore';
 import { t } from '@i18n/translate';
-import { DeadEnd, Empty, List, Row, Screen, SearchBox, useDesk } from '@ui';
+import { DeadEnd, Empty, List } from '@ui';
 import { useNavigate } from '@viewmodels/core/useNavigate';
 import { useSyncMarks } from '@viewmodels/core/useRecords';
 import {
   useRequestList,
   type RequestView,
 } from '@viewmodels/requests/useRequestList';
-import type { ListFrame } from '../orders/listFrame';
+import { ListFrame, type WorkListProps } from '../orders/ListFrame';
 
 export function RequestList({
+  tab,
   view,
-  title,
-  create,
-  header,
-  pills,
   selectedId,
-}: ListFrame & { view: RequestView }) {
-  const desk = useDesk();
+}: WorkListProps & { view: RequestView }) {
   const navigate = useNavigate();
   const marks = useSyncMarks();
   const list = useRequestList(view);
-  const controls = (
-    <>
-      {!desk && pills}
-      <Row>
-        <SearchBox
-          placeholder={t('requests.list.search')}
-          value={list.text}
-          onChange={list.setText}
-        />
-      </Row>
-      {desk && pills}
-    </>
-  );
   return (
-    <Screen
-      title={title}
-      tools={[create]}
-      header={header}
-      controls={controls}
-      scroll={false}
+    <ListFrame
+      tab={tab}
+      search={{ ...list.search, placeholder: t('requests.list.search') }}
+      finders={[tab.scan]}
     >
       <List
         key={view}
@@ -58,18 +39,20 @@ export function RequestList({
           />
         )}
         empty={
-          list.text ? (
+          list.search.value ? (
             <DeadEnd kind="noMatch" />
           ) : (
             <Empty
               icon="request"
               title={t(`requests.list.empty.${view}`)}
-              body={t('requests.list.emptyBody')}
-              actions={[create]}
+              body={t('requests.list.emptyBody', {
+                context: view === 'myRequests' ? 'own' : null,
+              })}
+              actions={[tab.create]}
             />
           )
         }
       />
-    </Screen>
+    </ListFrame>
   );
 }

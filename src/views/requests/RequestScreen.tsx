@@ -1,8 +1,8 @@
 import { LaborRows } from '@components/orders/LaborRows';
+import { SiteFacts } from '@components/orders/site';
 import { RequestBadges } from '@components/requests/RequestCard';
 import { RequestProgress } from '@components/requests/RequestProgress';
 import { capitalised } from '@i18n/format';
-import { assetName } from '@i18n/orderWords';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import type { ServiceRequest } from '@models/requests/records';
@@ -16,23 +16,11 @@ import { ApproveSheet, RejectSheet } from './DecisionSheets';
 function RequestFacts({ request }: { request: ServiceRequest }) {
   const format = useFormat();
   const { to, mayOpen } = useNavigate();
-  const { assetId } = request;
   return (
     <FactGrid>
-      <Fact
-        icon="tool"
-        label={t('orders.fields.asset')}
-        value={assetName(request) ?? t('orders.noAsset')}
-        onPress={
-          assetId !== null &&
-          mayOpen('Asset') &&
-          (() => to('Asset', { assetId }))
-        }
-      />
-      <Fact
-        icon="location"
-        label={t('orders.fields.location')}
-        value={request.locationName ?? t('requests.noSite')}
+      <SiteFacts
+        site={request}
+        onAsset={mayOpen('Asset') && (assetId => to('Asset', { assetId }))}
       />
       <Fact
         icon="person"
