@@ -48,6 +48,7 @@ function sendFile(
     'content-type': mime,
     'content-length': end - start + 1,
     'accept-ranges': 'bytes',
+    'cache-control': 'no-store',
     'x-content-type-options': 'nosniff',
     'content-security-policy': 'sandbox',
     ...(range && { 'content-range': `bytes ${start}-${end}/${size}` }),

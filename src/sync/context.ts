@@ -36,4 +36,6 @@ export interface AreaSync {
   feeds?(member: Member, tables: Tables): Feed[];
   /** Starts background work, and gives the function that stops it. */
   start?(workspace: Workspace): () => void;
+  /** Erases what the member leaves on the device outside the cache. Queued work stays. */
+  forget?(workspace: Workspace): Promise<unknown>;
 }

@@ -57,12 +57,13 @@ export async function openWorkspace(
       stops.forEach(stop => stop?.());
       cache.pause();
       await cache.flush();
-      if (fate === 'wipe')
-        await Promise.all(
-          (await storage.keys(cachePrefix(claims))).map(key =>
-            storage.removeItem(key),
-          ),
-        );
+      if (fate === 'keep') return;
+      await Promise.all(
+        (await storage.keys(cachePrefix(claims))).map(key =>
+          storage.removeItem(key),
+        ),
+      );
+      await Promise.all(areas.map(area => area.forget?.(workspace)));
     },
   };
   const stops = [

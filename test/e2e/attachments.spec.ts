@@ -14,11 +14,11 @@ const uploadStates = plant =>
   );
 const inStore = ({ storageKey }) => fetch(`${addresses().media}/${storageKey}`);
 
-async function expectShown(page, name) {
+async function expectShown(page, name, width = 640) {
   await button(page, new RegExp(name)).click();
   await expect(page.getByRole('img', { name }).last()).toHaveJSProperty(
     'naturalWidth',
-    640,
+    width,
   );
 }
 
@@ -122,6 +122,30 @@ test('the largest photo fails halfway, goes on Retry after the order closed, and
     path: `/orders/${orderId}/files`,
   });
   await expectShown(desk, 'Largest.png');
+});
+
+test('a large photo from the gallery is scaled, even if the form is sent at once; one chosen as a file is not', async ({
+  plant,
+  open,
+}) => {
+  const page = await open(plant.requester, {
+    path: `/requests/new?assetId=${plant.assetId}&title=Leaking`,
+  });
+  const bytes = await page.evaluate(`(async () => {
+    const canvas = new OffscreenCanvas(6000, 4500);
+    canvas.getContext('2d').fillRect(0, 0, 9, 9);
+    const blob = await canvas.convertToBlob({ type: 'image/jpeg' });
+    return [...new Uint8Array(await blob.arrayBuffer())];
+  })()`);
+  const large = { mimeType: 'image/jpeg', buffer: Buffer.from(bytes) };
+  await chooseFiles(page, [{ ...large, name: 'Whole.jpg' }], 'Choose a file');
+  await chooseFiles(page, [{ ...large, name: 'Scaled.jpg' }]);
+  await button(page, 'Send request').click();
+
+  await uploadStates(plant).toEqual(['uploaded', 'uploaded']);
+  await expectShown(page, 'Scaled.jpg', 2560);
+  await button(page, 'Back').click();
+  await expectShown(page, 'Whole.jpg', 6000);
 });
 
 test('offline work with a photo on a cancelled order goes to the planner whole', async ({

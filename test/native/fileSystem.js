@@ -10,7 +10,8 @@ const copyFile = async (from, to) =>
 module.exports = {
   DocumentDirectoryPath: `${root}/documents`,
   CachesDirectoryPath: `${root}/caches`,
-  TemporaryDirectoryPath: root,
+  TemporaryDirectoryPath: `${root}/tmp`,
+  sandbox: root,
   copyFile,
   exists: async path => fs.existsSync(bare(path)),
   mkdir: async path => void fs.mkdirSync(bare(path), { recursive: true }),

@@ -1,5 +1,5 @@
 import './mediaMocks';
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import {
   CachesDirectoryPath,
   downloadFile,
@@ -7,16 +7,20 @@ import {
   TemporaryDirectoryPath,
   unlink,
 } from '@dr.pogodin/react-native-fs';
+import notifee from '@notifee/react-native';
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
 import { viewDocument } from '@react-native-documents/viewer';
 import { render } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { Camera } from 'react-native-vision-camera';
 import { accepted, refused } from '@models/changes/refusal';
 import { openFolder } from '@services/media/folder';
 import { filePicker } from '@services/media/picker';
 import { fileViewer } from '@services/media/viewer';
+import { syncedAreas } from '@sync/areas';
 import { PdfPreview } from '@ui/preview/players';
+import { sandbox } from './fileSystem';
 
 const manual = { name: 'Pump manual.pdf', mime: 'application/pdf', size: 5 };
 const onDisk = `${CachesDirectoryPath}/Pump manual.pdf`;
@@ -27,7 +31,13 @@ beforeEach(async () => {
   await mkdir(CachesDirectoryPath);
   writeFileSync(onDisk, 'pages');
 });
-afterEach(() => unlink(TemporaryDirectoryPath));
+afterEach(() => unlink(sandbox));
+
+const answer = (statusCode, body) =>
+  downloadFile.mockImplementationOnce(({ toFile }) => {
+    writeFileSync(toFile, body);
+    return { promise: Promise.resolve({ statusCode }) };
+  });
 
 test('a kept copy outlives the picked file, and belongs to one user', async () => {
   const folder = openFolder('ravi');
@@ -61,17 +71,21 @@ test('the camera stops a video at the limit, and says so when it is denied', asy
 });
 
 test.each([
-  ['image/jpeg', 'Leak.jpg'],
-  ['image/heic', 'Leak.HEIC'],
+  ['android', 'Leak.HEIC', 'Leak.jpg'],
+  ['android', 'Leak.webp', 'Leak.jpg'],
+  ['android', 'Leak.png', 'Leak.png'],
+  ['ios', 'Leak.gif', 'Leak.gif'],
 ])(
-  'a HEIC photo that the gallery hands over as %s is named %s',
-  async (type, name) => {
-    launchImageLibrary.mockResolvedValue({
-      assets: [{ fileName: 'Leak.HEIC', type }],
-    });
-    expect(await filePicker.pick('gallery')).toMatchObject(
-      accepted([{ name }]),
-    );
+  'the gallery on %s scales %s, which is then named %s',
+  async (os, fileName, name) => {
+    const system = jest.replaceProperty(Platform, 'OS', os);
+    launchImageLibrary.mockResolvedValue({ assets: [{ fileName }] });
+    const picked = await filePicker.pick('gallery');
+    system.restore();
+    expect(picked).toMatchObject(accepted([{ name }]));
+    expect(launchImageLibrary.mock.lastCall).toMatchObject([
+      { maxWidth: 2560, maxHeight: 2560, quality: 0.8 },
+    ]);
   },
 );
 
@@ -80,27 +94,22 @@ test('a document is measured even when its provider gives no size', async () => 
     { uri: 'content://1', name: manual.name, type: manual.mime, size: null },
   ]);
   keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: pickedUri }]);
-  expect(await filePicker.pick('document')).toMatchObject(accepted([manual]));
+  expect(await filePicker.pick('file')).toMatchObject(accepted([manual]));
 
   keepLocalCopy.mockResolvedValue([
     { status: 'error', copyError: 'No signal' },
   ]);
-  expect(await filePicker.pick('document')).toEqual(refused('media.notPicked'));
+  expect(await filePicker.pick('file')).toEqual(refused('media.notPicked'));
 });
 
 test('backing out of a picker is no error', async () => {
   pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
   launchImageLibrary.mockResolvedValue({ didCancel: true });
-  expect(await filePicker.pick('document')).toEqual(accepted([]));
+  expect(await filePicker.pick('file')).toEqual(accepted([]));
   expect(await filePicker.pick('gallery')).toEqual(accepted([]));
 });
 
 test('a stored file can be asked for twice at once, is not fetched again, and is never an error page', async () => {
-  const answer = (statusCode, body) =>
-    downloadFile.mockImplementationOnce(({ toFile }) => {
-      writeFileSync(toFile, body);
-      return { promise: Promise.resolve({ statusCode }) };
-    });
   const bring = () =>
     fileViewer.bring('manual', { ...manual, uri: 'http://127.0.0.1/manual' });
 
@@ -121,6 +130,29 @@ test('a stored file can be asked for twice at once, is not fetched again, and is
   expect(viewDocument.mock.lastCall).toMatchObject([
     { uri, mimeType: manual.mime },
   ]);
+});
+
+test('a sign-out leaves no file or alert on the phone but the uploads that wait', async () => {
+  answer(200, 'pages');
+  await fileViewer.bring('opened', { ...manual, uri: 'http://127.0.0.1/1' });
+  for (const folder of [
+    TemporaryDirectoryPath,
+    `${CachesDirectoryPath}/outgoing`,
+    `${CachesDirectoryPath}/image_cache/v2`,
+  ]) {
+    await mkdir(folder);
+    writeFileSync(`${folder}/left behind`, 'private');
+  }
+  await openFolder('ravi').keep('queued', { ...manual, uri: pickedUri });
+
+  await Promise.all(syncedAreas.map(area => area.forget?.({})));
+
+  expect(
+    readdirSync(sandbox, { recursive: true }).filter(path =>
+      statSync(`${sandbox}/${path}`).isFile(),
+    ),
+  ).toEqual(['documents/attachments/ravi/queued/file.pdf']);
+  expect(notifee.cancelAllNotifications.mock.calls).toEqual([[]]);
 });
 
 test('a PDF is shown with certificate checks on, which the library leaves off', () => {

@@ -5,11 +5,11 @@ import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { createServer } from 'node:net';
 import path from 'node:path';
-import { TemporaryDirectoryPath as folder } from '@dr.pogodin/react-native-fs';
 import { httpStore } from '../../dev/media/httpStore';
 import localStore from '../../dev/media/localStore';
 import { startMediaServer } from '../../dev/media/server';
 import { HOST } from '../emulators/addresses';
+import { sandbox as folder } from '../native/fileSystem';
 
 jest.mock('@dr.pogodin/react-native-fs', () =>
   jest.requireActual('../native/fileSystem'),
@@ -99,6 +99,16 @@ describe.each(stores)('%s in a %s', (_name, device, open) => {
     expect(await read(key)).toEqual(bytes);
     await open().remove(key);
   });
+
+  if (device === 'browser') {
+    test('tells the browser to cache nothing, which would outlive a sign-out', async () => {
+      const key = newKey();
+      await put(randomBytes(100), key);
+      const { headers } = await open().getUrl(key).then(fetch);
+      expect(headers.get('cache-control')).toContain('no-store');
+      await open().remove(key);
+    });
+  }
 
   test('rejects a file that it could not read, and keeps nothing of it', async () => {
     const key = newKey();

@@ -1,7 +1,8 @@
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { CheckedFile } from '@models/media/checkFile';
 import { extensionOf } from '@models/media/fileTypes';
 import { corner, Icon, tones, type Glyph, type Tone } from '@ui';
+import { SmallPhoto } from '@ui/preview/SmallPhoto';
 
 type Named = Pick<CheckedFile, 'kind' | 'name'>;
 
@@ -30,14 +31,7 @@ export function Thumbnail({ file, uri, onError }: Props) {
       style={[styles.frame, { backgroundColor: tones[tone].fill }]}
     >
       <Icon name={icon} size={30} color={tones[tone].text} />
-      {uri ? (
-        <Image
-          source={{ uri }}
-          resizeMethod="resize"
-          onError={onError}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+      {uri ? <SmallPhoto uri={uri} onError={onError} /> : null}
     </View>
   );
 }

@@ -6,15 +6,20 @@ import {
   type Asset,
   type ImagePickerResponse,
 } from 'react-native-image-picker';
+import { Platform } from 'react-native';
 import { Camera } from 'react-native-vision-camera';
 import { accepted, refused } from '@models/changes/refusal';
 import { fileLimits } from '@models/media/checkFile';
 import { fileTypes } from '@models/media/fileTypes';
+import { photoScale } from './photoScale';
 import { backedOut, fetchDocument } from './pickedDocument';
 import type { FileAt, FilePicker, FileSource } from './ports';
 
-/** Sharp enough to read a nameplate, and small enough for a weak signal. */
-const CAMERA_PHOTO = { maxWidth: 2560, maxHeight: 2560, quality: 0.8 } as const;
+const scaling = {
+  maxWidth: photoScale.longestSide,
+  maxHeight: photoScale.longestSide,
+  quality: photoScale.quality,
+};
 
 const meanings = {
   permission: 'media.cameraDenied',
@@ -22,11 +27,11 @@ const meanings = {
   others: 'media.notPicked',
 } as const;
 
-/** Android hands over a HEIC photo as a JPEG, under its old name. */
-const nameOf = ({ fileName, type }: Asset) =>
-  (type === 'image/jpeg'
-    ? fileName?.replace(/\.hei[cf]$/i, '.jpg')
-    : fileName) ?? '';
+/** Android hands over every scaled photo but a PNG as a JPEG, under its old name. */
+const nameOf = ({ fileName = '' }: Asset) =>
+  Platform.OS === 'android'
+    ? fileName.replace(/\.(hei[cf]|webp|gif)$/i, '.jpg')
+    : fileName;
 
 const filesIn = ({ errorCode, assets = [] }: ImagePickerResponse) =>
   errorCode
@@ -42,9 +47,10 @@ const filesIn = ({ errorCode, assets = [] }: ImagePickerResponse) =>
       );
 
 /** iOS names types by its own identifiers. Android goes by MIME type, where its table and a cloud drive may differ. */
-const documentTypes = () =>
+const browsableTypes = () =>
   fileTypes
-    .filter(({ kind }) => kind === 'document')
+    // The file browser cannot tell a video's length.
+    .filter(({ kind }) => kind !== 'video')
     .flatMap(({ extension, mime }) => {
       const known = isKnownType({ kind: 'extension', value: extension });
       return known.UTType ?? uniq([mime, known.mimeType ?? mime]);
@@ -54,6 +60,7 @@ async function pickFrom(source: FileSource) {
   if (source === 'gallery') {
     return filesIn(
       await launchImageLibrary({
+        ...scaling,
         mediaType: 'mixed',
         selectionLimit: 0,
         assetRepresentationMode: 'compatible',
@@ -66,21 +73,21 @@ async function pickFrom(source: FileSource) {
       return refused('media.cameraDenied');
     return filesIn(
       await launchCamera({
-        ...CAMERA_PHOTO,
+        ...scaling,
         mediaType: source,
         durationLimit: fileLimits.seconds,
       }),
     );
   }
   const documents = await pick({
-    type: documentTypes(),
+    type: browsableTypes(),
     allowMultiSelection: true,
   });
   return accepted(await Promise.all(documents.map(fetchDocument)));
 }
 
 export const filePicker: FilePicker = {
-  sources: ['photo', 'video', 'gallery', 'document'],
+  sources: ['photo', 'video', 'gallery', 'file'],
   pick: source =>
     pickFrom(source).catch((error: unknown) =>
       backedOut(error) ? accepted([]) : refused('media.notPicked'),

@@ -1,23 +1,19 @@
-import { accepted } from '@models/changes/refusal';
+import { accepted, refused } from '@models/changes/refusal';
 import { fileTypes, typeNamed } from '@models/media/fileTypes';
-import type { FileKind } from '@models/media/records';
 import { chooseFiles } from './chooseFiles.web';
 import type { FileAt, FilePicker, FileSource } from './ports';
+import { scaledPhoto } from './scaledPhoto.web';
 
 const LENGTH_TIMEOUT_MS = 10_000;
-
-const endingsOf = (...kinds: FileKind[]) =>
-  fileTypes
-    .filter(({ kind }) => kinds.includes(kind))
-    .map(({ extension }) => `.${extension}`)
-    .join();
 
 const inputs: Record<FileSource, Partial<HTMLInputElement>> = {
   photo: { accept: 'image/*', capture: 'environment' },
   video: { accept: 'video/*', capture: 'environment' },
   gallery: { accept: 'image/*,video/*', multiple: true },
-  document: { accept: endingsOf('document'), multiple: true },
-  any: { accept: endingsOf('photo', 'video', 'document'), multiple: true },
+  file: {
+    accept: fileTypes.map(({ extension }) => `.${extension}`).join(),
+    multiple: true,
+  },
 };
 
 const lengthOf = (uri: string) =>
@@ -47,12 +43,19 @@ async function describe(file: File): Promise<FileAt> {
   };
 }
 
+async function pickFrom(source: FileSource) {
+  const files = [];
+  // One at a time: a photo takes up to 200 MB while it is being scaled.
+  for (const file of await chooseFiles(inputs[source]))
+    files.push(
+      await describe(source === 'file' ? file : await scaledPhoto(file)),
+    );
+  return accepted(files);
+}
+
 export const filePicker: FilePicker = {
   sources: matchMedia('(pointer: coarse)').matches
-    ? ['photo', 'video', 'gallery', 'document']
-    : ['any'],
-  pick: async source =>
-    accepted(
-      await Promise.all((await chooseFiles(inputs[source])).map(describe)),
-    ),
+    ? ['photo', 'video', 'gallery', 'file']
+    : ['file'],
+  pick: source => pickFrom(source).catch(() => refused('media.notPicked')),
 };

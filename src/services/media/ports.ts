@@ -5,7 +5,8 @@ export interface FileAt extends FileFacts {
   uri: string;
 }
 
-export type FileSource = 'photo' | 'video' | 'gallery' | 'document' | 'any';
+/** Photos from the camera and the gallery are scaled down. One chosen as a `file` stays as it is. */
+export type FileSource = 'photo' | 'video' | 'gallery' | 'file';
 
 export interface FilePicker {
   sources: readonly FileSource[];
@@ -22,6 +23,9 @@ export interface FileFolder {
 }
 
 export type OpenFolder = (name: string) => FileFolder;
+
+/** Deletes every file that picking, viewing or exporting has left outside the app's own folders. */
+export type ClearScratchFiles = () => Promise<void>;
 
 export interface FileViewer {
   /** What `handOver` does here. */

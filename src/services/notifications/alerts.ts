@@ -55,6 +55,7 @@ export const alerts: Alerts = {
       },
     });
   },
+  dismissAll: () => notifee.cancelAllNotifications(),
   onTap(listener) {
     tapped = listener;
     void notifee

@@ -1,6 +1,7 @@
 import type { Alerts } from './ports';
 
 let tapped: ((id: string) => void) | null = null;
+const shown: Notification[] = [];
 
 // Browsers on iPhones have no alerts at all.
 const available = 'Notification' in window;
@@ -20,12 +21,14 @@ export const alerts: Alerts = {
       tag: id,
       icon: '/icon-192.png',
     });
+    shown.push(alert);
     alert.onclick = () => {
       window.focus();
       alert.close();
       tapped?.(id);
     };
   },
+  dismissAll: async () => shown.splice(0).forEach(alert => alert.close()),
   onTap(listener) {
     tapped = listener;
     return () => void (tapped = null);

@@ -10,6 +10,7 @@ export interface Alerts {
     body: string;
     channel: string;
   }): Promise<void>;
+  dismissAll(): Promise<void>;
   /** Reports the id of a tapped alert, until the returned function is called. */
   onTap(listener: (id: string) => void): () => void;
 }

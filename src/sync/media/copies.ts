@@ -4,6 +4,7 @@ import { DAY } from '@models/core/time';
 import { checkFile, type CheckedFile } from '@models/media/checkFile';
 import { inputsThat } from '@models/media/commands';
 import type { Attachment } from '@models/media/records';
+import type { DeviceStorage } from '@services/device/ports';
 import type { FileAt, FileFolder } from '@services/media/ports';
 import { recordAt, recordsChanged } from '@store/records';
 import type { AppStore, State } from '@store/store';
@@ -19,6 +20,7 @@ export interface KeptFile extends CheckedFile {
 export interface CopyPorts {
   store: AppStore;
   folder: FileFolder;
+  storage: DeviceStorage;
   /** The user's own attachment of this id, asked of the server. */
   fetchOwn(id: string): Promise<Result<Attachment[]>>;
   now(): number;
@@ -37,7 +39,9 @@ export const filesChanged = (records: Attachment[]) =>
   });
 
 /** The files in the app's own folder, from picking until the store has them. */
-export function openCopies({ store, folder, ...ports }: CopyPorts) {
+export function openCopies({ store, folder, storage, ...ports }: CopyPorts) {
+  // Marked on the disk, so that it holds for other tabs and after a restart.
+  const neverQueued = `picked:${store.getState().claims.userId}:`;
   const keptAt = signal<ReadonlyMap<string, number>>(new Map());
   const everQueued = new Set<string>();
   const unknownToServer = new Set<string>();
@@ -52,6 +56,7 @@ export function openCopies({ store, folder, ...ports }: CopyPorts) {
 
   async function drop(id: string) {
     await folder.drop(id);
+    await storage.removeItem(neverQueued + id);
     await refresh();
   }
 
@@ -71,6 +76,7 @@ export function openCopies({ store, folder, ...ports }: CopyPorts) {
       if (!checked.ok) return checked;
       const attachmentId = ports.newId();
       try {
+        await storage.setItem(neverQueued + attachmentId, 'true');
         await folder.keep(attachmentId, { ...picked, ...checked.value });
         await refresh();
       } catch {
@@ -84,8 +90,18 @@ export function openCopies({ store, folder, ...ports }: CopyPorts) {
 
     noteQueue() {
       for (const id of queuedFileIds(store.getState())) {
+        if (!everQueued.has(id))
+          storage.removeItem(neverQueued + id).catch(noop);
         everQueued.add(id);
         unknownToServer.delete(id);
+      }
+    },
+
+    /** Deletes what was picked on a form that was never sent. */
+    async dropNeverQueued() {
+      for (const key of await storage.keys(neverQueued)) {
+        const id = key.slice(neverQueued.length);
+        if (isStray(id) && !everQueued.has(id)) await drop(id);
       }
     },
 

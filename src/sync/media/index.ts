@@ -3,6 +3,7 @@ import { newId } from '@services/device/ids';
 import { fetchPage } from '@services/firebase/listen';
 import { openFolder } from '@services/media/folder';
 import { markUpload } from '@services/media/markUpload';
+import { clearScratchFiles } from '@services/media/scratchFiles';
 import type { AreaSync, Workspace } from '../context';
 import { startErasures } from './erasures';
 import { startUploads, type Uploads } from './uploads';
@@ -31,4 +32,10 @@ export const mediaSync: AreaSync = {
       stopErasing();
     };
   },
+  // A full or failing disk must not keep anyone signed in.
+  forget: workspace =>
+    Promise.allSettled([
+      uploadsOf(workspace)?.dropNeverQueued(),
+      clearScratchFiles(),
+    ]),
 };

@@ -25,6 +25,7 @@ beforeEach(async () => {
   stored = new Set();
   ports = {
     store: device.store,
+    storage: device.storage,
     online: signal(true),
     joinTabs,
     newId,
@@ -200,8 +201,22 @@ test('a copy that may be on an open form is left alone for a week', async () => 
   expect(copies.size).toBe(0);
 });
 
+test('a sign-out deletes what was picked and never sent, and keeps every file that was queued', async () => {
+  ports.online.set(false);
+  const known = await attach();
+  await sync();
+  const waiting = await attach();
+  await pick();
+  device.store.dispatch(tablesCleared(['attachments']));
+  await restart();
+
+  await uploads.dropNeverQueued();
+  expect([...copies.keys()]).toEqual([known, waiting]);
+  expect(await device.storage.keys('picked:')).toEqual([]);
+});
+
 test('a removed file is erased from the store, once', async () => {
-  const stop = startErasures({ ...ports, storage: device.storage }, uploads);
+  const stop = startErasures(ports, uploads);
   const attachmentId = await attach();
   await sync();
   await device.submit('order.detach', { ownerId: orderId, attachmentId });
@@ -217,7 +232,7 @@ test('a removed file is erased from the store, once', async () => {
 });
 
 test('a file removed during its upload is erased after the bytes land', async () => {
-  const stop = startErasures({ ...ports, storage: device.storage }, uploads);
+  const stop = startErasures(ports, uploads);
   let finish;
   ports.mediaStore.put.mockImplementation(async (_file, key) => {
     await new Promise(resolve => (finish = resolve));

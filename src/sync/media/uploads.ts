@@ -19,7 +19,7 @@ const TRIES_BEFORE_FAILED = 3;
 /** A store that never answers must not hold up the files behind it. */
 const patienceFor = (size: number) => (2 + size / MEGABYTE) * MINUTE;
 
-export interface UploadPorts
+interface UploadPorts
   extends CopyPorts, Pick<Device, 'mediaStore' | 'online' | 'joinTabs'> {
   mark(id: string, state: UploadState): Promise<Result<unknown>>;
 }
@@ -154,6 +154,7 @@ export function startUploads(ports: UploadPorts) {
     keptAt: copies.keptAt,
     keep: copies.keep,
     uriOf: copies.uriOf,
+    dropNeverQueued: copies.dropNeverQueued,
     progress,
     retry,
     discard,

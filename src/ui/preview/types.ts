@@ -8,3 +8,5 @@ export interface PreviewProps {
 
 /** Null where the platform leaves that format to another app. */
 export type Preview = ComponentType<PreviewProps> | null;
+
+export type SmallPhotoProps = Omit<PreviewProps, 'label'>;

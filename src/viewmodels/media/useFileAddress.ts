@@ -10,7 +10,7 @@ const LARGEST_FETCHED_THUMBNAIL = 8 * MEGABYTE;
 type Locatable = Pick<Attachment, 'id'> &
   Partial<Pick<Attachment, 'storageKey' | 'uploadState'>>;
 
-export type Locate = () => Promise<{ uri: string; release?(): void }>;
+type Locate = () => Promise<{ uri: string; release?(): void }>;
 
 /** How to find a file's bytes: this device's copy, else the store's. Null if neither has them. */
 export function useLocate({ id, storageKey, uploadState }: Locatable) {

@@ -13,8 +13,7 @@ const sourceIcons = {
   photo: 'camera',
   video: 'video',
   gallery: 'photo',
-  document: 'document',
-  any: 'attachment',
+  file: 'document',
 } as const;
 
 function report(refusals: Refusal[]) {
@@ -49,17 +48,20 @@ export function useFilePicking(onKept: (files: KeptFile[]) => unknown) {
     report(refusals);
   }
 
-  async function pickFrom(source: FileSource) {
-    const picked = await filePicker.pick(source);
-    if (!picked.ok) return report([picked.refusal]);
-    const files = picked.value.map(file => named(file, source));
-    copying.current = copying.current.then(() => takeIn(files));
+  function pickFrom(source: FileSource) {
+    const picking = filePicker.pick(source);
+    copying.current = copying.current.then(async () => {
+      const picked = await picking;
+      if (picked.ok)
+        await takeIn(picked.value.map(file => named(file, source)));
+      else report([picked.refusal]);
+    });
   }
 
   const [only, another] = filePicker.sources;
   return {
-    start: () => (only && !another ? void pickFrom(only) : setAsking(true)),
-    /** Resolves when all that was picked has been copied, which a long video takes a while over. */
+    start: () => (only && !another ? pickFrom(only) : setAsking(true)),
+    /** Resolves when all that was picked has been fetched, scaled and copied, which can take a while. */
     settled: () => copying.current,
     menu: asking && {
       title: t('media.add'),
