@@ -4,6 +4,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import { watchConnection } from '@services/device/connection';
+import { joinTabs } from '@services/device/tabs';
 import { alerts } from '@services/notifications/alerts';
 import { CalendarInput, ConfirmHost, Sheet, SheetHost, TextField } from '@ui';
 
@@ -18,6 +19,19 @@ test('the connection is probed at our own backend, and is offline only when know
     expect.objectContaining({ reachabilityUrl: 'http://127.0.0.1:1' }),
   );
   expect(heard).toEqual([true, true, false]);
+});
+
+test('work that must be alone takes turns, also after a failure', async () => {
+  const { exclusively } = joinTabs('outbox', () => {});
+  const steps = [];
+  const work = name => async () => {
+    steps.push(`${name} begins`);
+    await new Promise(resolve => setTimeout(resolve, 5));
+    steps.push(`${name} fails`);
+    throw new Error(name);
+  };
+  await Promise.allSettled([exclusively(work('a')), exclusively(work('b'))]);
+  expect(steps).toEqual(['a begins', 'a fails', 'b begins', 'b fails']);
 });
 
 test("an alert shows a user's text as text on Android, and reports its tap", async () => {
