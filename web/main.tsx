@@ -1,10 +1,10 @@
 import { createRoot } from 'react-dom/client';
 import mediaStore from '@deployment/media-store';
 import settings from '@deployment/settings';
-import { isDark } from '@ui';
 import { App } from '../App.tsx';
+import { onKeyDown } from './keyboard';
 
-document.documentElement.style.colorScheme = isDark ? 'dark' : 'light';
+document.addEventListener('keydown', onKeyDown, { capture: true });
 
 // Without this, a browser short of space may evict the queue of unsent work.
 void navigator.storage.persist();

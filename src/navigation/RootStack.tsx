@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
+  useIsFocused,
   useNavigationState,
   usePreventRemoveContext,
   useRoute,
@@ -7,7 +8,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { t } from '@i18n/translate';
-import { useDesk } from '@ui';
+import { FocusScope, useDesk } from '@ui';
 import { TabBar } from '@views/shell/TabBar';
 import { TABS } from './links';
 import type { NamedRoute } from './route';
@@ -29,6 +30,31 @@ function WhileRecent({ children }: { children: ReactNode }) {
   return old && !unsaved ? null : children;
 }
 
+function ScreenFocus({
+  list,
+  children,
+}: {
+  list: boolean;
+  children: ReactNode;
+}) {
+  const inPane = useDesk() && list;
+  return (
+    <FocusScope hidden={!useIsFocused()} leads={!inPane}>
+      {children}
+    </FocusScope>
+  );
+}
+
+const screenOf = (route: NamedRoute) => ({
+  name: route.name,
+  options: { title: t(route.title) },
+  children: ({ route: { params } }: { route: { params?: object } }) => (
+    <ScreenFocus list={Boolean(route.listHint)}>
+      <RouteView route={route} params={params} />
+    </ScreenFocus>
+  ),
+});
+
 function Tabs({ routes }: { routes: NamedRoute[] }) {
   const desk = useDesk();
   return (
@@ -38,15 +64,7 @@ function Tabs({ routes }: { routes: NamedRoute[] }) {
       tabBar={() => !desk && <TabBar />}
     >
       {routes.map(route => (
-        <Tab.Screen
-          key={route.name}
-          name={route.name}
-          options={{ title: t(route.title) }}
-        >
-          {({ route: { params } }) => (
-            <RouteView route={route} params={params} />
-          )}
-        </Tab.Screen>
+        <Tab.Screen key={route.name} {...screenOf(route)} />
       ))}
     </Tab.Navigator>
   );
@@ -65,15 +83,7 @@ export function RootStack({ routes }: { routes: NamedRoute[] }) {
       {routes
         .filter(route => !route.menu?.tab)
         .map(route => (
-          <Stack.Screen
-            key={route.name}
-            name={route.name}
-            options={{ title: t(route.title) }}
-          >
-            {({ route: { params } }) => (
-              <RouteView route={route} params={params} />
-            )}
-          </Stack.Screen>
+          <Stack.Screen key={route.name} {...screenOf(route)} />
         ))}
     </Stack.Navigator>
   );

@@ -1,6 +1,14 @@
 import { useMemo } from 'react';
 import { t } from '@i18n/translate';
-import { DeadEnd, Empty, FrameContext, Screen, useDesk, type Frame } from '@ui';
+import {
+  DeadEnd,
+  Empty,
+  FrameContext,
+  Screen,
+  useDesk,
+  useWide,
+  type Frame,
+} from '@ui';
 import { useNavigate } from '@viewmodels/core/useNavigate';
 import { CrashGuard } from '@views/shell/CrashGuard';
 import type { NamedRoute } from './route';
@@ -15,20 +23,21 @@ interface Props {
 /** A screen in its frame, behind its permission and its own error boundary. */
 export function RouteView({ route, params, pane }: Props) {
   const desk = useDesk();
+  const wide = useWide();
   const navigate = useNavigate();
   const frame = useMemo((): Frame => {
     const place = pane
       ? 'pane'
       : route.menu?.tab
         ? 'tab'
-        : desk &&
+        : wide &&
             route.desk === 'detail' &&
             route.section &&
             navigate.mayOpen(route.section)
           ? 'beside'
           : 'page';
     return { place, topLevel: Boolean(route.menu), back: navigate.back };
-  }, [desk, navigate, pane, route]);
+  }, [navigate, pane, route, wide]);
 
   const title = t(route.title);
   let content = <route.screen {...params} />;

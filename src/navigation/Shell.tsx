@@ -7,7 +7,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@i18n/translate';
 import { FormatContext } from '@i18n/useFormat';
-import { palette, SheetHost, size, useDesk } from '@ui';
+import { FocusScope, palette, SheetHost, size, useDesk } from '@ui';
 import { NavigateContext } from '@viewmodels/core/useNavigate';
 import { MenuContext, type MenuEntry } from '@viewmodels/shell/useMenu';
 import { useAdmission, useCompanyFormat } from '@viewmodels/shell/useShell';
@@ -97,7 +97,9 @@ export function Shell() {
                   <View role="main" style={styles.columns}>
                     {listed && (
                       <View key={section.name} style={styles.list}>
-                        <RouteView pane route={section} params={listParams} />
+                        <FocusScope leads={section === route}>
+                          <RouteView pane route={section} params={listParams} />
+                        </FocusScope>
                       </View>
                     )}
                     <View style={styles.stack}>{stack}</View>
@@ -116,8 +118,9 @@ export function Shell() {
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   list: {
-    width: size.listPane,
-    maxWidth: '45%',
+    width: '42%',
+    minWidth: size.smallPhone,
+    maxWidth: size.listPane,
     borderRightWidth: 1,
     borderRightColor: palette.border,
   },

@@ -1,5 +1,4 @@
 import {
-  DarkTheme,
   DefaultTheme,
   getStateFromPath,
   type LinkingOptions,
@@ -7,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { LINK_SCHEME } from '@config/settings';
 import { t } from '@i18n/translate';
-import { isDark, palette } from '@ui';
+import { palette } from '@ui';
 import type { NamedRoute } from './route';
 
 export const TABS = 'Tabs';
@@ -50,10 +49,11 @@ export function takeDeferredLink({ config }: LinkingOptions<ParamListBase>) {
   return path ? getStateFromPath(path, config) : undefined;
 }
 
-const base = isDark ? DarkTheme : DefaultTheme;
-
 export const containerLook = {
-  theme: { ...base, colors: { ...base.colors, background: palette.page } },
+  theme: {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background: palette.page },
+  },
   documentTitle: {
     formatter: (options?: { title?: string }) =>
       [options?.title, t('common.appName')].filter(Boolean).join(' · '),

@@ -25,6 +25,9 @@ export function Badge({
   );
 }
 
+/** Marks the icon that it shares a box with: something there is new or switched on. */
+export const Dot = () => <View style={styles.dot} />;
+
 /** A record's number or tag. */
 export function Tag({ label }: { label: string }) {
   return (
@@ -106,6 +109,17 @@ const styles = StyleSheet.create({
     borderRadius: corner.round,
   },
   word: { fontWeight: '700' },
+  dot: {
+    position: 'absolute',
+    top: -2,
+    right: -3,
+    width: 11,
+    height: 11,
+    borderRadius: corner.round,
+    borderWidth: 2,
+    borderColor: palette.card,
+    backgroundColor: tones.red.stripe,
+  },
   tag: {
     flexShrink: 1,
     backgroundColor: palette.tag,

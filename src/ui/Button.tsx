@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   ActivityIndicator,
   StyleSheet,
@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { Dot } from './Badge';
 import { Blend } from './Blend';
 import type { Glyph } from './glyphs';
 import { Icon } from './Icon';
@@ -19,6 +20,8 @@ export interface Action {
   icon?: Glyph;
   kind?: 'main' | 'soft' | 'plain' | 'danger';
   disabled?: boolean;
+  /** Its work was begun some other way, such as by Enter in a field. */
+  busy?: boolean;
   /** A promise keeps the button busy, and deaf to a second tap, until it settles. */
   onPress(): unknown;
 }
@@ -35,35 +38,45 @@ const inks = {
   plain: palette.accent,
 };
 
+/** Most actions finish at once, and should not flash a spinner. */
+const SPINNER_AFTER_MS = 150;
+
 export function Button({
   label,
   icon,
   kind = 'main',
   disabled,
+  busy,
   onPress,
   style,
 }: Action & { style?: StyleProp<ViewStyle> }) {
-  const [busy, setBusy] = useState(false);
+  const [pending, setPending] = useState(false);
+  const [spinning, setSpinning] = useState(false);
   const pressed = useRef(false);
+
+  const working = pending || busy;
+  useEffect(() => {
+    if (!working) return setSpinning(false);
+    const timer = setTimeout(() => setSpinning(true), SPINNER_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [working]);
 
   async function press() {
     if (pressed.current) return;
     pressed.current = true;
-    // Most actions finish at once, and should not flash a spinner.
-    const spinner = setTimeout(() => setBusy(true), 150);
+    setPending(true);
     try {
       await onPress();
     } finally {
-      clearTimeout(spinner);
       pressed.current = false;
-      setBusy(false);
+      setPending(false);
     }
   }
 
   return (
     <Touch
       aria-label={label}
-      aria-busy={busy}
+      aria-busy={spinning}
       disabled={disabled}
       onPress={press}
       style={[styles.button, looks[kind], disabled && styles.disabled, style]}
@@ -74,7 +87,7 @@ export function Button({
           style={styles.fill}
         />
       )}
-      {busy ? (
+      {spinning ? (
         <ActivityIndicator aria-hidden color={inks[kind]} />
       ) : (
         icon && <Icon name={icon} color={inks[kind]} />
@@ -119,7 +132,7 @@ interface IconButtonProps extends Pick<
   'label' | 'onPress' | 'disabled'
 > {
   icon: Glyph;
-  look?: 'bare' | 'glass' | 'card';
+  look?: 'bare' | 'glass' | 'card' | 'solid';
   /** A dot for something new or switched on. */
   marked?: boolean;
 }
@@ -136,6 +149,7 @@ export function IconButton({
     bare: palette.soft,
     glass: palette.onSolid,
     card: palette.accent,
+    solid: palette.onSolid,
   }[look];
   return (
     <Touch
@@ -148,8 +162,10 @@ export function IconButton({
         disabled && styles.disabled,
       ]}
     >
-      <Icon name={icon} size={24} color={color} />
-      {marked && <View style={styles.dot} />}
+      <View>
+        <Icon name={icon} size={24} color={color} />
+        {marked && <Dot />}
+      </View>
     </Touch>
   );
 }
@@ -179,7 +195,7 @@ const styles = StyleSheet.create({
   fill: { position: 'absolute', inset: 0, borderRadius: corner.lg },
   label: { flexShrink: 1 },
   disabled: { opacity: 0.45 },
-  sharing: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+  sharing: { flexGrow: 1, minWidth: 116, maxWidth: '100%' },
   tight: { minWidth: 140 },
   square: {
     width: size.target,
@@ -194,15 +210,5 @@ const styles = StyleSheet.create({
     borderRadius: corner.lg,
     ...elevation.card,
   },
-  dot: {
-    position: 'absolute',
-    top: 9,
-    right: 9,
-    width: 12,
-    height: 12,
-    borderRadius: corner.round,
-    backgroundColor: tones.red.stripe,
-    borderWidth: 2,
-    borderColor: palette.onSolid,
-  },
+  solid: { backgroundColor: palette.solid, borderRadius: corner.lg },
 });

@@ -35,7 +35,7 @@ export function Card({
     style,
   ];
   return onPress ? (
-    <Touch onPress={onPress} style={look}>
+    <Touch aria-current={selected} onPress={onPress} style={look}>
       {children}
     </Touch>
   ) : (

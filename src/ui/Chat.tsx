@@ -1,12 +1,11 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { IconButton } from './Button';
 import { TextField } from './fields/TextField';
 import { useGutter } from './frame';
-import { Icon } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { corner, palette, size, space } from './tokens';
-import { Touch } from './Touch';
 
 const NEAR_THE_END = 80;
 
@@ -39,6 +38,7 @@ export function ChatScroll({
       aria-label={label}
       aria-live="polite"
       tabIndex={0}
+      style={styles.scroller}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.thread,
@@ -117,19 +117,21 @@ export function Composer({
           {...field}
         />
       </Column>
-      <Touch
-        aria-label={sendLabel}
-        disabled={disabled}
-        onPress={send}
-        style={[styles.send, disabled && styles.disabled]}
-      >
-        <Icon name="send" size={22} color={palette.onSolid} />
-      </Touch>
+      <Column justify="center" style={styles.send}>
+        <IconButton
+          look="solid"
+          icon="send"
+          label={sendLabel}
+          disabled={disabled}
+          onPress={send}
+        />
+      </Column>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  scroller: { outlineOffset: -2 },
   thread: { flexGrow: 1, gap: space.md, paddingVertical: space.lg },
   bubble: {
     maxWidth: '86%',
@@ -149,13 +151,5 @@ const styles = StyleSheet.create({
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
-  send: {
-    width: size.field,
-    height: size.field,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: corner.lg,
-    backgroundColor: palette.solid,
-  },
-  disabled: { opacity: 0.45 },
+  send: { height: size.field },
 });

@@ -4,7 +4,7 @@ import { Column, Row } from './layout';
 
 /** Its children side by side where there is room, and otherwise one under the other. */
 export const Halves = ({ children }: { children: ReactNode }) => (
-  <Row wrap gap="lg" align="flex-start">
+  <Row wrap gap="md" align="stretch">
     {Children.map(
       children,
       child =>

@@ -1,13 +1,12 @@
-import { useContext, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@i18n/translate';
 import { Blend } from './Blend';
 import { Button, IconButton, type Action } from './Button';
-import { BannerHeight, useFrame } from './frame';
+import { useFrame, useTopClearance } from './frame';
 import type { Glyph } from './glyphs';
 import { Icon } from './Icon';
-import { Column, Row, useDesk } from './layout';
+import { Column, Row, useDesk, useWide } from './layout';
 import { Text } from './Text';
 import { corner, palette, size, space } from './tokens';
 import { Touch } from './Touch';
@@ -29,11 +28,15 @@ export function usePlainHeader() {
   return useDesk() && topLevel;
 }
 
+export const useHeaderBlend = () =>
+  useFrame().place === 'tab' ? 'navy' : 'blue';
+
 export function Header({ title, heading, tools, column, children }: Props) {
   const { place, back } = useFrame();
   const plain = usePlainHeader();
-  const { top } = useSafeAreaInsets();
-  const clearance = useContext(BannerHeight) > 0 ? 0 : top;
+  const wide = useWide();
+  const blend = useHeaderBlend();
+  const clearance = useTopClearance();
   const large = plain || place === 'tab';
   const words = (
     <Column grow>
@@ -58,12 +61,14 @@ export function Header({ title, heading, tools, column, children }: Props) {
           {words}
           {tools.map((tool, index) => {
             const last = index === tools.length - 1;
-            return place === 'pane' && !last ? (
-              <IconButton key={tool.label} look="card" {...tool} />
+            const kind = tool.kind ?? (last ? 'main' : 'soft');
+            const spelt = place === 'pane' ? wide && last : wide || last;
+            return spelt ? (
+              <Button key={tool.label} {...tool} kind={kind} />
             ) : (
-              <Button
+              <IconButton
                 key={tool.label}
-                kind={last ? 'main' : 'soft'}
+                look={kind === 'main' ? 'solid' : 'card'}
                 {...tool}
               />
             );
@@ -76,10 +81,7 @@ export function Header({ title, heading, tools, column, children }: Props) {
 
   const titled = place !== 'beside' || !children;
   return (
-    <Blend
-      name={place === 'tab' ? 'navy' : 'blue'}
-      style={[styles.band, { paddingTop: clearance }]}
-    >
+    <Blend name={blend} style={[styles.band, { paddingTop: clearance }]}>
       <Column
         style={[column, { paddingVertical: titled ? space.lg : space.xxl }]}
       >

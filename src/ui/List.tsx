@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useId, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useGutter } from './frame';
 import { Loaded, type Load } from './states';
@@ -18,6 +18,9 @@ interface Props<Item> {
   onEndReached?(): void;
 }
 
+/** A row's id is this, its list and its index, so that Tab can follow the rows as they are seen. */
+export const ROW_ID = 'list-row';
+
 /** A long list, of which only the visible part is drawn. It needs a screen with `scroll={false}`. */
 export function List<Item extends { id: string }>({
   items,
@@ -29,6 +32,7 @@ export function List<Item extends { id: string }>({
   gap = space.md,
   onEndReached,
 }: Props<Item>) {
+  const list = useId();
   const inset = { paddingHorizontal: useGutter() };
   if (items.length === 0) {
     return (
@@ -47,7 +51,10 @@ export function List<Item extends { id: string }>({
       data={items}
       keyExtractor={item => item.id}
       renderItem={({ item, index }) => (
-        <View style={[inset, { paddingVertical: gap / 2 }]}>
+        <View
+          id={`${ROW_ID}/${list}/${index}`}
+          style={[inset, { paddingVertical: gap / 2 }]}
+        >
           {renderItem(item, index)}
         </View>
       )}

@@ -7,11 +7,11 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, ButtonRow, offered, type Offered } from './Button';
-import { footActions, type Foot } from './foot';
+import { footActions, SubmitAction, submitAction, type Foot } from './foot';
 import { FormScroll } from './FormScroll';
 import { BannerHeight, useFrame, useGutter } from './frame';
-import { Header, type Tool } from './Header';
-import { Column, Row, useDesk } from './layout';
+import { Header, useHeaderBlend, type Tool } from './Header';
+import { Column, Row, useDesk, useWide } from './layout';
 import { Note } from './Note';
 import { Loaded, type Load } from './states';
 import { palette, size, space } from './tokens';
@@ -49,6 +49,8 @@ export function Screen({
 }: Props) {
   const { place } = useFrame();
   const desk = useDesk();
+  const wide = useWide();
+  const blend = useHeaderBlend();
   const gutter = useGutter();
   const insets = useSafeAreaInsets();
   const bannerHeight = useContext(BannerHeight);
@@ -92,11 +94,14 @@ export function Screen({
     >
       {scroll || waiting ? (
         <FormScroll
+          statusBar={blend}
           contentContainerStyle={!hasBar && { paddingBottom: bottom }}
         >
           {top}
           <Column style={[column, styles.grows, styles.content]}>
-            {waiting ?? children}
+            <SubmitAction value={submitAction(props)}>
+              {waiting ?? children}
+            </SubmitAction>
           </Column>
         </FormScroll>
       ) : (
@@ -125,7 +130,7 @@ export function Screen({
                 <Column grow>
                   <ButtonRow
                     actions={actions}
-                    tight={desk && place !== 'pane'}
+                    tight={wide && place !== 'pane'}
                   />
                 </Column>
               </Row>

@@ -1,3 +1,4 @@
+import { createContext } from 'react';
 import { offered, type Action, type Offered } from './Button';
 
 /** The buttons at the foot of a screen or a sheet. */
@@ -5,10 +6,16 @@ export interface Foot {
   /** The last is the main one, unless there is a form to submit. */
   actions?: Offered<Action>;
   /** Its refusals show above the buttons. */
-  form?: { problem: string | null; submit(): unknown };
+  form?: { problem: string | null; sending?: boolean; submit(): unknown };
   /** The main button, which submits the form. */
   submit?: Omit<Action, 'onPress'>;
 }
 
-export const footActions = ({ actions = [], form, submit }: Foot) =>
-  offered([...actions, form && submit && { ...submit, onPress: form.submit }]);
+export const submitAction = ({ form, submit }: Foot): Action | undefined =>
+  form && submit && { ...submit, busy: form.sending, onPress: form.submit };
+
+export const footActions = (foot: Foot) =>
+  offered([...(foot.actions ?? []), submitAction(foot)]);
+
+/** What Enter does in a one-line field at a desk. */
+export const SubmitAction = createContext<Action | undefined>(undefined);

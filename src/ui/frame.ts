@@ -1,10 +1,11 @@
 import { createContext, useContext } from 'react';
-import { useDesk } from './layout';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWide } from './layout';
 import { space } from './tokens';
 
 /** What the shell tells a screen about where it stands. */
 export interface Frame {
-  /** 'tab' has the tab bar under it; 'pane' is the list at a desk, and 'beside' its detail. */
+  /** 'tab' has the tab bar under it; 'pane' is the list at a desk, and 'beside' its detail at a wide one. */
   place: 'tab' | 'page' | 'pane' | 'beside';
   /** Reached from the main menu. */
   topLevel: boolean;
@@ -20,8 +21,14 @@ export const useFrame = () => useContext(FrameContext);
 /** The height of the banner over every screen, which takes the top inset and stays clear of scrims. */
 export const BannerHeight = createContext(0);
 
+/** How much of a screen's top lies under the status bar. */
+export function useTopClearance() {
+  const { top } = useSafeAreaInsets();
+  return useContext(BannerHeight) > 0 ? 0 : top;
+}
+
 /** The margin at the sides of a screen. */
 export function useGutter() {
   const { place } = useFrame();
-  return useDesk() ? (place === 'pane' ? space.xl : space.xxl) : space.lg;
+  return useWide() ? (place === 'pane' ? space.xl : space.xxl) : space.lg;
 }

@@ -10,6 +10,7 @@ export * from './fields/Field';
 export * from './fields/PickButton';
 export * from './fields/ChipsField';
 export * from './fields/TextField';
+export * from './focus/focus';
 export * from './frame';
 export * from './glyphs';
 export * from './Header';

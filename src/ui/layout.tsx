@@ -7,7 +7,16 @@ import {
 } from 'react-native';
 import { palette, size, space } from './tokens';
 
+/** A tablet or larger: a rail, and a list beside its detail. */
 export const useDesk = () => useWindowDimensions().width >= size.desk;
+
+/** A laptop or larger: the rail and the buttons have room to spell themselves out. */
+export const useWide = () => useWindowDimensions().width >= size.wide;
+
+export function useRailWidth() {
+  const desk = useDesk();
+  return useWide() ? size.rail : desk ? size.slimRail : 0;
+}
 
 interface Props extends ViewProps {
   gap?: keyof typeof space | 'none';

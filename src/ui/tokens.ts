@@ -1,58 +1,48 @@
 import { Appearance, Platform } from 'react-native';
 
-const light = {
-  page: '#f8fafc',
-  card: '#ffffff',
+const launchedDark = Appearance.getColorScheme() === 'dark';
+
+/** A browser follows the system's scheme through two switches in page.css. A phone keeps the one it was launched in. */
+function byScheme(light: string, dark: string) {
+  if (Platform.OS === 'web')
+    return `var(--if-light, ${light}) var(--if-dark, ${dark})`;
+  return launchedDark ? dark : light;
+}
+
+export const palette = {
+  page: byScheme('#f8fafc', '#0b1220'),
+  card: byScheme('#ffffff', '#151f32'),
   /** Fields and fact boxes, set into a card. */
-  well: '#f8fafc',
-  tag: '#f1f5f9',
-  text: '#0f172a',
-  soft: '#475569',
-  muted: '#64748b',
-  border: '#e2e8f0',
+  well: byScheme('#f8fafc', '#0f1828'),
+  tag: byScheme('#f1f5f9', '#22304a'),
+  text: byScheme('#0f172a', '#f1f5f9'),
+  soft: byScheme('#475569', '#cbd5e1'),
+  muted: byScheme('#64748b', '#94a3b8'),
+  border: byScheme('#e2e8f0', '#2a3852'),
   /** Blue for text and icons. */
-  accent: '#1d4ed8',
+  accent: byScheme('#1d4ed8', '#93c5fd'),
   /** Blue under white text. */
   solid: '#2563eb',
-  tint: '#eff6ff',
-  tintBorder: '#bfdbfe',
-  danger: '#b91c1c',
+  tint: byScheme('#eff6ff', '#172a4d'),
+  tintBorder: byScheme('#bfdbfe', '#27477f'),
+  danger: byScheme('#b91c1c', '#fca5a5'),
   onSolid: '#ffffff',
+  navy: '#020617',
   onNavy: '#cbd5e1',
   glass: 'rgba(255, 255, 255, 0.16)',
   shade: 'rgba(2, 6, 23, 0.28)',
-  scrim: 'rgba(15, 23, 42, 0.6)',
+  scrim: byScheme('rgba(15, 23, 42, 0.6)', 'rgba(0, 0, 0, 0.7)'),
   /** QR codes are black on white in any scheme. */
   paper: '#ffffff',
   ink: '#000000',
 };
 
-const dark: typeof light = {
-  ...light,
-  page: '#0b1220',
-  card: '#151f32',
-  well: '#0f1828',
-  tag: '#22304a',
-  text: '#f1f5f9',
-  soft: '#cbd5e1',
-  muted: '#94a3b8',
-  border: '#2a3852',
-  accent: '#93c5fd',
-  tint: '#172a4d',
-  tintBorder: '#27477f',
-  danger: '#fca5a5',
-  scrim: 'rgba(0, 0, 0, 0.7)',
-};
-
-/** The scheme is read once, at launch, so that styles stay static. */
-export const isDark = Appearance.getColorScheme() === 'dark';
-export const palette = isDark ? dark : light;
-
 type Pair = [text: string, fill: string];
-function toneOf(stripe: string, onLight: Pair, onDark: Pair) {
-  const [text, fill] = isDark ? onDark : onLight;
-  return { text, fill, stripe };
-}
+const toneOf = (stripe: string, onLight: Pair, onDark: Pair) => ({
+  text: byScheme(onLight[0], onDark[0]),
+  fill: byScheme(onLight[1], onDark[1]),
+  stripe,
+});
 
 export const tones = {
   amber: toneOf('#f59e0b', ['#92400e', '#fef3c7'], ['#fcd34d', '#422006']),
@@ -67,7 +57,7 @@ export const tones = {
 export type Tone = keyof typeof tones;
 
 export const blends = {
-  navy: ['#020617', '#1e3a8a'],
+  navy: [palette.navy, '#1e3a8a'],
   blue: ['#2f6fed', '#2563eb', '#1e40af'],
   action: ['#2563eb', '#1d4ed8'],
   danger: ['#dc2626', '#b91c1c'],
@@ -78,7 +68,7 @@ export const blends = {
 
 /** Chart series, darkest first. */
 export const seriesColours = [
-  isDark ? '#1d4ed8' : '#1e3a8a',
+  byScheme('#1e3a8a', '#1d4ed8'),
   '#3b82f6',
   '#93c5fd',
 ] as const;
@@ -111,10 +101,14 @@ export const size = {
   target: 48,
   field: 52,
   rail: 224,
+  slimRail: 88,
+  smallPhone: 320,
   listPane: 430,
   form: 680,
   page: 1120,
-  desk: 900,
+  /** Room for the slim rail and two small phones side by side. */
+  desk: 728,
+  wide: 1200,
 } as const;
 
 export const typeface = Platform.select({

@@ -12,6 +12,7 @@ export const sizes = {
   desk: { viewport: { width: 1440, height: 900 } },
   small: { viewport: { width: 320, height: 640 }, hasTouch: true },
   tablet: { viewport: { width: 1024, height: 768 }, hasTouch: true },
+  portrait: { viewport: { width: 768, height: 1024 }, hasTouch: true },
   dark: {
     viewport: { width: 390, height: 844 },
     hasTouch: true,

@@ -22,4 +22,9 @@ jest.mock(
 
 require('./mediaMocks');
 
+// The preset's window is as wide as a tablet.
+require('react-native').Dimensions.set({
+  window: { width: 390, height: 844, scale: 3, fontScale: 1 },
+});
+
 Object.assign(performance, { mark() {}, clearMarks() {} });

@@ -8,7 +8,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native/pure';
-import { Linking } from 'react-native';
+import { Dimensions, Linking } from 'react-native';
 import { LINK_SCHEME } from '@config/settings';
 import { t } from '@i18n/translate';
 import { memberRoutes } from '@navigation/routes';
@@ -49,8 +49,16 @@ async function signIn(password) {
   fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
 }
 
-test('a wrong password is said inline and keeps the form; the right one leads to Home', async () => {
+test('a newcomer can open the form for a new company, and come back', async () => {
   render(app);
+  fireEvent.press(
+    await screen.findByRole('button', { name: t('session.create.title') }),
+  );
+  expect(await screen.findByLabelText(t('admin.company.name'))).toBeTruthy();
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+});
+
+test('a wrong password is said inline and keeps the form; the right one leads to Home', async () => {
   await signIn('not the password');
   await screen.findByText('That e-mail and password do not match.');
   expect(screen.getByLabelText('E-mail').props.value).toBe(
@@ -83,6 +91,11 @@ const samples = {
 };
 const words = { ownerType: 'order', figure: 'mttr', kind: 'assets' };
 
+async function openLink(path) {
+  const [, follow] = Linking.addEventListener.mock.calls.at(-1);
+  await act(async () => follow({ url: LINK_SCHEME + path }));
+}
+
 test.each(memberRoutes)('$name opens from its link', async ({ path }) => {
   const filled = path.replace(
     /:(\w+)\??/g,
@@ -91,8 +104,7 @@ test.each(memberRoutes)('$name opens from its link', async ({ path }) => {
       `${company.companyId}-${samples[name].replace(/\W+/g, '-')}`,
   );
   const before = screen.queryAllByRole('heading');
-  const [, follow] = Linking.addEventListener.mock.calls.at(-1);
-  await act(async () => follow({ url: LINK_SCHEME + filled }));
+  await openLink(filled);
   await waitFor(() =>
     expect(screen.queryAllByLabelText(t('common.loading')).length).toBe(0),
   );
@@ -105,4 +117,19 @@ test.each(memberRoutes)('$name opens from its link', async ({ path }) => {
     screen.queryByText(t(`common.states.${kind}.title`)),
   );
   expect(deadEnds).toEqual([]);
+});
+
+test('a tablet shows the rail, and the list beside an order', async () => {
+  await act(async () =>
+    Dimensions.set({
+      window: { width: 768, height: 1024, scale: 2, fontScale: 1 },
+    }),
+  );
+  await openLink(`orders/${company.companyId}-order-seal`);
+
+  expect(
+    await screen.findByRole('heading', { name: t('orders.one') }),
+  ).toBeTruthy();
+  expect(screen.getByRole('heading', { name: t('orders.title') })).toBeTruthy();
+  expect(screen.getByRole('link', { name: t('home.account') })).toBeTruthy();
 });

@@ -17,6 +17,7 @@ import {
   Touch,
   useDesk,
   type Action,
+  type Choice,
   type ChoosingProps,
   type FieldProps,
   type Glyph,
@@ -59,6 +60,9 @@ export function ChoiceSheet<Value>({
     onClose();
     return then();
   };
+  const choose = (choice: Choice<Value>) =>
+    leaving(() => onChange(choice.value));
+  const [best] = found;
 
   return (
     <Sheet
@@ -78,6 +82,7 @@ export function ChoiceSheet<Value>({
             autoCorrect={false}
             value={typed}
             onChange={setTyped}
+            onSubmit={desk && searching && best ? choose(best) : undefined}
           />
         )
       }
@@ -88,7 +93,7 @@ export function ChoiceSheet<Value>({
             key={String(choice.value)}
             role="radio"
             aria-checked={choice.value === value}
-            onPress={leaving(() => onChange(choice.value))}
+            onPress={choose(choice)}
           >
             <Row gap="md" style={styles.choice}>
               {choice.icon && <Icon name={choice.icon} />}

@@ -31,6 +31,7 @@ export const commonText = {
   no: 'No',
   loading: 'Loading',
   menu: 'Main menu',
+  skipMenu: 'Skip the menu',
   date: 'Date',
   showPassword: 'Show password',
   hidePassword: 'Hide password',

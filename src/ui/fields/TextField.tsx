@@ -2,8 +2,10 @@ import { useContext, useState } from 'react';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
 import { t } from '@i18n/translate';
 import { IconButton } from '../Button';
+import { SubmitAction } from '../foot';
 import type { Glyph } from '../glyphs';
 import { Icon } from '../Icon';
+import { useDesk } from '../layout';
 import { Text } from '../Text';
 import { elevation, palette, size, space } from '../tokens';
 import { controlLook, Field, type FieldProps } from './Field';
@@ -29,11 +31,19 @@ export interface TextFieldProps
   unit?: string;
   onChange(value: string): void;
   onBlur?(): void;
-  /** The keyboard's Enter. */
+  /** The keyboard's Enter. Left out, it submits the form at a desk. */
   onSubmit?(): unknown;
 }
 
+function useFormEnter(multiline: boolean | undefined) {
+  const action = useContext(SubmitAction);
+  return useDesk() && !multiline && !action?.disabled
+    ? action?.onPress
+    : undefined;
+}
+
 export function TextField(props: TextFieldProps) {
+  const submitForm = useFormEnter(props.multiline);
   const {
     label,
     required,
@@ -46,7 +56,7 @@ export function TextField(props: TextFieldProps) {
     unit,
     onChange,
     onBlur,
-    onSubmit,
+    onSubmit = submitForm,
     ...input
   } = props;
   const Input = useContext(InputKind);

@@ -1,5 +1,6 @@
 import { useContext, type ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
+import { useFocusReturn } from '../focus/focus';
 import { BannerHeight } from '../frame';
 import { palette, space } from '../tokens';
 
@@ -12,6 +13,7 @@ interface Props {
 
 export function Scrim({ label, anchor, onRequestClose, children }: Props) {
   const marginTop = useContext(BannerHeight);
+  useFocusReturn();
   return (
     <Modal
       transparent
@@ -21,10 +23,14 @@ export function Scrim({ label, anchor, onRequestClose, children }: Props) {
     >
       <View style={[styles.scrim, styles[anchor], { marginTop }]}>
         {children}
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onRequestClose}
+        {/* Not a Pressable, which the focus trap would stop at. */}
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={event => {
+            // Or a browser would go on to click what the dialog covered.
+            event.preventDefault();
+            onRequestClose();
+          }}
           style={styles.outside}
         />
       </View>
@@ -36,5 +42,5 @@ const styles = StyleSheet.create({
   scrim: { flex: 1, alignItems: 'center', backgroundColor: palette.scrim },
   centre: { justifyContent: 'center', padding: space.xl },
   foot: { justifyContent: 'flex-end', paddingTop: space.xxl },
-  outside: { position: 'absolute', inset: 0, zIndex: -1, cursor: 'auto' },
+  outside: { position: 'absolute', inset: 0, zIndex: -1 },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { t } from '@i18n/translate';
 import { ButtonRow, IconButton, offered } from '../Button';
-import { footActions, type Foot } from '../foot';
+import { footActions, SubmitAction, submitAction, type Foot } from '../foot';
 import { Column, Row } from '../layout';
 import { ListRow } from '../ListRow';
 import { Note } from '../Note';
@@ -65,15 +65,17 @@ export function Sheet({
     </Column>
   );
   return (
-    <SheetFrame
-      label={title}
-      top={top}
-      bottom={bottom}
-      swipeable={!dirty}
-      onRequestClose={close}
-    >
-      {children}
-    </SheetFrame>
+    <SubmitAction value={submitAction(foot)}>
+      <SheetFrame
+        label={title}
+        top={top}
+        bottom={bottom}
+        swipeable={!dirty}
+        onRequestClose={close}
+      >
+        {children}
+      </SheetFrame>
+    </SubmitAction>
   );
 }
 

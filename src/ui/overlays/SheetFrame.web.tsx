@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
   },
   docked: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   inset: { paddingHorizontal: space.xl },
-  content: { gap: space.lg, paddingTop: space.hair, paddingBottom: space.sm },
+  content: { gap: space.lg, paddingTop: 4, paddingBottom: space.sm },
 });

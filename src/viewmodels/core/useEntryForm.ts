@@ -52,7 +52,7 @@ export function useEntryForm<Input, Output, Answer>(options: {
     defaultValues: options.initial as Values as never,
   });
   const values = useWatch({ control: form.control }) as Unfinished<Input>;
-  const { errors, isDirty, isSubmitted } = form.formState;
+  const { errors, isDirty, isSubmitted, isSubmitting } = form.formState;
   const [refusal, setRefusal] = useState<Refusal | null>(null);
   const shownFields = useRef(new Set<string>());
   const progress = useRef<'editing' | 'sending' | 'saved'>('editing');
@@ -100,6 +100,7 @@ export function useEntryForm<Input, Output, Answer>(options: {
     submit,
     refusal,
     dirty: isDirty,
+    sending: isSubmitting,
     /** Asked at the moment of leaving, which may come before the next render. */
     isSaved: () => progress.current === 'saved',
     reset(next: Unfinished<Input>) {

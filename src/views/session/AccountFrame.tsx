@@ -3,21 +3,14 @@ import { t } from '@i18n/translate';
 import { Button, Column, Divider, Row, Text } from '@ui';
 import { useSession } from '@viewmodels/core/useWorkspace';
 import { useSignedIn } from '@viewmodels/session/useStanding';
-import { GateFrame } from './GateFrame';
+import { GateFrame, type GateFrameProps } from './GateFrame';
 
 /** For someone who is signed in but kept outside. There is always a way to sign out. */
-export function AccountFrame({
-  title,
-  children,
-}: {
-  title: string;
-  children: ReactNode;
-}) {
+export function AccountFrame(props: Omit<GateFrameProps, 'foot'>) {
   const { signOut } = useSession();
   const email = useSignedIn()?.email;
-  return (
-    <GateFrame title={title}>
-      {children}
+  const foot = (
+    <>
       <Divider />
       <Row>
         <Column grow>
@@ -30,8 +23,9 @@ export function AccountFrame({
           onPress={signOut}
         />
       </Row>
-    </GateFrame>
+    </>
   );
+  return <GateFrame {...props} foot={foot} />;
 }
 
 export const Deactivated = ({ children }: { children?: ReactNode }) => (

@@ -4,7 +4,7 @@ import {
   NewPasswordField,
 } from '@components/session/CredentialFields';
 import { t } from '@i18n/translate';
-import { Button, Divider, Note, Text } from '@ui';
+import { Button, Divider, Text } from '@ui';
 import { useNavigate } from '@viewmodels/core/useNavigate';
 import { useCreateCompany } from '@viewmodels/session/useCreateCompany';
 import { CompanyFields } from '../admin/CompanyFields';
@@ -14,7 +14,19 @@ export function CreateCompanyScreen() {
   const { form, needsAccount } = useCreateCompany();
   const navigate = useNavigate();
   return (
-    <GateFrame title={t('session.create.title')}>
+    <GateFrame
+      title={t('session.create.title')}
+      form={form}
+      submit={{ label: t('session.create.submit') }}
+      foot={
+        <Button
+          kind="plain"
+          icon="back"
+          label={t('common.back')}
+          onPress={navigate.back}
+        />
+      }
+    >
       <Text kind="note">{t('session.create.body')}</Text>
       <NameField
         label={t('session.create.name')}
@@ -33,14 +45,6 @@ export function CreateCompanyScreen() {
       )}
       <Divider />
       <CompanyFields name={form.field('companyName')} form={form} />
-      <Note text={form.problem} />
-      <Button label={t('session.create.submit')} onPress={form.submit} />
-      <Button
-        kind="plain"
-        icon="back"
-        label={t('common.back')}
-        onPress={navigate.back}
-      />
     </GateFrame>
   );
 }

@@ -2,21 +2,39 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@i18n/translate';
-import { Blend, BrandMark, Card, corner, palette, space, Text } from '@ui';
+import {
+  Blend,
+  BrandMark,
+  Button,
+  Card,
+  corner,
+  Note,
+  palette,
+  space,
+  Text,
+  useTopClearance,
+} from '@ui';
+import { SubmitAction, submitAction, type Foot } from '@ui/foot';
 import { FormScroll } from '@ui/FormScroll';
 
-/** The brand block with a card over its foot, for every screen outside a company. */
-export function GateFrame({
-  title,
-  children,
-}: {
+export interface GateFrameProps extends Pick<Foot, 'form' | 'submit'> {
   title: string;
   children: ReactNode;
-}) {
-  const { top, bottom } = useSafeAreaInsets();
+  /** Under the main button: the other way on from here. */
+  foot: ReactNode;
+}
+
+/** The brand block with a card over its foot, for every screen outside a company. */
+export function GateFrame({ title, children, foot, ...props }: GateFrameProps) {
+  const { bottom } = useSafeAreaInsets();
+  const top = useTopClearance();
+  const submit = submitAction(props);
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
-      <FormScroll contentContainerStyle={{ paddingBottom: bottom + space.xxl }}>
+      <FormScroll
+        statusBar="blue"
+        contentContainerStyle={{ paddingBottom: bottom + space.xxl }}
+      >
         <Blend name="blue" style={[styles.brand, { paddingTop: top + 72 }]}>
           <BrandMark size={72} />
           <Text kind="figure" color={palette.onSolid}>
@@ -28,7 +46,10 @@ export function GateFrame({
           <Text role="heading" kind="display">
             {title}
           </Text>
-          {children}
+          <SubmitAction value={submit}>{children}</SubmitAction>
+          <Note text={props.form?.problem} />
+          {submit && <Button {...submit} />}
+          {foot}
         </Card>
       </FormScroll>
     </KeyboardAvoidingView>

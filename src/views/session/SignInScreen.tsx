@@ -44,7 +44,21 @@ function SignInForm() {
   const navigate = useNavigate();
   const [resetting, setResetting] = useState(false);
   return (
-    <GateFrame title={t('session.signIn.title')}>
+    <GateFrame
+      title={t('session.signIn.title')}
+      form={form}
+      submit={{ label: t('session.signIn.title') }}
+      foot={
+        <Row wrap gap="none" justify="center" style={styles.link}>
+          <Text kind="note">{t('session.signIn.newHere')}</Text>
+          <Button
+            kind="plain"
+            label={t('session.create.title')}
+            onPress={() => navigate.to('CreateCompany')}
+          />
+        </Row>
+      }
+    >
       <EmailField {...form.field('email')} />
       <PasswordField onSubmit={form.submit} {...form.field('password')} />
       <Button
@@ -53,16 +67,6 @@ function SignInForm() {
         onPress={() => setResetting(true)}
         style={[styles.link, styles.forgot]}
       />
-      <Note text={form.problem} />
-      <Button label={t('session.signIn.title')} onPress={form.submit} />
-      <Row wrap gap="none" justify="center" style={styles.link}>
-        <Text kind="note">{t('session.signIn.newHere')}</Text>
-        <Button
-          kind="plain"
-          label={t('session.create.title')}
-          onPress={() => navigate.to('CreateCompany')}
-        />
-      </Row>
       {resetting && (
         <ResetSheet
           email={form.values.email ?? ''}

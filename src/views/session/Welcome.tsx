@@ -12,11 +12,13 @@ import { LeaveSheet, OfferNotes } from './Leaving';
 function FirstPassword({ email }: { email: string }) {
   const form = useFirstPassword(email);
   return (
-    <AccountFrame title={t('session.firstPassword.title')}>
+    <AccountFrame
+      title={t('session.firstPassword.title')}
+      form={form}
+      submit={{ label: t('session.firstPassword.submit') }}
+    >
       <Text kind="note">{t('session.firstPassword.body')}</Text>
       <NewPasswordField onSubmit={form.submit} {...form.field('password')} />
-      <Note text={form.problem} />
-      <Button label={t('session.firstPassword.submit')} onPress={form.submit} />
     </AccountFrame>
   );
 }

@@ -2,7 +2,17 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@i18n/translate';
-import { BannerHeight, Icon, Row, space, Text, tones, Touch } from '@ui';
+import {
+  BannerHeight,
+  Icon,
+  palette,
+  Row,
+  space,
+  Text,
+  tones,
+  Touch,
+  useDesk,
+} from '@ui';
 import { useNavigate } from '@viewmodels/core/useNavigate';
 import { useOnline } from '@viewmodels/core/useWorkspace';
 import { useSyncBanner } from '@viewmodels/shell/useShell';
@@ -19,22 +29,24 @@ function BannerFrame({ banner, onPress, children }: Props) {
   const { text: color, fill } =
     tones[banner?.kind === 'offline' ? 'amber' : 'red'];
   const line = banner && (
-    <Row justify="center" style={styles.line}>
+    <Row justify="center" style={[styles.line, { backgroundColor: fill }]}>
       <Icon name={banner.kind} size={16} color={color} />
       <Text kind="strong" color={color} style={styles.words}>
         {banner.text}
       </Text>
     </Row>
   );
+  // The status bar's text is white, and neither a banner nor a desk's plain header is dark.
+  const topped = useDesk() || banner !== null;
   return (
     <View style={[styles.frame, { paddingLeft: left, paddingRight: right }]}>
-      {line && (
+      {topped && (
         <View
           aria-live="polite"
           onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-          style={{ paddingTop: top, backgroundColor: fill }}
+          style={{ paddingTop: top, backgroundColor: palette.navy }}
         >
-          {onPress ? (
+          {line && onPress ? (
             <Touch hitSlop={space.xs} onPress={onPress}>
               {line}
             </Touch>
@@ -43,7 +55,7 @@ function BannerFrame({ banner, onPress, children }: Props) {
           )}
         </View>
       )}
-      <BannerHeight value={banner ? height : 0}>{children}</BannerHeight>
+      <BannerHeight value={topped ? height : 0}>{children}</BannerHeight>
     </View>
   );
 }
@@ -73,7 +85,7 @@ export function OfflineFrame({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1 },
+  frame: { flex: 1, backgroundColor: palette.navy },
   line: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   words: { flexShrink: 1 },
 });

@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@i18n/translate';
 import {
@@ -8,13 +9,17 @@ import {
   BrandMark,
   Column,
   corner,
+  Dot,
   Icon,
   palette,
   Row,
   size,
+  SkipLink,
   space,
   Text,
   Touch,
+  useRailWidth,
+  useWide,
 } from '@ui';
 import { useNavigate } from '@viewmodels/core/useNavigate';
 import { useMember } from '@viewmodels/core/useWorkspace';
@@ -29,6 +34,7 @@ const ROOMY = 12;
 
 function RailLink({ entry, tight }: { entry: MenuEntry; tight: boolean }) {
   const { label, active } = entry;
+  const wide = useWide();
   const count = useNewCount(entry);
   const color = active ? palette.onSolid : palette.onNavy;
   return (
@@ -37,39 +43,64 @@ function RailLink({ entry, tight }: { entry: MenuEntry; tight: boolean }) {
       aria-label={count > 0 ? t('common.newCount', { label, count }) : label}
       aria-current={active && 'page'}
       onPress={entry.open}
-      style={[styles.link, tight && styles.tight, active && styles.active]}
+      style={[
+        wide ? styles.link : styles.slimLink,
+        tight && styles.tight,
+        active && styles.active,
+      ]}
     >
-      <Icon name={entry.icon} size={22} color={color} />
-      <Text color={color} lines={1} style={styles.label}>
-        {label}
-      </Text>
-      {count > 0 && <Badge tone="blue" label={String(count)} />}
+      <View>
+        <Icon name={entry.icon} size={22} color={color} />
+        {!wide && count > 0 && <Dot />}
+      </View>
+      {wide ? (
+        <Text color={color} lines={1} style={styles.label}>
+          {label}
+        </Text>
+      ) : (
+        <Text kind="small" color={color} centred maxFontSizeMultiplier={1.1}>
+          {label}
+        </Text>
+      )}
+      {wide && count > 0 && <Badge tone="blue" label={String(count)} />}
     </Touch>
   );
 }
 
+/** The menu at a desk. On a tablet it is slim, with each name under its icon. */
 export function Rail() {
   const { user, profile } = useMember();
   const navigate = useNavigate();
-  const { top, bottom } = useSafeAreaInsets();
+  const wide = useWide();
+  const { bottom } = useSafeAreaInsets();
   const entries = useMenu().filter(entry => !entry.phoneOnly);
+  const end = wide ? styles.end : styles.slimEnd;
+
+  const scroller = useRef<ScrollView>(null);
+  const farDown = entries.findIndex(entry => entry.active) >= ROOMY;
+  useEffect(() => {
+    if (farDown) scroller.current?.scrollToEnd();
+  }, [farDown]);
   return (
     <Blend
       name="navy"
       role="navigation"
       aria-label={t('common.menu')}
-      style={[
-        styles.rail,
-        { paddingTop: top + space.xxl, paddingBottom: bottom + space.lg },
-      ]}
+      style={{ width: useRailWidth(), paddingBottom: bottom }}
     >
-      <Row gap="md" style={styles.brand}>
+      <SkipLink />
+      <Row gap="md" style={end}>
         <BrandMark size={40} />
-        <Text kind="title" color={palette.onSolid} style={styles.name}>
-          {t('common.appName')}
-        </Text>
+        {wide && (
+          <Text kind="title" color={palette.onSolid} style={styles.name}>
+            {t('common.appName')}
+          </Text>
+        )}
       </Row>
-      <ScrollView contentContainerStyle={styles.links}>
+      <ScrollView
+        ref={scroller}
+        contentContainerStyle={wide ? styles.links : styles.slimLinks}
+      >
         {entries.map(entry => (
           <RailLink
             key={entry.label}
@@ -82,33 +113,55 @@ export function Rail() {
         role="link"
         aria-label={t('home.account')}
         onPress={() => navigate.to('Account')}
-        style={[styles.link, styles.brand]}
+        style={[styles.link, end]}
       >
         <Avatar name={user.name} />
-        <Column gap="none" grow>
-          <Text kind="strong" color={palette.onSolid} lines={1}>
-            {user.name}
-          </Text>
-          <Text kind="small" color={palette.onNavy} lines={1}>
-            {profile.name}
-          </Text>
-        </Column>
+        {wide && (
+          <Column gap="none" grow>
+            <Text kind="strong" color={palette.onSolid} lines={1}>
+              {user.name}
+            </Text>
+            <Text kind="small" color={palette.onNavy} lines={1}>
+              {profile.name}
+            </Text>
+          </Column>
+        )}
       </Touch>
     </Blend>
   );
 }
 
 const styles = StyleSheet.create({
-  rail: { width: size.rail, gap: space.lg },
-  brand: { paddingHorizontal: space.xl },
+  end: {
+    minHeight: size.target,
+    marginTop: space.lg,
+    marginBottom: space.sm,
+    marginHorizontal: space.md,
+    paddingHorizontal: space.sm,
+  },
+  slimEnd: {
+    minHeight: size.target,
+    margin: space.xs,
+    justifyContent: 'center',
+  },
   name: { fontSize: 20, fontWeight: '800' },
-  links: { paddingHorizontal: space.md, paddingVertical: space.hair },
+  links: { paddingHorizontal: space.md, paddingVertical: 4 },
+  slimLinks: { flexGrow: 1, padding: 4 },
   link: {
     minHeight: size.target,
     paddingHorizontal: space.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
+    borderRadius: corner.md,
+  },
+  slimLink: {
+    flexGrow: 1,
+    minHeight: size.target,
+    maxHeight: 68,
+    paddingVertical: space.hair,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: corner.md,
   },
   tight: { minHeight: 44 },

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@i18n/translate';
-import { corner, Icon, palette, space, Text, tones, Touch } from '@ui';
+import { Dot, Icon, palette, space, Text, Touch } from '@ui';
 import {
   useMenu,
   useNewCount,
@@ -9,7 +9,7 @@ import {
 } from '@viewmodels/shell/useMenu';
 
 function NewsDot({ entry }: { entry: MenuEntry }) {
-  return useNewCount(entry) > 0 && <View style={styles.dot} />;
+  return useNewCount(entry) > 0 && <Dot />;
 }
 
 export function TabBar() {
@@ -74,13 +74,4 @@ const styles = StyleSheet.create({
     gap: space.hair,
   },
   active: { fontWeight: '700' },
-  dot: {
-    position: 'absolute',
-    top: 0,
-    right: -4,
-    width: 8,
-    height: 8,
-    borderRadius: corner.round,
-    backgroundColor: tones.red.stripe,
-  },
 });
