@@ -23,6 +23,7 @@ export interface Reading {
   questions: Partial<Record<keyof Conventions, string>>;
 }
 
+const WORDS = ['text', 'code', 'lifecycle'];
 const NO_DATE = /^(?:-+|n\/?a|none|unknown)$/i;
 
 /** What every telling cell agrees on, if there are any and they do. */
@@ -81,7 +82,7 @@ export function readRows(rows: TableRow[], choices: ReadingChoices): Reading {
   const reading: Reading = { rows: [], problems: [], remarks: [], questions };
   const firstLines = new Map<string, number>();
 
-  for (const { line, cells } of body) {
+  for (const { line, cells, shown } of body) {
     const stray = cells.slice(header.cells.length).find(isFilled);
     if (stray !== undefined) {
       reading.problems.push({
@@ -97,7 +98,8 @@ export function readRows(rows: TableRow[], choices: ReadingChoices): Reading {
     const problems: Reading['problems'] = [];
     const remarks: Reading['remarks'] = [];
     for (const { field, column, ...conventions } of columns) {
-      const cell = cells[column] ?? '';
+      const asText = shown && WORDS.includes(field.holds);
+      const cell = asText ? shown(column) : (cells[column] ?? '');
       const at = { line, field: field.name, text: String(cell) };
       if (cell === '' || (field.holds === 'day' && NO_DATE.test(at.text)))
         continue;

@@ -4,6 +4,8 @@ export type Cell = string | number;
 export interface TableRow {
   line: number;
   cells: Cell[];
+  /** In a workbook: a cell as its format shows it, such as P-0007 for 7. */
+  shown?(column: number): Cell;
 }
 
 /** A sheet without its empty rows. */

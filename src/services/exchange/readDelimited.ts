@@ -46,10 +46,7 @@ export function readDelimited(
       // An open quote swallows the rows after it.
       if (errors.some(({ type }) => type === 'Quotes'))
         refuse('exchange.brokenQuotes', { values: { line } });
-      add(
-        line,
-        data.map(cell => tidy(unguarded(cell))),
-      );
+      add({ line, cells: data.map(cell => tidy(unguarded(cell))) });
     },
   });
   return [{ name: '', rows }];

@@ -1,9 +1,11 @@
+import { isNil, mapValues } from 'es-toolkit';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 import { refuse } from '@models/changes/refusal';
 import { importLimits } from '@models/exchange/calls';
 import { unguarded } from '@models/exchange/csv';
 import { tidy, type Cell, type Table } from '@models/exchange/table';
+import { formatsIn, shownAs } from './cellFormats';
 import { rowCollector, SPREADSHEET_ROWS } from './rowCollector';
 
 /** The reader fills the whole rectangle up to the last used cell. */
@@ -45,27 +47,20 @@ function checkExtent(sheet: string) {
   if (rows * columns > MOST_CELLS) refuseHuge();
 }
 
-/** For each cell style, how many digits a format such as 00000 pads to. */
-function paddings(styles: string) {
-  const formatOf = (tag: string) => /numFmtId="(\d+)"/.exec(tag)?.[1];
-  const widths = new Map(
-    styles
-      .match(/<numFmt [^<>]*>/g)
-      ?.map(tag => [formatOf(tag), /formatCode="(0+)"/.exec(tag)?.[1]?.length]),
-  );
-  const cellStyles = styles.split(/<\/?cellXfs/)[1]?.match(/<xf\b[^<>]*>/g);
-  return cellStyles?.map(tag => widths.get(formatOf(tag))) ?? [];
-}
+/** The reader would drop a cell such as #N/A, and so pass it off as blank. */
+const errorsAsText = (sheet: string) => sheet.replace(/ t="e"/g, ' t="str"');
 
-/** The reader ignores number formats and drops error cells, so 00123 and #N/A are spelled out for it. */
-const asShown = (sheet: string, widths: (number | undefined)[]) =>
+/** The reader gives no styles, so it is handed a copy whose cells hold the number of theirs. */
+const stylesAsValues = (sheet: string) =>
   sheet
-    .replace(/ t="e"/g, ' t="str"')
-    .replace(
-      /(<c [^<>]*?\bs="(\d+)"[^<>]*><v>)(\d+)(?=<)/g,
-      (_, start: string, style: string, digits: string) =>
-        start + digits.padStart(Math.min(widths[Number(style)] ?? 0, 40), '0'),
-    );
+    .split(/(?=<\/?(?:\w+:)?c[\s/>])/)
+    .map(piece => {
+      const [tag, prefix] = /^<((?:\w+:)?)c\b[^<>]*>/.exec(piece) ?? [];
+      if (!tag || tag.endsWith('/>')) return piece;
+      const style = /\ss=["'](\d+)/.exec(tag)?.[1] ?? 0;
+      return `${tag.replace(/\s[st]=["']\w*["']/g, '')}<${prefix}v>${style}</${prefix}v>`;
+    })
+    .join('');
 
 function cellOf(value: unknown): Cell {
   if (typeof value === 'number') return value;
@@ -75,26 +70,39 @@ function cellOf(value: unknown): Cell {
 }
 
 export async function readWorkbook(bytes: Uint8Array): Promise<Table[]> {
-  const parts = unpack(bytes);
-  const widths = paddings(
-    strFromU8(parts['xl/styles.xml'] ?? new Uint8Array()),
-  );
-  for (const [name, part] of Object.entries(parts)) {
-    const xml = strFromU8(part);
-    const cells = xml.split(/<\/?(?:\w+:)?sheetData/)[1];
-    if (cells === undefined) continue;
-    checkExtent(cells);
-    parts[name] = strToU8(asShown(xml, widths));
-  }
+  const parts = mapValues(unpack(bytes), part => strFromU8(part));
+  const cellsIn = (xml: string) => xml.split(/<\/?(?:\w+:)?sheetData/)[1];
+  for (const xml of Object.values(parts)) checkExtent(cellsIn(xml) ?? '');
 
   // The reader would inflate large parts in a worker, which a phone lacks, so it gets them stored.
-  const sheets = await readExcelFile(zipSync(parts, { level: 0 }), {
-    parseNumber: text =>
-      /^(?:0\d+|\d{16,})$/.test(text) ? text : Number(text),
-  });
-  return sheets.map(({ sheet, data }) => {
+  const readWith = (rewrite: (sheet: string) => string) =>
+    readExcelFile(
+      zipSync(
+        mapValues(parts, xml => strToU8(cellsIn(xml) ? rewrite(xml) : xml)),
+        { level: 0 },
+      ),
+      { parseNumber: text => (/^\d{16,}$/.test(text) ? BigInt : Number)(text) },
+    );
+  const formats = formatsIn(parts['xl/styles.xml'] ?? '');
+  const sheets = await readWith(errorsAsText);
+  const styled = formats.some(Boolean) ? await readWith(stylesAsValues) : [];
+
+  return sheets.map(({ sheet, data }, position) => {
     const { rows, add } = rowCollector();
-    data.forEach((values, index) => add(index + 1, values.map(cellOf)));
+    data.forEach((values, index) => {
+      const styles = styled[position]?.data[index];
+      add({
+        line: index + 1,
+        cells: values.map(cellOf),
+        shown(column) {
+          const [code, value] = [
+            formats[Number(styles?.[column])],
+            values[column],
+          ];
+          return cellOf(code && !isNil(value) ? shownAs(code, value) : value);
+        },
+      });
+    });
     return { name: sheet, rows };
   });
 }

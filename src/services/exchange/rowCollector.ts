@@ -1,7 +1,7 @@
 import { refuse } from '@models/changes/refusal';
 import { importLimits } from '@models/exchange/calls';
 import { HEADER_WITHIN } from '@models/exchange/columns';
-import { isFilled, type Cell, type TableRow } from '@models/exchange/table';
+import { isFilled, type TableRow } from '@models/exchange/table';
 
 export const SPREADSHEET_ROWS = 2 ** 20;
 
@@ -13,8 +13,8 @@ export function rowCollector() {
   const rows: TableRow[] = [];
   return {
     rows,
-    add(line: number, cells: Cell[]) {
-      if (cells.some(isFilled)) rows.push({ line, cells });
+    add(row: TableRow) {
+      if (row.cells.some(isFilled)) rows.push(row);
       if (rows.length > importLimits.rows + HEADER_WITHIN) refuseManyRows();
     },
   };

@@ -9,6 +9,7 @@ import {
 import { pathText } from '@models/exchange/placeIndex';
 import { readDay } from '@models/exchange/readDays';
 import { readNumber } from '@models/exchange/readNumbers';
+import { isFilled } from '@models/exchange/table';
 import { UNIT } from '@models/stock/quantities';
 import type { Worksheet } from '@services/exchange/readSpreadsheet';
 
@@ -40,9 +41,8 @@ export function columnChoices({ header, rows }: Worksheet) {
     .slice(0, SAMPLED_ROWS)
     .filter(({ line }) => line > header.line);
   return header.cells.slice(0, importLimits.columns).flatMap((name, value) => {
-    const sample = body
-      .map(({ cells }) => String(cells[value] ?? ''))
-      .find(Boolean);
+    const row = body.find(({ cells }) => isFilled(cells[value] ?? ''));
+    const sample = row && String(row.shown?.(value) ?? row.cells[value]);
     if (name === '' && !sample) return [];
     return {
       value,

@@ -141,6 +141,58 @@ describe('files as people save them', () => {
     ]);
   });
 
+  test.each([
+    [7, '"P-"0000', 'P-0007'],
+    [12345, '00-000', '12-345'],
+    [12345, '00\\.000', '12.345'],
+    [42, '"R&D <"0">"', 'R&D <42>'],
+    [1.1, '0.00', '1.10'],
+    [0.5, '# ?/?', '1/2'],
+    [3, '[<10]"A"0;"B"00', 'A3'],
+    [4006381333931, '0', '4006381333931'],
+    [4006381333931, '0.00E+00', '4006381333931'],
+    [1234567890123450, '0000-0000-0000-0000', '1234-5678-9012-3450'],
+    [new Date(Date.UTC(2021, 2, 1)), 'mmm-yy', 'Mar-21'],
+  ])('%s in the format %s is the text %s', async (value, format, shown) => {
+    const cell = { value, format };
+    const file = await workbook([
+      ['SKU', 'Name', 'Shelf'],
+      [cell, 'Seal', cell],
+    ]);
+    expect((await reviewOf('stock', file)).values).toMatchObject([
+      { sku: shown, shelf: shown },
+    ]);
+  });
+
+  test('a figure keeps its value whatever its format shows, and a blank stays blank', async () => {
+    const file = await workbook([
+      ['SKU', 'Name', 'Shelf', 'Qty', 'Cost'],
+      [
+        'A',
+        'Seal',
+        { value: null, type: Number, format: '"B"00' },
+        { value: 12.5, format: '0" pcs"' },
+        { value: 1250.5, format: '#,##0,"k"' },
+      ],
+    ]);
+    expect((await reviewOf('stock', file)).values).toEqual([
+      { sku: 'A', name: 'Seal', onHand: 12_500, unitCost: 125_050 },
+    ]);
+  });
+
+  test('a formula’s result takes its format too', async () => {
+    const file = await alteredWorkbook(
+      [
+        ['SKU', 'Name'],
+        [{ value: 8, format: '"P-"0000' }, 'Seal'],
+      ],
+      xml => xml.replace('<v>8</v>', '<f>7+1</f><v>8</v>'),
+    );
+    expect((await reviewOf('stock', file)).values).toMatchObject([
+      { sku: 'P-0008' },
+    ]);
+  });
+
   test('an error in a workbook cell is reported, and not taken for a blank', async () => {
     const file = await alteredWorkbook(
       [
