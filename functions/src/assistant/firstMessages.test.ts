@@ -62,6 +62,14 @@ test.each([
   ['oil pressure dropped on the compressor', 'medium'],
   ['smoke alarm beeping for a new battery', 'medium'],
   ['ice melting in the fridge', 'high'],
+  ['a shackle snapped, nobody was hurt', 'high'],
+  ['a pump is running too fast', 'medium'],
+  ['bench in the smoking area is split', 'medium'],
+  ['the hum from the printer gives me a headache', 'medium'],
+  ['visitors say the lift is slow between floors', 'medium'],
+  ['boom lamp fell off, the driver has it', 'medium'],
+  ['pump didnt alarm when the sump filled', 'medium'],
+  ['stairs need a coat of paint, no rush', 'low'],
 ])('“%s” is %s', async (text, priority) => {
   expect(await first(text)).toMatchObject({
     warning: null,
@@ -100,6 +108,14 @@ test.each([
   ['the mezzanine handrail came away in my hand', 'Keep people away'],
   ['sling on the crane is half cut through', 'Keep people away'],
   ['manhole cover in the yard is gone', 'Keep people away'],
+  ['the canopy is sagging over the entrance', 'Keep people away'],
+  ['ladder started to sway while Kim was on it', 'Keep people away'],
+  ['the lid sliced my thumb', 'Keep people away'],
+  ['rags are piled against the heater', 'Sound the alarm'],
+  ['the motor is smokign', 'Sound the alarm'],
+  ['the auger restarted though it was isolated', 'lock it out'],
+  ['tailgate flew open on the motorway', 'Do not drive it'],
+  ['suction has failed in ICU', 'backup equipment'],
 ])('“%s” is a danger, whatever is said of hurry', async (text, advice) => {
   expect(await first(`${text}, no hurry`)).toMatchObject({
     warning: expect.stringContaining(advice),
@@ -125,6 +141,12 @@ test.each([
   ['whats the latest on the election', 'other'],
   ['what is the tallest mountain', 'other'],
   ['cheers, that was quick', 'other'],
+  ['has forklift been fixed', 'question'],
+  ['quickest way to free a seized valve', 'question'],
+  ['the crane is due its inspection', 'report'],
+  ['stool tips forward when I sit on it', 'report'],
+  ['i need to rent a car in Leeds', 'other'],
+  ['put milk on my shopping list', 'other'],
 ])('“%s” is read as %s', async (text, intent) => {
   expect(await first(text)).toMatchObject({ intent });
 });
@@ -133,6 +155,9 @@ test.each([
   ['whereabouts is the whey pump', 'is in Cheese hall'],
   ['cant find the forklift', 'is in Goods yard'],
   ['PU-21 status', 'is in service'],
+  ['KA-9 is it running', 'is in service'],
+  ['wher is the van', 'is in Goods yard'],
+  ['which job comes first', 'Nothing is assigned'],
   ['forklift back in service yet', 'is in service'],
   ['nothing back on my ticket yet', 'not sent any requests'],
   ['update on order 12 please', 'order #12'],
@@ -156,6 +181,10 @@ test.each([
   'the baler cycled while Ken was in the chamber',
   'stairs to the roof are rusted through',
   'compressed air hose is thrashing about',
+  'no hurry, but a rung of the ladder is cracked',
+  'the cutting disc has a piece missing',
+  'substation gate is unlocked',
+  'a shackle is bent, what should I do',
 ])('“%s” only hints at danger, so it is high, and asks', async text => {
   expect(await first(text)).toMatchObject({
     warning: null,

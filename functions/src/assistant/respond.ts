@@ -1,9 +1,10 @@
 import { union } from 'es-toolkit';
 import { t } from '@i18n/translate';
 import { answer } from './answers/answer';
+import { topicOf } from './answers/topics';
 import { hazardIn } from './danger/hazards';
-import { isUnsettling } from './danger/hints';
-import { guideInHand, walk } from './guides/walk';
+import { isOminous, isUnsettling } from './danger/hints';
+import { guideInHand, openGuide, walk } from './guides/walk';
 import { amendIntake } from './intake/amend';
 import { beginIntake } from './intake/begin';
 import { present } from './intake/present';
@@ -11,7 +12,8 @@ import { describesFault } from './intake/symptom';
 import { anyOf } from './language/lists';
 import { plain } from './language/terms';
 import { findAssets } from './matching/findAssets';
-import { intentOf, opensWithQuestion, tellsOfFault } from './reading/intent';
+import { intentOf, tellsOfFault } from './reading/intent';
+import { opensWithQuestion } from './reading/questions';
 import type { Register } from './register/register';
 import type { Outcome, Turn } from './turn';
 
@@ -52,7 +54,8 @@ function reportIt(turn: Turn) {
 async function answerOrOffer(turn: Turn): Promise<Outcome> {
   const { said, text, finding } = turn;
   const outcome = await answer(turn);
-  if (opensWithQuestion(text) || !tellsOfFault(text, finding)) return outcome;
+  const tellsFault = !opensWithQuestion(text) && tellsOfFault(text, finding);
+  if (!tellsFault && !isOminous(text)) return outcome;
   return {
     ...outcome,
     replies: union(outcome.replies ?? [], [t('assistant.says.replies.report')]),
@@ -73,6 +76,9 @@ function resumeQuestion(turn: Turn) {
 
 /** The agent: one message in, one reply out. It reads through `turn.lookUp` and writes nothing. */
 export async function respond(turn: Turn): Promise<Outcome> {
+  const opened = openGuide(turn);
+  if (opened) return opened;
+
   const { said, text, finding, memory } = turn;
   const hazard = hazardIn(text);
   const inView = memory.intake ?? memory.assetId ?? turn.order ?? turn.assetId;
@@ -92,7 +98,9 @@ export async function respond(turn: Turn): Promise<Outcome> {
     if (REPORT_IT.test(text)) return reportIt(turn);
     const stepped = walk(turn);
     if (stepped) return stepped;
-    if (read === 'question') return answerOrOffer(turn);
+    // "The sling is frayed, what should I do" needs a draft more than an answer.
+    const warns = isOminous(text) && !opensWithQuestion(text) && !topicOf(text);
+    if (read === 'question' && !warns) return answerOrOffer(turn);
     const resumed = resumeQuestion(turn);
     if (resumed) return resumed;
   }
@@ -100,6 +108,7 @@ export async function respond(turn: Turn): Promise<Outcome> {
   const isReport =
     hazard !== null ||
     read === 'report' ||
+    isOminous(text) ||
     (isUnsettling(text) && !opensWithQuestion(text));
   // While a draft is open, "ask for me at the gate" is a detail of it.
   const isDetail =

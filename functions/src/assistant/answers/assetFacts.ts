@@ -8,6 +8,7 @@ import { sentences, type Outcome, type Turn } from '../turn';
 import {
   assetLabel,
   assetSource,
+  endedOn,
   naming,
   orderSource,
   titledSource,
@@ -62,7 +63,7 @@ export async function lastService(
   const facts = (order: OrderSummary) => ({
     ...naming(order),
     asset: assetLabel(asset),
-    when: format.date(order.endedAt ?? order.createdAt),
+    when: endedOn(order, format),
   });
   return {
     text: sentences(

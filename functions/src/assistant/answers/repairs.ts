@@ -9,7 +9,7 @@ import type { Profile } from '../register/register';
 import { paragraphs, sentences, type Outcome, type Turn } from '../turn';
 import { notYours } from './assetFacts';
 import { similarRepairs } from './similarRepairs';
-import { naming, orderSource } from './sources';
+import { endedOn, naming, orderSource } from './sources';
 import { stockOf } from './stock';
 
 const NOTES_QUOTED = { length: 240, separator: ' ', omission: '…' };
@@ -28,9 +28,6 @@ const partList = ({ format }: Turn, orders: OrderSummary[]) =>
     )
     .join(', ');
 
-const endedOn = ({ format }: Turn, order: OrderSummary) =>
-  format.date(order.endedAt ?? order.createdAt);
-
 async function withStock(turn: Turn, text: string, orders: OrderSummary[]) {
   const ids = partsOf(orders).map(({ itemId }) => itemId);
   const stock = await stockOf(turn, ids);
@@ -38,7 +35,7 @@ async function withStock(turn: Turn, text: string, orders: OrderSummary[]) {
     const notes = truncate(order.notes, NOTES_QUOTED);
     const detail = dotted(
       order.assetTag,
-      endedOn(turn, order),
+      endedOn(order, turn.format),
       !text.includes(notes) && notes,
     );
     return { ...orderSource(order), detail };

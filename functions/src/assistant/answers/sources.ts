@@ -1,3 +1,4 @@
+import type { Format } from '@i18n/format';
 import { orderNumber } from '@i18n/orderWords';
 import type { Source } from '@models/assistant/records';
 import type { OrderSummary } from '@models/orders/records';
@@ -24,6 +25,9 @@ export const titledSource =
     id,
     label: title,
   });
+
+export const endedOn = (order: OrderSummary, format: Format) =>
+  format.date(order.endedAt ?? order.createdAt);
 
 /** The values by which a sentence names an order. */
 export const naming = (order: OrderSummary) => ({

@@ -1,47 +1,159 @@
-import { anyOf } from '../language/lists';
+import { anyOf, either } from '../language/lists';
 import { claimsIn } from './claims';
-import { body, PERSON, safetyDevice } from './scene';
+import * as people from './people';
+import { showsAny, unless, type Scene } from './scene';
+import * as is from './states';
+import * as thing from './things';
 
-const UNSETTLING =
-  anyOf(`brakes, braking, brake pedal, (?:nearly|almost) \\w+ed, unsafe, not safe, scar(?:y|ed), frighten~, worried, accident, slippery, hazard~, trip risk,
-  by itself, on its own, burn(?:t|ed|ing|s), melt~, bulg~, swollen, (?:very|too|really|extremely) hot, (?:funny|strange|odd|strong|weird) smell, (?:loud|a) bang, gave (?:way|under), (?:loose|hanging|dangling) (?:\\w+ )?(?:above|over) .. (?:entrance|door~|walkway|desks?|beds?|bench|stairs|people), collaps~, sharp edges?, broken glass,
-  lucky, close call, jump~ (?:clear|out of the way), evacuat~, cordon~, refus~ to (?:use|drive|go|work), (?:dare|darent|afraid), before (?:someone|somebody), hole in the floor, tipp(?:ed|ing) over`);
+const canKill = either(
+  thing.machine,
+  thing.lifting,
+  thing.vehicle,
+  thing.chemical,
+  thing.fuel,
+  thing.gasSupply,
+  thing.burnsGas,
+  thing.lifeSupport,
+  anyOf(`wires?, wiring, cables?, mains, sockets?, isolator, switch ?(?:board|gear), (?:distribution|fuse) ?(?:board|box), (?:electric~|control|server) (?:cabinet|panel|cupboard), transformer, substation,
+  extension (?:reel|lead|cord), light switch, plug, charger, lithium, welder, heater, kiln, steam, autoclave, asbestos, compressed air, (?:air|hydraulic|pressure) (?:hose|line), silo, mri,
+  (?:the|a) lift, elevator, mast, (?:roller|dock|overhead|automatic|electric) (?:door|gate), shutter, dock leveller, stairs?, staircase, ladder, scaffold~, roof, ceiling, balcony, gantry, mezzanine, platform, suction, dialysis`),
+);
 
-/** Things that are there to save a life, so that their failing shows only when it is too late. */
-const SAFEGUARD =
-  anyOf(`(?:fire|emergency) (?:exit|door|escape|alarm|panel|pump|light|shower|phone)~, escape route, sprinklers?, (?:smoke|gas) (?:alarm|detector)s?, eye ?wash,
-  nurse call, call bells?, panic (?:bar|alarm|button)s?, seat ?belts?, fall arrest, rcd, earth (?:wire|lead), fume (?:hood|cupboard|extract~)`);
-const USELESS =
-  anyOf(`dead, silent, chained, padlocked, locked, blocked, (?:jammed|stuck|screwed|welded) shut, (?:turned|switched|shut) off, disabled, isolated, covered, cut, missing,
-  no (?:power|water|sound), (?:not|wont|doesnt|didnt|isnt|dont) (?:work|open|sound|trip|latch|ring|start|come on)~`);
+const violence =
+  anyOf(`dropped, plummet~, (?:came|comes|coming|went) (?:\\w+ing )?down, slamm~, lurch~, jolted, swung, toppl~, tipp(?:ed|ing), tilt(?:ed|ing), sway~, shatter~, whipp~, kick(?:ed|s) back, let go, shot (?:up|forward|back), flew, threw, spat, blew (?:up|off|apart|out), lunged,
+  sped up, thrash~, flail~, spits, spitting, landed, rocking, teeter~, crumbl~, rotten, shimmer~, gone (?:all )?soft, runs regardless, ${is.NOT} (?:cut|shut|turn|switch) (?:out|off), mid cycle, (?:flame|pilot) .. out, cycled, fired, (?:started|starts) up,
+  however hard, no matter how, sails?, skidd~, (?:rusted|rotted|corroded|eaten) (?:right )?through, flex(?:es|ing)? when, (?:pulled|sucked|dragged) in~, un(?:hook|hitch|coupl)ed, off the ground,
+  (?:poking|hanging|sticking) out, dangl~, cooking(?! oil), curled, tastes?, pongs?, stinks?, reeks?, scream~ out, roaring, billow~, cloud, running (?:across|into|down the), (?:so|too) (?:hot|warm) (?:the|that|to)`);
+const outOfControl = either(violence, is.unbidden);
+
+const exposure = either(
+  people.inTheWay,
+  anyOf(
+    'all over (?:me|us), (?:bab(?:y|ies)|toddlers?|children|kids)(?! (?:are|is) (?:cold|hot))',
+  ),
+);
 
 /** An accident takes something that can kill, a loss of control over it, and someone in its way. */
-const MAKINGS = [
-  anyOf(`wires?, wiring, cables?, mains, sockets?, isolator, switch ?(?:board|gear), (?:distribution|fuse) ?(?:board|box), (?:electric~|control|server) (?:cabinet|panel|cupboard), transformer, substation, extension (?:reel|lead|cord), light switch, plug, charger, lithium, welder, heater,
-    gas, oven, hob, cooker, fryer, boiler, furnace, kiln, steam, autoclave, acid, caustic, chemicals?, ammonia, asbestos, lagging, compressed air, air (?:hose|line), diesel, petrol, solvent,
-    (?:the|a) (?:press|saw|lift), baler, compactor, shredder, crusher, slicer, guillotine, lathe, grinder, mixer, auger, robot, conveyor, rollers, blades?, elevator, escalator,
-    crane, hoist, forks, mast, (?:roller|dock|overhead) (?:door|shutter), shutter, dock leveller, (?:scissor|tail) ?lift, cherry picker, racking, fork ?lift, truck, lorry, van, bus, trailer,
-    stairs?, staircase, ladder, scaffold~, roof, ceiling, balcony, gantry, mezzanine, platform,
-    incubator, suction, oxygen, an(?:ae|e)sthe~, dialysis`),
-  anyOf(`dropped, plummet~, (?:came|comes|coming|went) (?:\\w+ing )?down, slamm~, lurch~, jolted, swung, toppl~, tipp(?:ed|ing), tilt(?:ed|ing), sway~, shatter~, whipp~, kick(?:ed|s) back, let go, shot (?:up|forward|back), flew, spat, blew (?:up|off|apart), lunged,
-    sped up, thrash~, flail~, spits, spitting, landed, rocking, teeter~, crumbl~, rotten, shimmer~, gone (?:all )?soft, runs regardless, (?:wont|doesnt|didnt) (?:cut|shut|turn|switch) (?:out|off), mid cycle, (?:flame|pilot) .. out, cycled, fired, (?:started|starts) up,  unexpected~, without warning, out of (?:nowhere|control), however hard, no matter how, sails?, skidd~, (?:rusted|rotted|rotten|corroded|eaten) (?:right )?through, flex(?:es|ing)? when,
-    (?:poking|hanging|sticking) out, dangl~, cooking(?! oil), curled, tastes?, pongs?, stinks?, reeks?, scream~ out, roaring, billow~, cloud, running (?:across|into|down the), (?:so|too) (?:hot|warm) (?:the|that|to)`),
-  anyOf(`(?:${PERSON}|\\w+ (?:was|were|still|stood|standing))(?: (?:is|are|was|were|has|have|been|still))* (?:in it|on it|in there|inside|under~|beneath|below|up there), while \\w+ (?:was|were) (?:in|on|under|stand~|reach~|walk~),
-    (?:just|right|inches) (?:behind|beside|in front of|from), (?:head|face|eye|kid|child) (?:height|level), (?:stand|step|walk|lean)~ (?:on|under|past|through), (?:at|on|over|towards?|into|hit|missed) (?:a |an |the )?${PERSON}, (?:lady|man|he|she|someone) (?:tripped (?:getting|over|on)|fell|screamed),
-    under (?:me|him|her|us), all over (?:me|us), went (?:over|flying), patient (?:is )?(?:connected|attached), bab(?:y|ies), toddlers?, children, kids, (?:middle of|during) (?:a|an|the) (?:case|operation|procedure|surgery|treatment), on the table`),
+const makings = [canKill, outOfControl, exposure];
+
+/** Two of the makings, or a thing failing in the way that makes its class dangerous. */
+const omens: Scene[] = [
+  [canKill, outOfControl],
+  [canKill, exposure],
+  [outOfControl, either(exposure, people.underCare, people.underWay)],
+  [
+    either(thing.footing, thing.lifting, thing.runningGear, thing.spinsFast),
+    is.weakened,
+  ],
+  [
+    either(thing.footing, thing.lifting, thing.structure),
+    either(is.unsteady, is.falling),
+  ],
+  [thing.structure, is.weakened, anyOf('over, above, overhead, swinging')],
+  [
+    thing.machine,
+    anyOf('(?:cover|cage|fence|shield)s? .. (?:off|missing|removed|gone)'),
+  ],
+  [thing.footing, anyOf('broken, broke, missing, gone, hole')],
+  [
+    either(thing.lifting, thing.structure, thing.gasSupply),
+    anyOf(
+      '(?:got|been|was) (?:hit|struck|clipped|rammed), (?:drove|reversed|backed|crashed) into',
+    ),
+  ],
+  [
+    either(is.weakened, is.unsteady, is.falling, is.escaping),
+    either(people.overPeople, people.inTheWay),
+  ],
+  [
+    thing.electrics,
+    either(is.damaged, anyOf('warm to, tape (?:a?round|on|over)')),
+  ],
+  [
+    anyOf('fuses?, breakers?, rcd'),
+    either(
+      is.defeated,
+      anyOf('(?:nail|foil|bolt|wire) .. (?:in place|instead) of'),
+    ),
+  ],
+  [
+    is.arcing,
+    anyOf(
+      '(?:in|inside|behind|above|under) the (?:wall|ceiling|floor|cupboard|cabinet)',
+    ),
+  ],
+  [is.inTheAir, unless(anyOf('filters?, bag, fans?, vents?'))],
+  [
+    anyOf('extract~, ventilation, lev'),
+    anyOf(
+      'weld~, spray~, paint~, solvent~, battery, plating, underground, confined',
+    ),
+    is.failing,
+  ],
+  [
+    anyOf(
+      '(?:gas|oxygen) bottles?, cylinders, substation, hv, high voltage, roof (?:door|hatch|access), pool, load (?:is|was), (?:wheelchair|stretcher) (?:clamp|strap|restraint|lock)s?',
+    ),
+    is.unsecured,
+  ],
+  [
+    anyOf('sewage, legionella, contaminat~'),
+    anyOf('kitchen, food, ward, drinking, theatre, sterile, nursery'),
+  ],
+  [
+    anyOf(
+      '(?<!foot )pedal .. (?:feel~|hard|travel), (?:play|slack) in the steering, steering .. (?:play|slack|vague|stick~|jam~)',
+    ),
+  ],
+  [either(thing.chemical, anyOf('petrol, gasoline')), anyOf('leak~, drip~')],
+  [
+    thing.vehicle,
+    people.underWay,
+    either(
+      is.weakened,
+      anyOf('shak~, shudder~, pull~, stall~, die[sd], cut~ out, lock~'),
+    ),
+  ],
+  [anyOf('tyres?, tires?'), anyOf('bald, no tread, slick, gash~')],
+  [
+    anyOf(
+      'resus, icu, itu, nicu, theatres?, operating room, intensive care, crash (?:trolley|cart)',
+    ),
+    is.useless,
+  ],
+  [
+    anyOf('oil, grease, ice, icy, wet, slime, algae'),
+    anyOf(
+      'skating, ice rink, slip(?:s|py|ping|ped)? (?:on|over|in), (?:on|over|down|across) the (?:\\w+ )?(?:stairs|steps|walkway|ramp|ladder)',
+    ),
+  ],
+  [
+    anyOf(
+      'jagged, shards?, razor, (?:sharp|raw) (?:edge|metal|corner)s?, broken glass, (?:nail|screw|needle|spike|rebar)s? .. (?:sticking|poking), hole in the floor',
+    ),
+  ],
+  [
+    anyOf(`(?:nearly|almost) (?!finished|used|blocked|stopped|closed|expired)(?:\\w+ed|went|lost|got|had|came|slid|threw|blew|drove|cut|swung), unsafe, not safe, accident, death ?trap, close call, jump~ (?:clear|out of the way), had to (?:duck|dive|jump|run|swerve), evacuat~, cordon~,
+    refus~ to (?:use|drive|go in|work on), before (?:someone|somebody), matter of time`),
+  ],
 ];
+
+const UNSETTLING = either(
+  people.body,
+  thing.safetyDevice,
+  anyOf(`brakes, braking, brake pedal, scar(?:y|ed), frighten~, worried, slippery, hazard~, trip risk, by itself, on its own, burn(?:t|ed|ing|s), melt~, bulg~, swollen,
+  (?:very|too|really|extremely) hot, (?:funny|strange|odd|strong|weird) smell, (?:loud|a) bang, gave (?:way|under), collaps~, lucky, dare, darent, afraid, tipp(?:ed|ing) over`),
+);
 
 /** Whether a plain text has any of the makings of an accident, however calmly it is told. */
 export const couldHarm = (text: string) =>
-  MAKINGS.some(cues => cues.test(claimsIn(text)));
+  makings.some(cues => cues.test(claimsIn(text)));
 
-/** Whether a plain text touches on safety, though it shows no danger for certain. */
-export function isUnsettling(text: string) {
-  const claimed = claimsIn(text);
-  const told = (cues: RegExp) => cues.test(claimed);
-  return (
-    [UNSETTLING, body, safetyDevice].some(told) ||
-    MAKINGS.filter(told).length >= 2 ||
-    (SAFEGUARD.test(text) && USELESS.test(text))
-  );
-}
+/** Whether it tells of an accident in the making, though it shows no danger for certain. */
+export const isOminous = (text: string) =>
+  showsAny(omens, claimsIn(text)) ||
+  (thing.safeguard.test(text) && is.useless.test(text));
+
+/** Whether it touches on safety at all. */
+export const isUnsettling = (text: string) =>
+  isOminous(text) || UNSETTLING.test(claimsIn(text));

@@ -1,16 +1,21 @@
 import type { Hazard } from '@models/assistant/records';
-import { anyOf } from '../language/lists';
 
 /** Things that are harmless apart and dangerous together. A scene counts when all its parts appear, in any order. */
-export type Scene = [Hazard, ...RegExp[]];
+export type Scene = RegExp[];
 
-export const PERSON =
-  '(?:someone|somebody|anyone|people|persons?|man|men|woman|lady|guys?|lads?|child|kids?|colleagues?|workers?|operators?|drivers?|pedestrians?|visitors?|guests?|patients?(?! monitor)|passengers?(?! lift| elevator)|residents?|nurses?|doctors?|porters?|the cleaners?|staff(?! kitchen)|customers?|contractors?|apprentices?|fitters?|chefs?|cyclists?|blokes?|chap|boy|girl|mate|students?|mrs?|ms|dr|he|she|hes|shes|him|her|im|i am|we are|us|me)';
+export type Scenes = Partial<Record<Hazard, Scene[]>>;
 
-export const body = anyOf(
-  '(?:his|her|my|your|their|(?!\\w*ss |is |was |has |its )\\w+s) (?:hand|arm|foot|feet|leg|hair|glove|face|eye|skin|wrist|ankle|sleeve|thumb|scarf|tie|lanyard|apron|jacket|overall|clothe|boot|ponytail)s?, (?:his|her|my|someones) head, fingers?, (?:his|her|my|a) sleeve',
-);
+export const showsAny = (scenes: Scene[], text: string) =>
+  scenes.some(parts => parts.every(part => part.test(text)));
 
-export const safetyDevice =
-  anyOf(`guard~, interlock~, light (?:curtain|beam|barrier), safety \\w+, emergency (?:stop|button|cord|switch)~, (?:red|stop|mushroom|kill) (?:button|switch),
-  pull~ (?:the )?(?:cord|wire|rope), the mushroom, trip ?wire, dead ?man~, (?:door|gate|lid|seat) (?:switch|sensor), photo ?(?:eye|cell)`);
+const WHICH =
+  '(?: \\d+)?(?: (?:in|on|at|of|by|over|above|under)(?: \\w+){1,4}?)?';
+const HELPING =
+  '(?: (?:is|are|was|were|has|have|been|got|keeps?|started|just|now|all|\\w+ly|\\w+ and))*';
+
+/** The state is said of the thing itself: "the boom fell", but not "the boom light fell". */
+export const befalls = (thing: RegExp, state: RegExp) =>
+  new RegExp(`(?:${thing.source})${WHICH}${HELPING} (?:${state.source})`);
+
+export const unless = ({ source }: RegExp) =>
+  new RegExp(`^(?!.*(?:${source}))`);

@@ -1,6 +1,6 @@
 import type { Hazard } from '@models/assistant/records';
 import { anyOf } from '../language/lists';
-import { PERSON } from './scene';
+import { PERSON } from './people';
 
 const GUARD =
   '(?:guard~|interlock~|light curtain|safety (?:switch|gate|edge|sensor|beam|cover|relay|mat)|emergency stop~|pull cord|dead ?man~|(?:big )?red (?:stop )?button|stop button)';

@@ -9,7 +9,7 @@ export const clinicalMachines: Record<string, KindNotes> = {
   ventilator: {
     names: 'ventilator, respirator, anaesthesia, anesthesia',
     called: 'breathing machine, life support, bipap, cpap',
-    signs: 'vent, tidal volume, peep, breaths, oxygen, intubated, bagging',
+    signs: 'vent, tidal volume, peep, breaths, oxygen, intubated',
   },
   monitor: {
     names: 'patient monitor, vital signs, ecg',
@@ -21,6 +21,8 @@ export const clinicalMachines: Record<string, KindNotes> = {
     called: 'crash cart, crash trolley, lifepak, zoll',
     signs: 'paddles, self test, joules',
   },
+  dialysis: { names: 'dialysis', signs: 'dialysate, dialyser' },
+  incubator: { names: 'infant incubator, infant warmer', called: 'isolette' },
   steriliser: {
     names: 'autoclave, steriliser',
     signs: 'sterilise, sterilize, bowie dick, wet packs, instruments, cycle',

@@ -46,23 +46,30 @@ export const vehicleParts: Record<string, KindNotes> = {
     names: 'engine',
     signs: `injector, rocker, crankshaft, crankcase, camshaft, piston, head gasket, cylinder head,
       idle, stall, misfire, rpm, revs, derate, blowby, dipstick, flywheel, tappet, fan belt,
-      oil pressure, ecm, throttle, low power, black smoke`,
+      oil pressure, ecm, ecu, throttle, low power, black smoke, blue smoke, white smoke, sump, timing,
+      liner, conrod, glow plug, governor, overspeed, valve cover, valve set, dusted, aftercooler`,
   },
   lubrication: {
     names: 'lube, greaser',
     called: 'grease, autogreaser',
-    signs: 'grease line, grease injector, grease nipple, grease hose, injector',
+    signs: `grease line, grease injector, grease nipple, grease hose, injector, injector bank, lincoln,
+      divider block, vent valve`,
   },
   bucket: {
     names: 'bucket, dipper',
     signs: `tooth, teeth, tip, lip, shroud, adaptor, adapter, wear plate, cutting edge, heel,
-      clam, side cutter`,
+      clam, side cutter, wear strip, wear package, wear bar, chocky bar, cheek plate, keeper`,
   },
-  blade: { names: 'blade', signs: 'cutting edge, mouldboard, end bit' },
+  blade: {
+    names: 'blade',
+    signs: 'cutting edge, mouldboard, moldboard, end bit, corner tip, push arm',
+  },
+  axle: { names: 'axle', signs: 'wheel bearing, half shaft, hub, wheel end' },
+  mirror: { names: 'mirror', signs: 'rear view, rear vision' },
   cabin: {
     names: 'cabin',
     signs: `window, windscreen, glass, door, console, dash, sun visor, blind, floor mat, wiper,
-      door handle, latch`,
+      door handle, latch, door seal, door lock, gauge, pressuriser, tint, rops, roof lining`,
   },
   lights: {
     names: 'light',
@@ -72,17 +79,23 @@ export const vehicleParts: Record<string, KindNotes> = {
   fireSystem: {
     names: 'fire suppression, sprinkler, fire alarm, fire protection',
     called: 'fire system, extinguisher, ansul, fire supp, fire bottle, afff',
-    signs: 'foam, smoke detector',
+    signs: 'foam, smoke detector, call point, sounder, detection tube, pyro',
   },
   exhaust: {
     names: 'exhaust, induction, intake',
     called: 'muffler, silencer, air cleaner, air filter, air intake',
-    signs: 'manifold, precleaner, lagging, dpf, tailpipe, bellows',
+    signs:
+      'manifold, precleaner, lagging, dpf, tailpipe, bellows, heat shield, air box',
   },
-  fuel: { names: 'fuel', called: 'diesel', signs: 'refuel, injector, tank' },
+  fuel: {
+    names: 'fuel',
+    called: 'diesel',
+    signs: 'refuel, injector, tank, fast fill, wiggins, water separator',
+  },
   radiator: {
     names: 'radiator',
-    signs: 'coolant, header tank, antifreeze, fan, thermostat',
+    signs:
+      'coolant, header tank, antifreeze, fan, thermostat, core, top hose, engine overheat',
   },
   seat: {
     names: 'seat, chair',
@@ -98,7 +111,8 @@ export const vehicleParts: Record<string, KindNotes> = {
   finalDrive: { names: 'final drive', signs: 'sprocket, travel motor, hub' },
   tracks: {
     names: 'track frame, undercarriage, track',
-    signs: 'idler, grouser, track pad, track shoe, track chain, tensioner',
+    signs:
+      'idler, grouser, track pad, track shoe, track chain, tensioner, track adjuster, side frame',
   },
   roller: { names: 'roller', signs: 'carrier roller, load roller' },
   stairs: {
@@ -109,7 +123,7 @@ export const vehicleParts: Record<string, KindNotes> = {
   starting: {
     names: 'starting, starter',
     called: 'starter motor, start motor',
-    signs: 'crank, ignition',
+    signs: 'crank, ignition, turn over, key switch, ring gear',
   },
   charging: {
     names: 'charging, alternator',
@@ -117,6 +131,11 @@ export const vehicleParts: Record<string, KindNotes> = {
   },
   steering: { names: 'steering', signs: 'tie rod, ball joint, drag link' },
   tyre: { names: 'tyre', signs: 'wheel, rim, puncture, tread, sidewall, flat' },
+  waterPump: {
+    names: 'jacket water pump, coolant pump',
+    called: 'water pump',
+    signs: 'impeller, mechanical seal, tell tale',
+  },
   transmission: {
     names: 'transmission',
     signs: 'gear, shift, clutch, reverse, neutral',

@@ -51,6 +51,18 @@ export const plantMachines: Record<string, KindNotes> = {
     has: 'compressor',
   },
   crane: { names: 'crane, gantry', signs: 'hook, sling, wire rope, pendant' },
+  press: {
+    names: 'power press, hydraulic press, press brake, punch press, guillotine',
+    signs: 'die, platen, backgauge, tonnage',
+  },
+  saw: { names: 'bandsaw, band saw, table saw, chop saw, circular saw' },
+  robot: { names: 'robot, cobot', signs: 'gripper, teach pendant, servo' },
+  packer: {
+    names: 'packer, cartoner, palletiser, palletizer, capper, sealer',
+    signs: 'carton, flaps, infeed, outfeed',
+  },
+  compactor: { names: 'compactor, baler', signs: 'bale, twine' },
+  ups: { names: 'ups', called: 'battery backup, uninterruptible' },
   welder: { names: 'welder', signs: 'wire feed, torch, mig, tig' },
   scale: { names: 'scale, weigher, balance', signs: 'weigh, tare, load cell' },
 };
@@ -76,8 +88,15 @@ export const plantParts: Record<string, KindNotes> = {
   },
   valve: { names: 'valve', signs: 'actuator' },
   fan: { names: 'fan, blower, extractor' },
-  cylinder: { names: 'cylinder', signs: 'rod, gland, creep' },
-  hose: { names: 'hose, piping', signs: 'pipe, fitting, oring, tube, clamp' },
+  cylinder: {
+    names: 'cylinder',
+    signs: 'rod, gland, creep, clevis, trunnion, rod eye, reseal',
+  },
+  hose: {
+    names: 'hose, piping',
+    signs: `pipe, fitting, oring, tube, clamp, flange, elbow, crimp, chafed, pilot line, return line,
+      steel line, hydraulic leak, hydraulic oil leak`,
+  },
   filter: { names: 'filter', called: 'strainer' },
   cooler: { names: 'cooler, heat exchanger' },
 };

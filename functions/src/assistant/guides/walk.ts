@@ -59,13 +59,18 @@ const wholeGuide = (guide: Guide): Outcome => ({
 export const guideInHand = ({ memory }: Turn) =>
   guides.find(({ id }) => id === memory.walk?.guideId);
 
-/** Opens a guide by its title, or moves through the one in hand. Null if the message does neither. */
-export function walk(turn: Turn): Outcome | null {
-  const { text, memory } = turn;
+/** Opens the guide that a message names by its title, if it does. */
+export function openGuide({ text }: Turn) {
   const [, form, title = ''] = NAMES_GUIDE.exec(text) ?? [];
   const named = guideTitled(title);
-  if (named)
-    return form === 'guide' ? stepOfGuide(named, 0) : wholeGuide(named);
+  return (
+    named && (form === 'guide' ? stepOfGuide(named, 0) : wholeGuide(named))
+  );
+}
+
+/** Moves through the guide in hand. Null if the message does not. */
+export function walk(turn: Turn): Outcome | null {
+  const { text, memory } = turn;
 
   const guide = guideInHand(turn);
   const step = memory.walk?.step ?? 0;

@@ -1,10 +1,10 @@
 import { t } from '@i18n/translate';
 import type { Intake } from '@models/assistant/records';
 import { limits } from '@models/core/fields';
-import { withoutDenials } from '../danger/claims';
+import { deniesRisk } from '../danger/claims';
 import { hazardIn } from '../danger/hazards';
 import { isUnsettling } from '../danger/hints';
-import { PERSON } from '../danger/scene';
+import { PERSON } from '../danger/people';
 import { anyOf } from '../language/lists';
 import { findAssets } from '../matching/findAssets';
 import { impliedPriority, statedPriority } from '../reading/urgency';
@@ -13,6 +13,7 @@ import { assetInView, beginIntake, siteFrom } from './begin';
 import { correctionIn } from './correction';
 import { present } from './present';
 import { describesFault, symptomIn } from './symptom';
+import { weigh } from './weigh';
 
 const DROPS = anyOf(
   '^(?:no \\| )?(?:never ?mind|forget (?:it|that)|(?:cancel|scrap|discard|drop|delete)(?: it| that| the draft)?$|start (?:over|again)$)',
@@ -47,22 +48,23 @@ function withUrgency(turn: Turn, intake: Intake, described: boolean): Intake {
   const { draft } = intake;
   const kind = register.byId.get(draft.assetId ?? '')?.naming.kind;
   const atRisk =
-    intake.unknown === 'risk' &&
-    AFFIRMS.test(text) &&
-    withoutDenials(text) === text;
+    intake.unknown === 'risk' && AFFIRMS.test(text) && !deniesRisk(text);
   const hazard =
     hazardIn(text, described ? kind?.id : undefined) ??
     intake.hazard ??
     (atRisk ? 'injury' : null);
-  const raised =
-    draft.priority !== 'critical' && impliedPriority(text) === 'high';
+  const open = !hazard && draft.priority !== 'critical';
+  if (open && described && isUnsettling(text)) {
+    const { priority, unknown } = weigh(text, kind?.id);
+    if (priority !== 'medium')
+      return { ...intake, unknown, draft: { ...draft, priority } };
+  }
+  const raised = open && impliedPriority(text) === 'high';
   const priority = hazard
     ? 'critical'
     : (statedPriority(text) ?? (raised ? 'high' : null));
-  if (priority)
-    return { ...intake, hazard, unknown: null, draft: { ...draft, priority } };
-  return described && draft.priority !== 'critical' && isUnsettling(text)
-    ? { ...intake, unknown: 'risk', draft: { ...draft, priority: 'high' } }
+  return priority
+    ? { ...intake, hazard, unknown: null, draft: { ...draft, priority } }
     : intake;
 }
 
@@ -111,8 +113,7 @@ export async function amendIntake(
     };
   }
   intake = withUrgency(turn, intake, described);
-  const safe =
-    (DENIES.test(text) && !correction) || withoutDenials(text) !== text;
+  const safe = (DENIES.test(text) && !correction) || deniesRisk(text);
   if (intake.unknown === 'risk' && safe)
     intake = {
       ...intake,

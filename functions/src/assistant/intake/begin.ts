@@ -1,15 +1,12 @@
 import type { Intake } from '@models/assistant/records';
-import { withoutDenials } from '../danger/claims';
 import { hazardIn } from '../danger/hazards';
-import { couldHarm, isUnsettling } from '../danger/hints';
-import { clinicalMachines } from '../equipment/clinical';
 import { anyOf } from '../language/lists';
 import type { Finding } from '../matching/findAssets';
-import { impliedPriority, statedPriority } from '../reading/urgency';
 import type { Profile, Register } from '../register/register';
 import type { Turn } from '../turn';
 import { likeliest, present } from './present';
 import { describesFault, symptomIn } from './symptom';
+import { weigh } from './weigh';
 
 const POINTS_BACK = anyOf('^(?:it|its|this|that|now it|and it), again');
 
@@ -49,32 +46,25 @@ export function beginIntake(turn: Turn) {
   const { said, text, finding, register, memory } = turn;
   const inView = (POINTS_BACK.test(text) && memory.assetId) || turn.assetId;
   const asset = assetInView(turn, inView) ?? finding.clear;
-  const kindId = (asset?.naming.kind ?? finding.kind)?.id ?? '';
+  const kindId = (asset?.naming.kind ?? finding.kind)?.id;
   const described =
     describesFault(text, finding, register) || hazardIn(text) !== null;
   const hazard = described ? hazardIn(text, kindId) : null;
-  const priority = hazard
-    ? 'critical'
-    : (statedPriority(text) ?? impliedPriority(text));
-  const riskDenied = withoutDenials(text) !== text;
-  const treatsPatients = kindId in clinicalMachines && kindId !== 'bed';
-
-  const unsettling = !hazard && !riskDenied && isUnsettling(text);
-  // People say "no hurry" of dangers that neither they nor the rules have recognised.
-  const playedDown = priority === 'low' && !riskDenied && couldHarm(text);
-  const lacking = riskDenied ? 'urgency' : 'risk';
+  const { priority, unknown } = hazard
+    ? { priority: 'critical' as const, unknown: null }
+    : weigh(text, kindId);
 
   const intake: Intake = {
     cardId: turn.replyId,
     hazard,
-    unknown: priority && !unsettling && !playedDown ? null : lacking,
+    unknown,
     ruledOutIds: finding.clearedIds,
     draft: {
       ...siteFrom(finding, register, asset),
       requestId: turn.requestId,
       symptom: described ? symptomIn(said) : '',
       description: described || finding.namesEquipment ? said : '',
-      priority: priority ?? (treatsPatients || unsettling ? 'high' : 'medium'),
+      priority,
       discarded: false,
     },
   };

@@ -136,6 +136,15 @@ test('“no hurry” about something that can kill is still asked about risk, on
   });
 });
 
+test('“no hurry” about an accident in the making stands only once risk is denied', async () => {
+  expect(await draftAfter('the handrail is loose, no hurry')).toMatchObject({
+    priority: 'high',
+  });
+  expect(await draftAfter('No, it can wait')).toMatchObject({
+    priority: 'low',
+  });
+});
+
 test('a fault told with a question is answered, and is one tap from a draft', async () => {
   const { intent, replies } = await say('KA-9 is noisy any ideas');
   expect([intent, replies.at(-1)]).toEqual(['question', 'Report it']);

@@ -19,3 +19,6 @@ export const anyOf = (cues: string, flags = '') =>
       .replaceAll(' .. ', '(?: \\w+){0,4} ')})\\b`,
     flags,
   );
+
+export const either = (...patterns: RegExp[]) =>
+  new RegExp(patterns.map(({ source }) => source).join('|'));

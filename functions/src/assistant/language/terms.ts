@@ -23,6 +23,13 @@ const SHORTHAND: [RegExp, string][] = [
   [/\bw[/\\]screen\b/g, 'windscreen'],
   [/(?<=\b(?:do|can|could|would|will|thank) )u\b/g, 'you'],
   [/\bpl[sz]\b/g, 'please'],
+  [/\bthru\b/g, 'through'],
+  [/\b(?:wat|wot|wht|waht)(?=s?\b)/g, 'what'],
+  [/\b(?:wen|whn|wehn)(?=s?\b)/g, 'when'],
+  [/\b(?:wher|whre|whr)(?=s?\b)|^wer\b/g, 'where'],
+  [/\b(?:wich|whcih)\b/g, 'which'],
+  [/\b(?:hw|hwo)(?= (?:do|to|can|many|much|long|often)\b)/g, 'how'],
+  [/\b(any|some)1\b/g, '$1one'],
   [/\be[- ]?stop/g, 'emergency stop'],
 ];
 

@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import { wordsIn } from './lists';
 import { stem, type Token } from './terms';
 
 const SHORTEST_MENDED = 4;
@@ -12,6 +13,24 @@ function isSlip(typed: string, word: string, edits: number) {
   if (edits === 2 && sorted(typed) === sorted(word)) return true;
   if (edits === 1) return word.length >= 6;
   return edits === 2 && Math.min(typed.length, word.length) >= 8;
+}
+
+const slipsOf = (word: string) => [
+  undoubled(word),
+  ...[...word].flatMap((letter, at) => {
+    const [before, after] = [word.slice(0, at), word.slice(at + 1)];
+    const swapped = before + after.charAt(0) + letter + after.slice(1);
+    return at > 0 && word.length >= 7 ? [swapped, before + after] : swapped;
+  }),
+];
+
+/** Mends only swapped and dropped letters, as a changed one would turn "stocked" into "shocked". */
+export function slipMender(words: string) {
+  const meant = new Map(
+    wordsIn(words).flatMap(word => slipsOf(word).map(slip => [slip, word])),
+  );
+  return (text: string) =>
+    text.replace(/[a-z]+/g, word => meant.get(word) ?? word);
 }
 
 /** Mends misspelt words against a vocabulary. Digits, and letters joined to them, are never changed. */

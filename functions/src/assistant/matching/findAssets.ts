@@ -137,13 +137,22 @@ export function findAssets(
   const named = first !== undefined && first.points >= ENOUGH;
   const kind =
     fitter.machines[0]?.kind ?? kindNamed(tokens.map(({ term }) => term));
+  // "The pump" is no infusion pump just because one sorts first among its equals.
+  const ofOneKind =
+    named &&
+    matches.every(
+      ({ asset, points }) =>
+        asset.naming.kind === first.asset.naming.kind ||
+        first.points - points >= CLEAR_MARGIN,
+    );
+  const likeliestKind = named ? first.asset.naming.kind : undefined;
   const [locationId = null, otherPlace] = places.named;
   return {
     tokens,
     matches,
     clear: first && !unknown && isClear(matches) ? first.asset : null,
     namesEquipment: named || kind !== undefined,
-    kind: named ? first.asset.naming.kind : kind,
+    kind: ofOneKind ? likeliestKind : (kind ?? likeliestKind),
     locationId: otherPlace ? null : locationId,
     clearedIds: cleared.map(({ id }) => id),
     byTag: tagged.size > 0,

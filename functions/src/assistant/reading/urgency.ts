@@ -1,5 +1,5 @@
 import type { Priority } from '@models/orders/terms';
-import { anyOf } from '../language/lists';
+import { anyOf, either } from '../language/lists';
 
 const NOT = '(?:not|no|non|isnt|nothing|never|hardly|wouldnt|dont|doesnt)';
 const HEDGE =
@@ -66,9 +66,7 @@ export function impliedPriority(text: string): Priority | null {
 }
 
 const ANY_URGENCY = new RegExp(
-  [NOT_CRITICAL, NOT_URGENT, NOT_LOW, CRITICAL, HIGH, MEDIUM, LOW]
-    .map(({ source }) => source)
-    .join('|'),
+  either(NOT_CRITICAL, NOT_URGENT, NOT_LOW, CRITICAL, HIGH, MEDIUM, LOW),
   'g',
 );
 
