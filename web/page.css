@@ -51,6 +51,10 @@ textarea,
   outline: none;
 }
 
+input {
+  text-overflow: ellipsis;
+}
+
 .skip {
   position: fixed;
   z-index: 1;

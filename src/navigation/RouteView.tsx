@@ -20,24 +20,26 @@ interface Props {
   pane?: boolean;
 }
 
+function placeOf(route: NamedRoute, besideList: boolean) {
+  if (route.menu?.tab) return 'tab';
+  return besideList && route.desk === 'detail' ? 'beside' : 'page';
+}
+
 /** A screen in its frame, behind its permission and its own error boundary. */
 export function RouteView({ route, params, pane }: Props) {
   const desk = useDesk();
   const wide = useWide();
   const navigate = useNavigate();
-  const frame = useMemo((): Frame => {
-    const place = pane
-      ? 'pane'
-      : route.menu?.tab
-        ? 'tab'
-        : wide &&
-            route.desk === 'detail' &&
-            route.section &&
-            navigate.mayOpen(route.section)
-          ? 'beside'
-          : 'page';
-    return { place, topLevel: Boolean(route.menu), back: navigate.back };
-  }, [navigate, pane, route, wide]);
+  const besideList = wide && route.section && navigate.mayOpen(route.section);
+  const place = pane ? 'pane' : placeOf(route, Boolean(besideList));
+  const frame = useMemo(
+    (): Frame => ({
+      place,
+      topLevel: Boolean(route.menu),
+      back: navigate.back,
+    }),
+    [navigate, place, route],
+  );
 
   const title = t(route.title);
   let content = <route.screen {...params} />;

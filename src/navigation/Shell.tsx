@@ -5,16 +5,16 @@ import {
 } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { t } from '@i18n/translate';
 import { FormatContext } from '@i18n/useFormat';
 import { FocusScope, palette, SheetHost, size, useDesk } from '@ui';
 import { NavigateContext } from '@viewmodels/core/useNavigate';
-import { MenuContext, type MenuEntry } from '@viewmodels/shell/useMenu';
+import { MenuContext } from '@viewmodels/shell/useMenu';
 import { useAdmission, useCompanyFormat } from '@viewmodels/shell/useShell';
 import { SyncFrame } from '@views/shell/Banner';
 import { Rail } from '@views/shell/Rail';
 import { Watchers } from '@views/shell/Watchers';
 import { containerLook, memberLinks, takeDeferredLink } from './links';
+import { menuFor } from './menu';
 import { navigatorFor } from './navigator';
 import { RootStack } from './RootStack';
 import { memberRoutes } from './routes';
@@ -42,25 +42,7 @@ export function Shell() {
   const route = routeNamed(current?.name);
   const section = routeNamed(route?.section) ?? route;
   const menu = useMemo(
-    () =>
-      memberRoutes
-        .flatMap(({ name, title, menu: entry }): MenuEntry[] =>
-          entry && navigate.mayOpen(name)
-            ? [
-                {
-                  ...entry,
-                  label: t(
-                    entry.without && !admits(entry.without)
-                      ? entry.without.title
-                      : title,
-                  ),
-                  active: name === section?.name,
-                  open: () => navigate.to(name),
-                },
-              ]
-            : [],
-        )
-        .sort((a, b) => a.rank - b.rank),
+    () => menuFor(navigate, admits, section),
     [admits, navigate, section],
   );
 

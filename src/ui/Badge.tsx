@@ -18,7 +18,7 @@ export function Badge({
   return (
     <View style={[styles.badge, { backgroundColor: fill }]}>
       {icon && <Icon name={icon} size={14} color={text} />}
-      <Text kind="small" color={text} style={styles.word}>
+      <Text kind="small" color={text} lines={1} style={styles.word}>
         {label}
       </Text>
     </View>
@@ -101,6 +101,7 @@ export function IconPlate({
 
 const styles = StyleSheet.create({
   badge: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
@@ -108,7 +109,7 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     borderRadius: corner.round,
   },
-  word: { fontWeight: '700' },
+  word: { flexShrink: 1, fontWeight: '700' },
   dot: {
     position: 'absolute',
     top: -2,

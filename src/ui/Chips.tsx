@@ -1,4 +1,10 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  type LayoutChangeEvent,
+} from 'react-native';
 import type { Glyph } from './glyphs';
 import { Icon } from './Icon';
 import { Row, useDesk } from './layout';
@@ -20,6 +26,7 @@ interface ChipProps {
   selected?: boolean;
   role?: 'radio' | 'checkbox';
   onPress(): unknown;
+  onLayout?(event: LayoutChangeEvent): void;
 }
 
 export function Chip({
@@ -28,6 +35,7 @@ export function Chip({
   selected,
   role = 'radio',
   onPress,
+  onLayout,
 }: ChipProps) {
   const color = selected ? palette.onSolid : palette.soft;
   return (
@@ -36,6 +44,7 @@ export function Chip({
       aria-checked={selected}
       hitSlop={2}
       onPress={onPress}
+      onLayout={onLayout}
       style={[styles.chip, selected && styles.selected]}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
@@ -62,6 +71,10 @@ export function Chips<Value>({
   scroll,
 }: ChoosingProps<Value> & { scroll?: boolean }) {
   const scrolls = !useDesk() && scroll;
+  const scroller = useRef<ScrollView>(null);
+  const room = useWindowDimensions().width - size.target;
+  const bringIntoView = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+    scroller.current?.scrollTo({ x: layout.x + layout.width - room });
   const row = (
     <Row role="radiogroup" aria-label={label} wrap={!scrolls}>
       {choices.map(choice => (
@@ -69,6 +82,9 @@ export function Chips<Value>({
           key={String(choice.value)}
           {...choice}
           selected={choice.value === value}
+          onLayout={
+            scrolls && choice.value === value ? bringIntoView : undefined
+          }
           onPress={() => onChange(choice.value)}
         />
       ))}

@@ -22,8 +22,16 @@ interface FactProps {
   onPress?: (() => unknown) | false;
 }
 
+/** A longer value takes the room of two facts. */
+const LETTERS_IN_A_CELL = 28;
+
 /** A fact on a summary card. */
 export function Fact({ icon, label, value, color, onPress }: FactProps) {
+  const look = [
+    styles.cell,
+    styles.fact,
+    value.length > LETTERS_IN_A_CELL && styles.double,
+  ];
   const content = (
     <>
       <Icon name={icon} size={18} color={color} />
@@ -31,7 +39,7 @@ export function Fact({ icon, label, value, color, onPress }: FactProps) {
         <Text kind="small">{label}</Text>
         <Text
           kind="strong"
-          lines={2}
+          lines={4}
           color={color ?? (onPress ? palette.accent : undefined)}
         >
           {value}
@@ -40,15 +48,11 @@ export function Fact({ icon, label, value, color, onPress }: FactProps) {
     </>
   );
   return onPress ? (
-    <Touch
-      aria-label={`${label}: ${value}`}
-      onPress={onPress}
-      style={[styles.cell, styles.fact]}
-    >
+    <Touch aria-label={`${label}: ${value}`} onPress={onPress} style={look}>
       {content}
     </Touch>
   ) : (
-    <View style={[styles.cell, styles.fact]}>{content}</View>
+    <View style={look}>{content}</View>
   );
 }
 
@@ -93,6 +97,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.well,
   },
   fact: { minHeight: size.target, flexDirection: 'row', gap: space.sm },
+  double: { flexBasis: 248 },
   narrow: { flexBasis: 90 },
   outlined: { borderWidth: 1, borderColor: palette.border },
   well: {

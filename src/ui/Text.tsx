@@ -52,6 +52,7 @@ const kinds = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  text: { color: palette.text, fontFamily: typeface },
+  // The limit breaks a word that is longer than its line.
+  text: { maxWidth: '100%', color: palette.text, fontFamily: typeface },
   centred: { textAlign: 'center' },
 });

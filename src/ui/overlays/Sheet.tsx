@@ -39,7 +39,7 @@ export function Sheet({
   const top = (
     <Column gap="sm">
       <Row style={styles.titleRow}>
-        <Column gap="none" grow>
+        <Column gap="none" grow style={styles.titles}>
           <Text role="heading" aria-level={2} kind="title">
             {title}
           </Text>
@@ -107,4 +107,5 @@ export function MenuSheet({
 
 const styles = StyleSheet.create({
   titleRow: { marginRight: -space.md },
+  titles: { paddingVertical: space.xs },
 });

@@ -79,6 +79,7 @@ export function useHome() {
     ];
   }
 
+  const feeds = [open.load, undecided.load, own.load];
   const hour = Number(format.pattern(format.now, 'H'));
   const lists = {
     next: orders.mine.slice(0, CARDS),
@@ -100,12 +101,13 @@ export function useHome() {
       { name: user.name.split(' ')[0] },
     ),
     counters: counters(),
+    counting: feeds.some(({ status }) => status === 'loading'),
     idle:
       storeCounters.length === 0 &&
       Object.values(lists).every(list => list.length === 0),
-    load: [open, undecided, own].find(
-      ({ load }) => load.status === 'loading' || load.status === 'failed',
-    )?.load,
+    load: feeds.find(
+      ({ status }) => status === 'loading' || status === 'failed',
+    ),
     approving:
       undecided.records.find(({ id }) => id === approving?.id) ?? approving,
     setApproving,

@@ -45,13 +45,21 @@ export function Greeting({
   );
 }
 
-export function Counters({ counters }: { counters: Counter[] }) {
+export function Counters({
+  counters,
+  counting,
+}: {
+  counters: Counter[];
+  /** A zero is not yet known to be one. */
+  counting: boolean;
+}) {
+  const shown = (count: number) => (counting && count === 0 ? '–' : count);
   return (
     <Card style={styles.counters}>
       {counters.map(({ label, count, alarming, open }, index) => (
         <Touch
           key={label}
-          aria-label={`${label}: ${count}`}
+          aria-label={`${label}: ${shown(count)}`}
           onPress={open}
           style={[styles.counter, index > 0 && styles.divided]}
         >
@@ -59,7 +67,7 @@ export function Counters({ counters }: { counters: Counter[] }) {
             kind="figure"
             color={alarming && count > 0 ? palette.danger : undefined}
           >
-            {count}
+            {shown(count)}
           </Text>
           <Text kind="caption" centred>
             {label}

@@ -35,7 +35,7 @@ export function HomeScreen() {
     <Screen
       title={t('home.title')}
       heading={<Greeting {...home} />}
-      header={<Counters counters={home.counters} />}
+      header={<Counters {...home} />}
       tools={[
         {
           icon: 'notification',
