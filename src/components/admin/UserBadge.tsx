@@ -3,12 +3,12 @@ import { Badge } from '@ui';
 
 const looks = {
   you: { tone: 'blue', icon: 'person' },
-  invited: { tone: 'amber', icon: 'email' },
   lapsed: { tone: 'red', icon: 'clock' },
   oneTime: { tone: 'amber', icon: 'key' },
-  inactive: { tone: 'slate', icon: 'deactivate' },
   left: { tone: 'slate', icon: 'signOut' },
 } as const;
 
-export const UserBadge = ({ mark }: { mark: keyof typeof looks | null }) =>
+export type UserMark = keyof typeof looks | null;
+
+export const UserBadge = ({ mark }: { mark: UserMark }) =>
   mark && <Badge {...looks[mark]} label={t(`admin.users.marks.${mark}`)} />;

@@ -16,6 +16,7 @@ import { useNavigate } from '../core/useNavigate';
 import { useTable } from '../core/useRecords';
 import { useMember } from '../core/useWorkspace';
 import { announce } from '../core/announce';
+import { markOf } from './useUsers';
 
 export function useUserEditor(user: User) {
   const { actor, profile: rank } = useMember();
@@ -77,7 +78,11 @@ export function useUserEditor(user: User) {
   return {
     form,
     isSelf,
-    profileName: profile?.name ?? '',
+    facts: {
+      user,
+      profileName: profile?.name ?? '',
+      mark: markOf(user, actor.id),
+    } as const,
     withinReach: !profile || covers(rank, profile),
     issued,
     forgetIssued: () => setIssued(null),

@@ -17,15 +17,15 @@ import { useInviting } from './useNewUser';
 
 const VIEWS = ['active', 'invited', 'inactive'] as const;
 
-function markOf(user: User, ownId: string) {
+export function markOf(user: User, ownId: string) {
   if (user.id === ownId) return 'you';
-  if (!user.active) return user.left ? 'left' : 'inactive';
+  if (!user.active) return user.left ? 'left' : null;
   return user.passwordIssuedAt ? 'oneTime' : null;
 }
 
 export function useUsers() {
   const { actor } = useMember();
-  const { now } = useFormat();
+  const { now, ago } = useFormat();
   const navigate = useNavigate();
   const call = useCall();
   const invite = useInviting();
@@ -54,6 +54,7 @@ export function useUsers() {
           ...rowOf(user),
           view: user.active ? 'active' : 'inactive',
           mark: markOf(user, actor.id),
+          invitedWhen: null,
           open: () => navigate.to('User', { userId: user.id }),
         }) as const,
     ),
@@ -62,7 +63,8 @@ export function useUsers() {
         ({
           ...rowOf(invitation),
           view: 'invited',
-          mark: hasLapsed(invitation, now, find) ? 'lapsed' : 'invited',
+          mark: hasLapsed(invitation, now, find) ? 'lapsed' : null,
+          invitedWhen: ago(invitation.invitedAt),
           open: () => setPicked(invitation),
         }) as const,
     ),

@@ -66,7 +66,7 @@ export function useConversation(threadId: string, inFront: boolean) {
     messages: [...records].reverse().map(message => ({
       ...message,
       mine: message.from === side,
-      author: message.authorName === actor.name ? null : message.authorName,
+      author: message.from === 'support' && message.authorName,
       mark: marks('supportMessages', message.id),
     })),
     seen:

@@ -5,6 +5,8 @@ import { useOnline } from '@viewmodels/core/useWorkspace';
 
 interface Props {
   title: string;
+  header?: ReactNode;
+  width?: 'form' | 'page';
   form: { problem: string | null; submit(): unknown };
   /** In place of a plain Save. */
   submit?: Partial<Omit<Action, 'onPress'>>;
@@ -14,14 +16,13 @@ interface Props {
 }
 
 /** A form that the server must answer, so it says before the typing when there is no connection. */
-export function AdminForm({ title, form, submit, other, children }: Props) {
+export function AdminForm({ submit, other, children, ...screen }: Props) {
   const online = useOnline();
   return (
     <Screen
-      title={title}
       width="form"
+      {...screen}
       actions={[other]}
-      form={form}
       submit={{ label: t('common.save'), icon: 'confirm', ...submit }}
     >
       {!online && (

@@ -2,9 +2,11 @@ import { StyleSheet } from 'react-native';
 import { t } from '@i18n/translate';
 import type { Permission } from '@models/access/permissions';
 import {
+  Badge,
+  Card,
   CheckRow,
   Column,
-  FormCard,
+  Divider,
   Icon,
   palette,
   Row,
@@ -32,12 +34,21 @@ interface Props {
 export function PermissionCard({ group: { area, rows }, onToggle }: Props) {
   const held = rows.filter(row => row.on).length;
   return (
-    <FormCard
-      icon={icons[area]}
-      title={t(`admin.areas.${area}`)}
-      hint={t('admin.profiles.held', { held, all: rows.length })}
-    >
-      <Column gap="xs">
+    <Card>
+      <Row>
+        <Icon name={icons[area]} size={24} />
+        <Column grow>
+          <Text role="heading" aria-level={2} kind="heading">
+            {t(`admin.areas.${area}`)}
+          </Text>
+        </Column>
+        <Badge
+          tone={held > 0 ? 'blue' : 'slate'}
+          label={t('admin.profiles.held', { held, all: rows.length })}
+        />
+      </Row>
+      <Divider />
+      <Column gap="none">
         {rows.map(({ permission, label, on, lock, hint }) =>
           onToggle && lock ? (
             <Row key={permission} accessible gap="md" style={styles.locked}>
@@ -61,8 +72,10 @@ export function PermissionCard({ group: { area, rows }, onToggle }: Props) {
           ),
         )}
       </Column>
-    </FormCard>
+    </Card>
   );
 }
 
-const styles = StyleSheet.create({ locked: { minHeight: size.target } });
+const styles = StyleSheet.create({
+  locked: { minHeight: size.target, paddingVertical: 4 },
+});

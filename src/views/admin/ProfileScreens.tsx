@@ -1,9 +1,10 @@
+import { chunk } from 'es-toolkit';
 import { SelectField } from '@components/fields';
 import { dotted } from '@i18n/format';
 import { t } from '@i18n/translate';
 import type { Profile } from '@models/admin/records';
 import {
-  Button,
+  Column,
   FormCard,
   Note,
   Screen,
@@ -12,6 +13,7 @@ import {
   TextField,
   Well,
 } from '@ui';
+import { Halves } from '@ui/Halves';
 import { useProfileEditor } from '@viewmodels/admin/useProfileEditor';
 import { useRecord } from '@viewmodels/core/useRecords';
 import { AdminForm } from './AdminForm';
@@ -52,51 +54,64 @@ function ProfileEditor({ profile }: { profile?: Profile }) {
   const { form, groups, lockedBecause, preview, remove, ...editor } =
     useProfileEditor(profile);
   const title = profile?.name ?? t('admin.profiles.add');
-  const cards = groups.map(group => (
-    <PermissionCard
-      key={group.area}
-      group={group}
-      onToggle={lockedBecause ? undefined : editor.toggle}
-    />
-  ));
+  const cards = (
+    <Halves>
+      {chunk(groups, Math.ceil(groups.length / 2)).map((half, side) => (
+        <Column key={side}>
+          {half.map(group => (
+            <PermissionCard
+              key={group.area}
+              group={group}
+              onToggle={lockedBecause ? undefined : editor.toggle}
+            />
+          ))}
+        </Column>
+      ))}
+    </Halves>
+  );
   if (lockedBecause) {
     return (
-      <Screen title={title} width="form">
+      <Screen title={title}>
         <Note tone="slate" icon="locked" text={lockedBecause} />
         {cards}
       </Screen>
     );
   }
   return (
-    <AdminForm title={title} form={{ ...form, submit: editor.save }}>
+    <AdminForm
+      title={title}
+      width="page"
+      other={
+        remove && {
+          label: t('admin.profiles.delete'),
+          icon: 'remove',
+          onPress: remove,
+        }
+      }
+      form={{ ...form, submit: editor.save }}
+    >
       <FormCard
         icon="profile"
         title={t('admin.profiles.one')}
         hint={t('admin.profiles.cardHint')}
       >
-        <TextField
-          label={t('admin.profiles.name')}
-          icon="title"
-          required
-          {...form.field('name')}
-        />
-        <SelectField
-          label={t('admin.profiles.parent')}
-          icon="tree"
-          required
-          choices={editor.parents}
-          {...form.field('parentId')}
-        />
+        <Halves>
+          <TextField
+            label={t('admin.profiles.name')}
+            icon="title"
+            required
+            {...form.field('name')}
+          />
+          <SelectField
+            label={t('admin.profiles.parent')}
+            icon="tree"
+            required
+            choices={editor.parents}
+            {...form.field('parentId')}
+          />
+        </Halves>
       </FormCard>
       {cards}
-      {remove && (
-        <Button
-          kind="soft"
-          icon="remove"
-          label={t('admin.profiles.delete')}
-          onPress={remove}
-        />
-      )}
       {preview && <LossSheet {...preview} />}
     </AdminForm>
   );

@@ -1,25 +1,14 @@
+import { TreeLines } from '@components/admin/TreeLines';
 import { dotted } from '@i18n/format';
 import { t } from '@i18n/translate';
-import {
-  Card,
-  Column,
-  Icon,
-  ListRow,
-  palette,
-  Row,
-  Screen,
-  space,
-  Text,
-} from '@ui';
+import { Card, Column, ListRow, Row, Screen, Text } from '@ui';
 import { useProfiles } from '@viewmodels/admin/useProfiles';
 import { useNavigate } from '@viewmodels/core/useNavigate';
-
-/** Deeper profiles share the last indent, or a phone would have no room for their names. */
-const DEEPEST_INDENT = 5;
 
 export function ProfilesScreen() {
   const { branches, load } = useProfiles();
   const navigate = useNavigate();
+  const depths = branches.map(branch => branch.depth);
   return (
     <Screen
       title={t('admin.links.profiles.title')}
@@ -34,21 +23,13 @@ export function ProfilesScreen() {
       ]}
     >
       <Text kind="note">{t('admin.profiles.intro')}</Text>
-      {branches.map(({ profile, depth, users, locked }) => (
-        <Row
-          key={profile.id}
-          gap="hair"
-          style={
-            depth > 0 && {
-              marginLeft: (Math.min(depth, DEEPEST_INDENT) - 1) * space.xxl,
-            }
-          }
-        >
-          {depth > 0 && <Icon name="child" size={22} color={palette.muted} />}
+      {branches.map(({ profile, depth, users, locked }, index) => (
+        <Row key={profile.id} gap="none">
+          <TreeLines depth={depth} below={depths.slice(index + 1)} />
           <Column grow>
             <Card rows>
               <ListRow
-                icon={locked ? 'locked' : 'profile'}
+                icon={locked ? 'locked' : undefined}
                 title={profile.name}
                 detail={dotted(
                   t('admin.profiles.permissions', {

@@ -11,6 +11,7 @@ import {
   space,
   Text,
   tones,
+  useDesk,
 } from '@ui';
 import { useSetsUp, useSetupGuide } from '@viewmodels/admin/useSetupGuide';
 import { useMember } from '@viewmodels/core/useWorkspace';
@@ -18,6 +19,7 @@ import { useMember } from '@viewmodels/core/useWorkspace';
 function Steps() {
   const { company } = useMember();
   const { steps, next, doneCount, importAssets } = useSetupGuide();
+  const desk = useDesk();
   if (!next) return null;
   return (
     <Card>
@@ -50,6 +52,7 @@ function Steps() {
         ))}
       </Column>
       <ButtonRow
+        tight={desk}
         actions={[
           importAssets && {
             label: t('admin.setup.import'),

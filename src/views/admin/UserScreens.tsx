@@ -1,8 +1,8 @@
+import { UserFacts } from '@components/admin/UserFacts';
 import { EmailField, NameField } from '@components/session/CredentialFields';
-import { dotted } from '@i18n/format';
 import { t } from '@i18n/translate';
 import type { User } from '@models/admin/records';
-import { Button, ChipsField, Empty, FormCard, Note, Screen } from '@ui';
+import { Button, ChipsField, FormCard, Note, Screen } from '@ui';
 import { useNewUser } from '@viewmodels/admin/useNewUser';
 import { useUserEditor } from '@viewmodels/admin/useUserEditor';
 import { useRecord } from '@viewmodels/core/useRecords';
@@ -24,7 +24,7 @@ export function NewUserScreen() {
       <FormCard
         icon="invite"
         title={t('admin.users.card')}
-        hint={t('admin.users.newHint')}
+        hint={t('admin.users.cardHint')}
       >
         <NameField {...form.field('name')} />
         <ChipsField<typeof way>
@@ -59,20 +59,18 @@ export function NewUserScreen() {
 function UserEditor({ user }: { user: User }) {
   const { form, restore, deactivate, renewPassword, issued, ...editor } =
     useUserEditor(user);
+  const header = <UserFacts {...editor.facts} />;
   if (!editor.withinReach) {
     return (
-      <Screen title={t('admin.users.one')}>
-        <Empty
-          icon="locked"
-          title={dotted(user.name, editor.profileName)}
-          body={t('admin.refusals.holdsMore')}
-        />
+      <Screen title={t('admin.users.one')} header={header} width="form">
+        <Note tone="slate" icon="locked" text={t('admin.refusals.holdsMore')} />
       </Screen>
     );
   }
   return (
     <AdminForm
       title={t('admin.users.one')}
+      header={header}
       form={form}
       other={
         deactivate && {
@@ -94,7 +92,11 @@ function UserEditor({ user }: { user: User }) {
           }
         />
       )}
-      <FormCard icon="person" title={user.name} hint={user.email}>
+      <FormCard
+        icon="person"
+        title={t('admin.users.card')}
+        hint={t('admin.users.cardHint')}
+      >
         <NameField {...form.field('name')} />
         <PostFields form={form} isSelf={editor.isSelf} />
       </FormCard>

@@ -13,14 +13,14 @@ import {
   Row,
   Screen,
   SearchBox,
-  useDesk,
+  useWide,
   type Tool,
 } from '@ui';
 import { useUsers } from '@viewmodels/admin/useUsers';
 
 export function UsersScreen() {
   const { view, invitation, ...users } = useUsers();
-  const showsEmail = useDesk() || view === 'invited';
+  const wide = useWide();
   const add: Tool = {
     label: t('admin.users.add'),
     icon: 'invite',
@@ -64,12 +64,27 @@ export function UsersScreen() {
         items={users.rows}
         load={users.load}
         empty={users.text ? <DeadEnd kind="noMatch" /> : none}
-        renderItem={({ label, profileName, email, mark, open }) => (
+        renderItem={({
+          label,
+          profileName,
+          email,
+          invitedWhen,
+          mark,
+          open,
+        }) => (
           <Card rows>
             <ListRow
               lead={<Avatar name={label} size={42} />}
               title={label}
-              detail={dotted(profileName, showsEmail && email)}
+              detail={
+                invitedWhen
+                  ? t('admin.users.invitedAs', {
+                      email,
+                      profile: profileName,
+                      when: invitedWhen,
+                    })
+                  : dotted(profileName, wide && email)
+              }
               aside={<UserBadge mark={mark} />}
               onPress={open}
             />

@@ -15,12 +15,12 @@ import {
 } from '@ui';
 import { Ranking } from '@ui/charts/Ranking';
 import { TotalCard } from '@ui/charts/TotalCard';
+import { Halves } from '@ui/Halves';
 import { useDashboard, type Board } from '@viewmodels/kpi/useDashboard';
 import { Answered } from './Answered';
 import { DepartmentsCard } from './DepartmentsCard';
 import { CostCard, FigureCard, TrendChart } from './FigureCards';
 import { ScopeChips } from './ScopeChips';
-import { SideBySide } from './SideBySide';
 
 const RELIABILITY = ['availability', 'mtbf', 'mttr'] as const;
 
@@ -61,18 +61,18 @@ function Figures({ board }: { board: Board }) {
       {desk
         ? cards(...RELIABILITY, 'backlog', 'onTime')
         : cards(...RELIABILITY, 'backlog')}
-      <SideBySide>
+      <Halves>
         <CostCard {...card('cost')} />
         <ReliabilityCard board={board} />
-      </SideBySide>
+      </Halves>
       {!desk && cards('onTime')}
-      <SideBySide>
+      <Halves>
         {board.rankings.map(({ title, hint, ...ranking }) => (
           <TotalCard key={title} title={title} hint={hint} fills>
             <Ranking {...ranking} />
           </TotalCard>
         ))}
-      </SideBySide>
+      </Halves>
       {board.departments.length > 1 && <DepartmentsCard {...board} />}
     </>
   );

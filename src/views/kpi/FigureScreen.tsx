@@ -15,12 +15,12 @@ import {
   Well,
 } from '@ui';
 import { TotalCard } from '@ui/charts/TotalCard';
+import { Halves } from '@ui/Halves';
 import type { EvidenceList } from '@viewmodels/kpi/useEvidence';
 import { useFigure, type Explained } from '@viewmodels/kpi/useFigure';
 import { Answered } from './Answered';
 import { ChangeMark, TrendChart } from './FigureCards';
 import { ScopeChips } from './ScopeChips';
-import { SideBySide } from './SideBySide';
 
 function Explanation({ reading, current, previous }: Explained) {
   const words = `kpi.figures.${reading.figure}` as const;
@@ -95,7 +95,7 @@ export function FigureScreen(params: KpiParams['Figure']) {
       header={<ScopeChips filters={filters} />}
     >
       <Answered asking={asking}>
-        <SideBySide>
+        <Halves>
           {explained && <Explanation {...explained} />}
           <TotalCard title={t('kpi.records.title')}>
             {evidence.choices.length > 1 && (
@@ -114,7 +114,7 @@ export function FigureScreen(params: KpiParams['Figure']) {
               <Text kind="note">{t('kpi.records.denied')}</Text>
             )}
           </TotalCard>
-        </SideBySide>
+        </Halves>
       </Answered>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { SyncBadge } from '@components/sync/SyncBadge';
 import { capitalised, dotted } from '@i18n/format';
 import { t } from '@i18n/translate';
@@ -53,10 +54,14 @@ export function SupportScreen({ threadId }: { threadId?: string }) {
         {messages.map(({ id, text, at, mine, author, mark }) => (
           <Column key={id} gap="xs">
             <Bubble mine={mine} text={text} />
-            <Row wrap justify={mine ? 'flex-end' : 'flex-start'}>
+            <Row justify={mine ? 'flex-end' : 'flex-start'}>
+              {author && (
+                <Text kind="small" lines={1} style={styles.author}>
+                  {author}
+                </Text>
+              )}
               <Text kind="small">
                 {dotted(
-                  author,
                   capitalised(format.stamp(at)),
                   seen && id === lastId && t('support.seen'),
                 )}
@@ -69,3 +74,7 @@ export function SupportScreen({ threadId }: { threadId?: string }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  author: { maxWidth: '45%', fontWeight: '700' },
+});
