@@ -142,6 +142,7 @@ test.each([
   ['what is the tallest mountain', 'other'],
   ['cheers, that was quick', 'other'],
   ['has forklift been fixed', 'question'],
+  ['need to know how to test a relay', 'question'],
   ['quickest way to free a seized valve', 'question'],
   ['the crane is due its inspection', 'report'],
   ['stool tips forward when I sit on it', 'report'],

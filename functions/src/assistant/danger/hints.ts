@@ -20,7 +20,7 @@ const canKill = either(
 );
 
 const violence =
-  anyOf(`dropped, plummet~, (?:came|comes|coming|went) (?:\\w+ing )?down, slamm~, lurch~, jolted, swung, toppl~, tipp(?:ed|ing), tilt(?:ed|ing), sway~, shatter~, whipp~, kick(?:ed|s) back, let go, shot (?:up|forward|back), flew, threw, spat, blew (?:up|off|apart|out), lunged,
+  anyOf(`dropped, plummet~, (?:came|comes|coming|went) (?:\\w+ing )?down, slamm~, lurch~, jolted, swung, toppl~, tipp(?:ed|ing), tilt(?:ed|ing), sway~, shatter~, whipp~, kick(?:ed|s) back, let go, shot (?:up|forward|back), (?:shoot|blast|jett)ing out, flew, threw, spat, blew (?:up|off|apart|out), lunged,
   sped up, thrash~, flail~, spits, spitting, landed, rocking, teeter~, crumbl~, rotten, shimmer~, gone (?:all )?soft, runs regardless, ${is.NOT} (?:cut|shut|turn|switch) (?:out|off), mid cycle, (?:flame|pilot) .. out, cycled, fired, (?:started|starts) up,
   however hard, no matter how, sails?, skidd~, (?:rusted|rotted|corroded|eaten) (?:right )?through, flex(?:es|ing)? when, (?:pulled|sucked|dragged) in~, un(?:hook|hitch|coupl)ed, off the ground,
   (?:poking|hanging|sticking) out, dangl~, cooking(?! oil), curled, tastes?, pongs?, stinks?, reeks?, scream~ out, roaring, billow~, cloud, running (?:across|into|down the), (?:so|too) (?:hot|warm) (?:the|that|to)`);
@@ -82,6 +82,8 @@ const omens: Scene[] = [
       '(?:in|inside|behind|above|under) the (?:wall|ceiling|floor|cupboard|cabinet)',
     ),
   ],
+  [thing.enclosure, anyOf('from (?:the )?inside'), is.useless],
+  [anyOf('cylinders?, bottles?'), is.falling, is.venting],
   [is.inTheAir, unless(anyOf('filters?, bag, fans?, vents?'))],
   [
     anyOf('extract~, ventilation, lev'),

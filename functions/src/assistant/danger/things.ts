@@ -66,7 +66,7 @@ export const safeguard =
 
 /** Keeps a person from falling. */
 export const footing =
-  anyOf(`stairs?, stair(?:case|way), steps?(?! \\d| by), treads?, rungs?, \\w*ladders?, scaffold~, platform, walkway, catwalk, gangway, gantry, mezz~, cot sides?, play(?:ground)? \\w+, climbing frame, balcony, decking, foot ?bridge, grating, floor ?(?:board|plate)s?,
+  anyOf(`stairs?, stair(?:case|way), steps?(?! \\d| by), treads?, rungs?, \\w*ladders?, scaffold~, platform, walkway, catwalk, gangway, gantry, mezz~, cot sides?, play(?:ground)? \\w+, climbing frame, balcony, decking, foot ?bridge, grating, floor ?(?:board|plate|grate|grid|hatch)s?,
   (?:hand|guard|grab|bed|side|cot) ?rails?, railings?, bann?ister, balustrade, edge protection, harness, anchor point, dock (?:plate|leveller), skylight, (?:manhole|drain) (?:cover|lid), stretcher`);
 
 /** Holds a weight in the air. */

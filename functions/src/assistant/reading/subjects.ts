@@ -1,11 +1,21 @@
-import { anyOf } from '../language/lists';
+import { anyOf, either } from '../language/lists';
 
-/** Talk of maintenance, though it may name no equipment. */
-export const UPKEEP =
+const PARTS =
+  anyOf(`bearings?, bush(?:es|ings?), seals?, gaskets?, o ?rings?, belts?, chains?, sprockets?, pulleys?, couplings?, shafts?, gears?, impellers?, bolts?, nozzles?, actuators?, solenoids?, regulators?, gauges?, dampers?, ducts?, pipes?, drains?, heaters?, burners?,
+  fuses?, breakers?, relays?, contactors?, capacitors?, transformers?, inverters?, vfds?, vsds?, plcs?, hmis?, rcds?, encoders?, thermostats?, thermocouples?, sensors?, sockets?, bulbs?, wiring, windings?, condensers?, evaporators?, refrigerant, injectors?, spark plugs?`);
+
+const TRADE =
+  anyOf(`align~, tension~, tighten~, bleed~, prim(?:e|ing) (?:a|the), descal~, weld~, solder~, commission~, retrofit~, hydraulic~, pneumatic~, voltage, amps, insulation, continuity, multimeter, megger, vibration, cavitation, backlash,
+  mtbf, mttr, oee, loto, ppm, ppe, prevent(?:at)?ive, corrective, backlog, root cause, warranty, permit to work, risk assessment, data ?(?:sheet|plate), schematic`);
+
+const WORK =
   anyOf(`servic~, maint~, mechanics?, technicians?, engineers?, fitters?, electricians?, plumbers?, garage, dealer~, mileage, (?:the|auto|repair) shop, repair~, fix~, inspect~, calibrat~, overhaul~, tune ?up, check ?up, oil, coolant, greas~, lubric~, torque, psi, pressure, setting~, set ?point,
   sent a request, (?:my|our|the|that|this|todays|which|what|any|open|work|next|first|urgent|overdue) (?:requests?|tickets?|jobs?|reports?|tasks?), i (?:reported|raised|logged), assigned, (?:work|service|open|this|overdue|next) orders?, my orders, order \\d+,
   stock, (?:in|from) (?:the )?stores, storeroom, spares?, parts?, on hand, manual, troubleshoot~, diagnos~, (?:error|fault) code, guides?, lock ?out, isolat~, re(?:start|boot)~, breakdowns?,
-  next step, on for me, do (?:next|now|first), whats next, work on, should i bring, to bring, pm, bearings?, seals?, gaskets?, belts?, fuses?, breakers?, bolts?, bulbs?, sensors?, pipes?, drains?, heaters?, jump ?start~, dos(?:e|age), downtime, assets?, equipment, machines?, happened before, last time`);
+  next step, on for me, do (?:next|now|first), whats next, work on, should i bring, to bring, pm, jump ?start~, dos(?:e|age), downtime, assets?, equipment, machines?, happened before, last time`);
+
+/** Talk of maintenance, though it may name no equipment. */
+export const UPKEEP = either(WORK, PARTS, TRADE);
 
 /** What people ask of other assistants: money, travel, food, diaries, leave, pastimes and general knowledge. */
 export const ELSEWHERE =

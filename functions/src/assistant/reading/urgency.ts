@@ -31,8 +31,8 @@ const LOW =
 const COSTLY =
   anyOf(`(?:line|production|plant|site|work|packing|dispatch|kitchen|theatre|everything)(?: \\d+)? (?:is |has |are |was )?(?:down|stopped|halted|stood|standing|held up|idle), standstill,
   (?:stopp~|holding up|halt~|losing|blocking) (?:the |all )?(?:line|production|work|product|deliveries|orders), (?:cant|cannot|unable to) (?:run|work|load|unload|ship|produce|operate|deliver|cook|serve|sterili[sz]e),
-  (?:patients?|trucks?|lorries|customers?|drivers?|people|orders|deliveries|surgery|surgeries) .. (?:waiting|queu~|backing up|cancel~|delayed), waiting room, piling up, backing up, only one we have, no (?:backup|spare),
-  flood~, overflow~, gush~, pouring, burst, everywhere, all over the floor, (?:water|level) .. rising, filling (?:up )?with water, getting worse, stranded, broken down, (?:side of the|on the) (?:road|motorway|highway),
+  (?:patients?|trucks?|lorries|customers?|drivers?|people|orders|deliveries|surgery|surgeries) .. (?:waiting|queu~|backing up|cancel~|delayed), waiting room .. (?:full|filling|packed), (?:full|packed) waiting room, piling up, backing up, only one we have, no (?:backup|spare),
+  flood(?:s|ed|ing)?(?! light), overflow~, gush~, pouring, burst, everywhere, all over the floor, (?:water|level) .. rising, filling (?:up )?with water, getting worse, stranded, broken down, (?:side of the|on the) (?:road|motorway|highway),
   no (?:heating|hot water|air pressure|compressed air), (?:vaccines?|insulin|blood|samples|stock|food|load) .. (?:warm~|spoil~|thaw~|risk|degrees|alarm~), temp~ .. (?:rising|climbing|going up)`);
 const STOPPED = anyOf(
   `dead, died, down, fail~, stuck, seized, broke~, stopp~, off, jam~, trip~, packed (?:up|in), wont, not \\w+ing, out of (?:order|action|service)`,
