@@ -8,6 +8,9 @@ const SHEET_TIME = 'YYYY-MM-DD HH:mm:ss';
 export const taggedName = ({ tag, name }: Pick<AssetCard, 'tag' | 'name'>) =>
   `${tag} ${name}`;
 
+export const entryAsset = ({ assetTag: tag, assetName: name }: Transfer) =>
+  taggedName({ tag, name });
+
 export const entryTitle = ({ kind, fromDeptName, toDeptName }: Transfer) =>
   t(`assets.log.titles.${kind}`, { from: fromDeptName, to: toDeptName });
 

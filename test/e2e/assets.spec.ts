@@ -26,6 +26,7 @@ test('check 9: a scanned asset is transferred in four taps, logged, and listed u
 
   await departmentOf(plant, 'P-7').toBe(plant.id('Ward B'));
   await choice(page, 'Transfers').click();
+  await expect(page).toHaveURL(/tab=transfers/);
   await expect(text(page, 'ICU → Ward B')).toBeVisible();
   await button(page, /^Where was it on/).click();
   await expect(dialog(page)).toContainText('Ward B, Bay 3');
@@ -89,6 +90,30 @@ test('a batch transfer made offline gets a result per asset, and a way on for th
   expect(await plant.logOf('P-7')).toHaveLength(2);
 });
 
+test('assets are ticked in the form, and one that was moved meanwhile goes on the second try', async ({
+  plant,
+  open,
+}) => {
+  await plant.addPump('P-8');
+  const page = await open(plant.planner, {
+    size: 'desk',
+    path: '/assets/transfer',
+  });
+  await button(page, /^Add from the list/).click();
+  await field(dialog(page), 'Search').fill('icu');
+  await button(page, 'Choose all 2').click();
+  await button(page, 'Done').click();
+  await choice(page, 'Ward B').click();
+
+  await plant.transfer('Ward C', { tag: 'P-8', by: plant.planner2 });
+  await expect(text(page, 'Ward C · Bay 3')).toBeVisible();
+  await button(page, 'Transfer 2 assets').click();
+  await button(page, 'Try that one again').click();
+  await button(page, 'Transfer 1 asset').click();
+  for (const tag of ['P-7', 'P-8'])
+    await departmentOf(plant, tag).toBe(plant.id('Ward B'));
+});
+
 test('an undone move stays in the log and its export, and out of what was in the ward', async ({
   plant,
   open,
@@ -110,7 +135,7 @@ test('an undone move stays in the log and its export, and out of what was in the
   await pick(page, 'Department', 'Ward B');
   await pick(page, 'Person', 'Omar Diaz');
   await button(page, 'Show entries').click();
-  await expect(button(page, /^P-\d/)).toHaveText([/P-7.*ICU → Ward B.*Undone/]);
+  await expect(button(page, /^P-\d/)).toHaveText([/P-7.*ICU.*→Ward B.*Undone/]);
   const download = page.waitForEvent('download');
   await button(page, 'Export CSV').click();
   const lines = readFileSync(await (await download).path(), 'utf8')

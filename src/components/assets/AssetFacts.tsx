@@ -52,7 +52,11 @@ export function AssetFacts({
           <Text role="heading" aria-level={2} kind="heading">
             {asset.name}
           </Text>
-          {state ? <Text kind="caption">{state}</Text> : null}
+          {state ? (
+            <Text kind="caption" lines={2}>
+              {state}
+            </Text>
+          ) : null}
         </Column>
         <View
           accessible

@@ -1,21 +1,8 @@
-import { union, without } from 'es-toolkit';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { t } from '@i18n/translate';
-import { searchableText, searchFor } from '@models/core/words';
 import { planLimits } from '@models/planning/commands';
-import {
-  CheckRow,
-  Column,
-  Field,
-  PickButton,
-  Sheet,
-  Text,
-  TextField,
-  useDesk,
-  type Choice,
-} from '@ui';
-
-const MOST_SHOWN = 50;
+import { Field, PickButton, type Choice } from '@ui';
+import { AssetsSheet } from '../assets/AssetsSheet';
 
 interface Props {
   choices: readonly Choice[];
@@ -24,86 +11,10 @@ interface Props {
   onChange(assetIds: string[]): void;
 }
 
-function AssetsSheet({
-  choices,
-  value,
-  onChange,
-  onClose,
-}: Props & { onClose(): void }) {
-  const desk = useDesk();
-  const chosen = value ?? [];
-  const [typed, setTyped] = useState('');
-  const texts = useMemo(
-    () => choices.map(({ label, hint }) => searchableText(label, hint ?? '')),
-    [choices],
-  );
-  const wanted = searchFor(typed);
-  const found = choices.filter((_, index) => wanted(texts[index] ?? ''));
-  const withFound = union(
-    chosen,
-    found.map(choice => choice.value),
-  );
-  const limit = planLimits.assetsAtOnce;
-
-  return (
-    <Sheet
-      title={t('planning.fields.assets')}
-      subtitle={t('planning.form.chosenOf', { count: chosen.length, limit })}
-      onClose={onClose}
-      controls={
-        <TextField
-          unlabelled
-          icon="search"
-          label={t('common.search')}
-          placeholder={t('planning.form.searchAssets')}
-          autoFocus={desk}
-          autoCorrect={false}
-          value={typed}
-          onChange={setTyped}
-        />
-      }
-      actions={[
-        withFound.length > chosen.length + 1 &&
-          withFound.length <= limit && {
-            label: t('planning.form.chooseAll', { count: found.length }),
-            onPress: () => onChange(withFound),
-          },
-        { label: t('common.done'), onPress: onClose },
-      ]}
-    >
-      <Column gap="none">
-        {found.slice(0, MOST_SHOWN).map(({ value: id, label, hint }) => (
-          <CheckRow
-            key={id}
-            label={label}
-            hint={hint}
-            value={chosen.includes(id)}
-            onChange={on =>
-              onChange(on ? [...chosen, id] : without(chosen, id))
-            }
-          />
-        ))}
-      </Column>
-      {(found.length === 0 || found.length > MOST_SHOWN) && (
-        <Text kind="note">
-          {found.length > 0
-            ? t('common.moreChoices', { count: found.length - MOST_SHOWN })
-            : t(
-                choices.length > 0
-                  ? 'common.states.noMatch.title'
-                  : 'planning.form.noAssets',
-              )}
-        </Text>
-      )}
-    </Sheet>
-  );
-}
-
-/** One asset or many, picked one by one or as everything that a search finds. */
 export function AssetsField(props: Props) {
   const { choices, value, error, onChange } = props;
   const [open, setOpen] = useState(false);
-  const label = t('planning.fields.assets');
+  const label = t('assets.title');
   const count = value?.length ?? 0;
   return (
     <Field
@@ -117,14 +28,21 @@ export function AssetsField(props: Props) {
         label={label}
         text={
           count > 1
-            ? t('planning.form.chosen', { count })
+            ? t('assets.count', { count })
             : choices.find(choice => choice.value === value?.[0])?.label
         }
         faulty={Boolean(error)}
         onPress={() => setOpen(true)}
         onClear={() => onChange([])}
       />
-      {open && <AssetsSheet {...props} onClose={() => setOpen(false)} />}
+      {open && (
+        <AssetsSheet
+          {...props}
+          chosen={value ?? []}
+          limit={planLimits.assetsAtOnce}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </Field>
   );
 }

@@ -1,5 +1,6 @@
 import type { ComponentProps } from 'react';
 import { capitalised } from '@i18n/format';
+import { taggedName } from '@i18n/transferWords';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import type { AssetCard } from '@models/assets/records';
@@ -35,7 +36,7 @@ export function PlanFacts({ plan, asset, ownerName, mark, onAsset }: Props) {
           <Fact
             icon="tool"
             label={t('orders.fields.asset')}
-            value={`${asset.tag} ${asset.name}`}
+            value={taggedName(asset)}
             onPress={onAsset}
           />
         )}

@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { WEEK_DAYS } from '@models/planning/board';
-import { palette, size, space } from '@ui';
+import { palette, size, space, useDesk, useGutter, useRailWidth } from '@ui';
 import type { CardSize, FaceProps } from './CardFace';
 
 const ROOM_FOR_SIDES = 1280;
@@ -15,7 +15,8 @@ interface Arrangement {
 
 export function useArrangement(): Arrangement {
   const { width } = useWindowDimensions();
-  const room = width - (width >= size.desk ? size.rail + 2 * space.xxl : 0);
+  const gutter = useGutter();
+  const room = width - useRailWidth() - (useDesk() ? 2 * gutter : 0);
   return {
     wide: width >= ROOM_FOR_SIDES,
     cramped: room / WEEK_DAYS < ROOM_FOR_A_TITLE,

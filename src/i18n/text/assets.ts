@@ -38,7 +38,7 @@ export const assetText = {
   },
   list: {
     pick: 'Pick an asset to see its orders, downtime and transfers.',
-    search: 'Tag, name or serial',
+    search: 'Tag or name',
     state: 'State',
     show_zero: 'No assets match',
     show_one: 'Show 1 asset',
@@ -60,6 +60,12 @@ export const assetText = {
       body_reader:
         'A planner or an admin adds the equipment, one at a time or from a spreadsheet.',
     },
+  },
+  choosing: {
+    chosen: '{{count}} chosen, {{limit}} at most',
+    search: 'Tag, name or place',
+    all: 'Choose all {{count}}',
+    none: 'There are no assets yet. Register one under Assets first.',
   },
   form: {
     create: 'New asset',
@@ -92,7 +98,7 @@ export const assetText = {
     },
     qrCode: 'QR code of {{tag}}',
     downSince: 'Down since {{when}}',
-    order: 'order #{{number}}',
+    order: 'order\u00a0#{{number}}',
     retiredOn: 'Retired {{when}}',
     notSet: 'Not set',
     perHour: '{{amount}} per hour',

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { LOCATION_LEVELS } from '../assets/nesting';
 import { defineCall } from '../calls/call';
 import type { Refusal } from '../changes/refusal';
+import { limits, requiredText } from '../core/fields';
 import { MINUTE } from '../core/time';
 
 export const importLimits = {
@@ -14,7 +15,7 @@ export const importLimits = {
 
 const text = z.string().min(1).max(2000);
 /** Short enough for the id of the record that reserves it. */
-const key = z.string().trim().min(1).max(120);
+const key = requiredText(limits.name);
 
 /** What a row says. A blank cell is left out, and each command checks the values that it is given. */
 const importValues = z

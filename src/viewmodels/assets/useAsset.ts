@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { t } from '@i18n/translate';
 import { assetCatalogue } from '@models/assets/catalogue';
 import { assetQueries } from '@models/assets/queries';
 import type { Asset, AssetCard } from '@models/assets/records';
 import type { OrderSummary } from '@models/orders/records';
 import { isOpen } from '@models/orders/states';
+import type { Routes } from '@navigation/params';
 import type { Tool } from '@ui';
 import { useActions } from '../core/useActions';
 import { useNavigate } from '../core/useNavigate';
@@ -32,13 +33,12 @@ export function useAsset(assetId: string) {
   };
 }
 
+/** The tab is part of the address, so that a reload or a shared link keeps it. */
 export function useAssetTabs(asked: string | undefined) {
-  const [value, onChange] = useState(
-    TABS.find(tab => tab === asked) ?? 'details',
-  );
+  const navigation = useNavigation<NavigationProp<Pick<Routes, 'Asset'>>>();
   return {
-    value,
-    onChange,
+    value: TABS.find(tab => tab === asked) ?? 'details',
+    onChange: (tab: (typeof TABS)[number]) => navigation.setParams({ tab }),
     choices: TABS.map(tab => ({
       value: tab,
       label: t(`assets.detail.tabs.${tab}`),

@@ -5,6 +5,7 @@ import { selectQueue } from '@store/view';
 import { useTable } from '../core/useRecords';
 import { useStored } from '../core/useWorkspace';
 import { isThere, useDestinationName } from './destination';
+import { usePlaceNames } from './usePlaceNames';
 import type { Batch } from './useTransfer';
 
 /** Those that need the user come first. */
@@ -12,7 +13,8 @@ const STATES = ['refused', 'waiting', 'done'] as const;
 
 export interface MoveResult {
   state: (typeof STATES)[number];
-  reason?: string;
+  /** Why it was refused, or else where it came from. */
+  detail?: string;
   /** The server refused it, so it waits on the Sync screen. */
   held?: boolean;
 }
@@ -21,16 +23,17 @@ export interface MoveResult {
 export function useBatchResults({ sent, to }: Batch) {
   const { waiting, held } = useStored(selectQueue);
   const assets = useTable('assets');
+  const namesOf = usePlaceNames();
 
   function resultOf({ asset, result }: Batch['sent'][number]): MoveResult {
     if (!result.ok)
-      return { state: 'refused', reason: refusalText(result.refusal) };
+      return { state: 'refused', detail: refusalText(result.refusal) };
     const { id } = result.value;
     const stop = held.find(chain => chain.some(one => one.id === id))?.[0].held;
     if (stop)
       return {
         state: 'refused',
-        reason: refusalText(stop.refusal),
+        detail: refusalText(stop.refusal),
         held: true,
       };
 
@@ -41,12 +44,13 @@ export function useBatchResults({ sent, to }: Batch) {
       return { state: 'waiting' };
     return current && isThere(current, to)
       ? { state: 'done' }
-      : { state: 'refused', reason: t('assets.moving.results.discarded') };
+      : { state: 'refused', detail: t('assets.moving.results.discarded') };
   }
 
   const results = sent.map(one => ({
     id: one.asset.id,
     title: taggedName(one.asset),
+    detail: t('assets.moving.results.from', namesOf(one.asset)),
     ...resultOf(one),
   }));
   const groups = STATES.map(state => ({

@@ -1,8 +1,10 @@
 import { useMemo } from 'react';
+import { dotted } from '@i18n/format';
 import { t } from '@i18n/translate';
 import { byName } from '@models/assets/locationTree';
 import type { Place } from '@models/assets/log';
 import { useTable } from '../core/useRecords';
+import { useAssetCards, useAssetChoices } from '../core/useSiteChoices';
 
 /** Gives the present names of a department and a location. */
 export function usePlaceNames() {
@@ -12,6 +14,24 @@ export function usePlaceNames() {
     department: departments[place.departmentId ?? '']?.name ?? '',
     location: locations[place.locationId ?? '']?.name ?? '',
   });
+}
+
+/** Assets to choose from, which a department's name finds too. */
+export function useAssetsByPlace() {
+  const choices = useAssetChoices();
+  const assets = useAssetCards();
+  const departments = useTable('departments');
+  return useMemo(
+    () =>
+      choices.map(choice => ({
+        ...choice,
+        hint: dotted(
+          departments[assets[choice.value]?.departmentId ?? '']?.name,
+          choice.hint,
+        ),
+      })),
+    [assets, choices, departments],
+  );
 }
 
 /** For looking back, where an archived department matters too. */

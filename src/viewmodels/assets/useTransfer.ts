@@ -141,7 +141,11 @@ export function useTransfer(params: Routes['Transfer']) {
     load,
     mode,
     batch,
-    add,
+    choosing: {
+      chosen: assets.map(({ id }) => id),
+      limit: ASSETS_PER_BATCH,
+      onChange: setIds,
+    },
     departments,
     locations: useLocationChoices(),
 
@@ -173,6 +177,8 @@ export function useTransfer(params: Routes['Transfer']) {
     takeScan: ({ kind, id }: Scanned) =>
       kind === 'asset' ? add(id) : form.set('toLocationId', id),
     tryAgain(assetIds: string[]) {
+      // A form that has been saved takes no second press until it is reset.
+      form.reset(form.values);
       seen.clear();
       setIds(assetIds);
       setBatch(null);

@@ -11,13 +11,14 @@ import {
 } from '@models/planning/commands';
 import type { PreventivePlan } from '@models/planning/records';
 import { toast } from '@ui/overlays/toast';
+import { useAssetsByPlace } from '../assets/usePlaceNames';
 import { useCommandForm, useVersionedSubmit } from '../core/useCommandForm';
 import { useEntryForm } from '../core/useEntryForm';
 import { useLeaveGuard } from '../core/useLeaveGuard';
 import { useNavigate } from '../core/useNavigate';
 import { useNewId } from '../core/useNewId';
 import { useTable } from '../core/useRecords';
-import { byLabel, useAssetChoices } from '../core/useSiteChoices';
+import { byLabel } from '../core/useSiteChoices';
 import { useMember } from '../core/useWorkspace';
 
 export function useNewPlan(assetId: string | undefined) {
@@ -42,7 +43,7 @@ export function useNewPlan(assetId: string | undefined) {
     },
   });
   useLeaveGuard(form);
-  return { form, assets: useAssetChoices() };
+  return { form, assets: useAssetsByPlace() };
 }
 
 export function useEditPlan(plan: PreventivePlan) {

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { FieldRow } from '@components/assets/FieldRow';
 import { SuggestedField } from '@components/assets/fields';
 import { DayField, MoneyField, SelectField } from '@components/fields';
 import { taggedName } from '@i18n/transferWords';
@@ -65,22 +66,24 @@ function AssetForm({ form, asset, children }: FormProps) {
         title={t('assets.form.identity')}
         hint={t(asset ? 'assets.form.editHint' : 'assets.form.identityHint')}
       >
-        <TextField
-          required
-          icon="tag"
-          label={t('assets.fields.tag')}
-          placeholder={t('assets.form.tagPlaceholder')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          {...form.field('tag')}
-        />
-        <TextField
-          required
-          icon="title"
-          label={t('assets.fields.name')}
-          placeholder={t('assets.form.namePlaceholder')}
-          {...form.field('name')}
-        />
+        <FieldRow>
+          <TextField
+            required
+            icon="tag"
+            label={t('assets.fields.tag')}
+            placeholder={t('assets.form.tagPlaceholder')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            {...form.field('tag')}
+          />
+          <TextField
+            required
+            icon="title"
+            label={t('assets.fields.name')}
+            placeholder={t('assets.form.namePlaceholder')}
+            {...form.field('name')}
+          />
+        </FieldRow>
         <SuggestedField
           icon="category"
           label={t('assets.fields.category')}
@@ -95,24 +98,26 @@ function AssetForm({ form, asset, children }: FormProps) {
         title={t('assets.form.plate')}
         hint={t('assets.form.plateHint')}
       >
-        <TextField
-          icon="factory"
-          label={t('assets.fields.manufacturer')}
-          {...form.field('manufacturer')}
-        />
-        <TextField
-          icon="number"
-          label={t('assets.fields.serial')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          {...form.field('serial')}
-        />
-        <DayField
-          label={t('assets.fields.installDate')}
-          hint={t('assets.form.installHint')}
-          {...form.field('installDate')}
-        />
-        <CostField {...form.field('downtimeCostPerHour')} />
+        <FieldRow>
+          <TextField
+            icon="factory"
+            label={t('assets.fields.manufacturer')}
+            {...form.field('manufacturer')}
+          />
+          <TextField
+            icon="number"
+            label={t('assets.fields.serial')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            {...form.field('serial')}
+          />
+          <DayField
+            label={t('assets.fields.installDate')}
+            hint={t('assets.form.installHint')}
+            {...form.field('installDate')}
+          />
+          <CostField {...form.field('downtimeCostPerHour')} />
+        </FieldRow>
       </FormCard>
     </Screen>
   );
@@ -138,24 +143,28 @@ export function NewAssetScreen() {
         title={t('assets.form.place')}
         hint={t('assets.form.placeHint')}
       >
-        <SelectField
-          required
-          icon="department"
-          label={t('assets.fields.department')}
-          emptyText={mayAddPlaces ? undefined : t('assets.form.noDepartments')}
-          choices={departments}
-          action={addOne('departments')}
-          {...fields.departments}
-        />
-        <SelectField
-          required
-          icon="location"
-          label={t('assets.fields.location')}
-          emptyText={mayAddPlaces ? undefined : t('assets.form.noLocations')}
-          choices={locations}
-          action={addOne('locations')}
-          {...fields.locations}
-        />
+        <FieldRow>
+          <SelectField
+            required
+            icon="department"
+            label={t('assets.fields.department')}
+            emptyText={
+              mayAddPlaces ? undefined : t('assets.form.noDepartments')
+            }
+            choices={departments}
+            action={addOne('departments')}
+            {...fields.departments}
+          />
+          <SelectField
+            required
+            icon="location"
+            label={t('assets.fields.location')}
+            emptyText={mayAddPlaces ? undefined : t('assets.form.noLocations')}
+            choices={locations}
+            action={addOne('locations')}
+            {...fields.locations}
+          />
+        </FieldRow>
       </FormCard>
       {adding && (
         <PlaceSheet

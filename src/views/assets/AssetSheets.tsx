@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ReasonField } from '@components/fields';
 import { taggedName } from '@i18n/transferWords';
 import { t, textsUnder } from '@i18n/translate';
+import type { Transfer } from '@models/assets/records';
 import { Button, Note, Sheet, Text, TextField } from '@ui';
 import {
   useReasonForm,
@@ -19,8 +20,9 @@ const submitLooks = {
 
 export function ReasonSheet({
   action,
+  undone,
   ...task
-}: AssetTask & { action: Reasoned }) {
+}: AssetTask & { action: Reasoned; undone?: Transfer }) {
   const { form, obstacle } = useReasonForm(action, task);
   const frame = {
     title: t(`assets.reasons.${action}.title`),
@@ -48,7 +50,12 @@ export function ReasonSheet({
         label: t(`assets.reasons.${action}.submit`),
       }}
     >
-      <Text kind="note">{t(`assets.reasons.${action}.hint`)}</Text>
+      <Text kind="note">
+        {t(`assets.reasons.${action}.hint`, {
+          department: undone?.fromDeptName,
+          location: undone?.fromLocationName,
+        })}
+      </Text>
       <ReasonField
         reasons={textsUnder(`assets.reasons.${action}.usual`)}
         {...form.field('reason')}

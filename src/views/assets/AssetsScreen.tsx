@@ -43,6 +43,11 @@ export function AssetsScreen({
     label: t('assets.form.create'),
     onPress: () => to('NewAsset'),
   };
+  const bringIn: Tool | false = create && {
+    icon: 'upload',
+    label: t('assets.list.import'),
+    onPress: () => to('Import', { kind: 'assets' }),
+  };
   const pills = <Chips scroll {...list.views} choices={list.pills} />;
   const controls = (
     <>
@@ -76,15 +81,7 @@ export function AssetsScreen({
       icon="asset"
       title={t('assets.list.empty.title')}
       body={t('assets.list.empty.body', { context: create ? null : 'reader' })}
-      actions={[
-        create,
-        create &&
-          mayOpen('Import') && {
-            icon: 'upload',
-            label: t('assets.list.import'),
-            onPress: () => to('Import', { kind: 'assets' }),
-          },
-      ]}
+      actions={[create, bringIn]}
     />
   );
 
@@ -94,6 +91,7 @@ export function AssetsScreen({
       scroll={false}
       controls={list.hasAny && controls}
       tools={[
+        list.hasAny && !ids && bringIn,
         list.hasAny &&
           (mayMove || mayLabel) && {
             icon: ids ? 'dismiss' : 'select',

@@ -2,11 +2,11 @@ import { Fragment } from 'react';
 import { t } from '@i18n/translate';
 import {
   Badge,
+  Button,
   Card,
   Column,
-  ContextChip,
   Divider,
-  Note,
+  IconPlate,
   Row,
   Screen,
   Text,
@@ -41,7 +41,7 @@ export function BatchResults({
     <Screen
       title={t(`assets.moving.${batch.mode}.title`)}
       width="form"
-      header={<ContextChip icon="transfer" label={title} />}
+
       actions={[
         anyHeld
           ? { label: t('sync.review'), onPress: () => navigate.to('Outbox') }
@@ -54,17 +54,19 @@ export function BatchResults({
         { label: t('common.done'), icon: 'confirm', onPress: navigate.back },
       ]}
     >
-      <Column aria-live="polite">
-        <Note
-          {...looks[state]}
-          tone={state === 'refused' ? 'amber' : looks[state].tone}
-          text={summary}
-        />
-      </Column>
       <Card>
-        {rows.map((row, index) => (
+        <Row gap="md">
+          <IconPlate {...looks[state]} size={52} round />
+          <Column gap="none" grow aria-live="polite">
+            <Text role="heading" aria-level={2} kind="title">
+              {summary}
+            </Text>
+            <Text kind="note">{title}</Text>
+          </Column>
+        </Row>
+        {rows.map(row => (
           <Fragment key={row.id}>
-            {index > 0 && <Divider />}
+            <Divider />
             <Column gap="hair" role="group" aria-label={row.title}>
               <Row>
                 <Column grow>
@@ -72,11 +74,17 @@ export function BatchResults({
                 </Column>
                 <Badge {...looks[row.state]} label={words[row.state]} />
               </Row>
-              {row.reason ? <Text kind="caption">{row.reason}</Text> : null}
+              <Text kind="caption">{row.detail}</Text>
             </Column>
           </Fragment>
         ))}
       </Card>
+      <Button
+        kind="plain"
+        icon="history"
+        label={t('assets.moving.results.seeLog')}
+        onPress={() => navigate.replace('Transfers')}
+      />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { DayAndTime } from '@components/assets/fields';
 import { SelectField } from '@components/fields';
 import { dotted } from '@i18n/format';
-import { stayText } from '@i18n/transferWords';
+import { entryAsset, stayText } from '@i18n/transferWords';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import type { Routes } from '@navigation/params';
@@ -60,12 +60,12 @@ export function DepartmentOnDayScreen(params: Routes['DepartmentOnDay']) {
         load={load}
         gap={space.sm}
         renderItem={stay => {
-          const { assetId, assetTag, assetName, toLocationName } = stay.entry;
+          const { assetId, toLocationName } = stay.entry;
           return (
             <Card rows>
               <ListRow
                 icon="asset"
-                title={`${assetTag} ${assetName}`}
+                title={entryAsset(stay.entry)}
                 detail={dotted(toLocationName, stayText(stay, format))}
                 onPress={() =>
                   navigate.to('Asset', { assetId, tab: 'transfers' })

@@ -1,19 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { capitalised, dotted } from '@i18n/format';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import type { Asset } from '@models/assets/records';
-import {
-  Card,
-  Column,
-  Fact,
-  FactGrid,
-  ListRow,
-  offered,
-  Row,
-  type Tool,
-} from '@ui';
+import { Card, Fact, FactGrid, ListRow, offered, type Tool } from '@ui';
+import { Halves } from '@ui/Halves';
 import type { AssetLinks } from '@viewmodels/assets/useAsset';
 import { useActions } from '@viewmodels/core/useActions';
 import { useNavigate } from '@viewmodels/core/useNavigate';
@@ -124,12 +115,12 @@ export function DetailsTab({
 
   return (
     <>
-      <Row wrap gap="md" align="flex-start">
-        <Column style={styles.half}>
+      <Halves>
+        <>
           <Nameplate asset={asset} />
           <AttachmentsCard ownerType="asset" ownerId={asset.id} />
-        </Column>
-        <Column style={styles.half}>
+        </>
+        <>
           {mayOpen('Plan') && asset.planIds.length > 0 && (
             <Card rows>
               {asset.planIds.map(id => (
@@ -149,8 +140,8 @@ export function DetailsTab({
               ))}
             </Card>
           )}
-        </Column>
-      </Row>
+        </>
+      </Halves>
       {sheet === 'label' && (
         <LabelSheet assetIds={[asset.id]} onClose={task.onClose} />
       )}
@@ -161,7 +152,3 @@ export function DetailsTab({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
-});

@@ -1,3 +1,4 @@
+import { FieldRow } from '@components/assets/FieldRow';
 import { DayField, SelectField } from '@components/fields';
 import { t } from '@i18n/translate';
 import type { AssetView } from '@models/assets/listing';
@@ -98,12 +99,14 @@ export function LogFilterSheet({
         choices={people}
         {...field('userId')}
       />
-      <DayField label={t('assets.log.firstDay')} {...field('firstDay')} />
-      <DayField
-        label={t('assets.log.lastDay')}
-        error={daysError}
-        {...field('lastDay')}
-      />
+      <FieldRow>
+        <DayField label={t('assets.log.firstDay')} {...field('firstDay')} />
+        <DayField
+          label={t('assets.log.lastDay')}
+          error={daysError}
+          {...field('lastDay')}
+        />
+      </FieldRow>
     </Sheet>
   );
 }

@@ -1,109 +1,15 @@
 import { useState } from 'react';
 import { EarlierField } from '@components/assets/fields';
 import { LikelyChips } from '@components/assets/LikelyChips';
-import { ChoiceSheet, SelectField } from '@components/fields';
+import { SelectField } from '@components/fields';
 import { dotted } from '@i18n/format';
 import { t } from '@i18n/translate';
 import type { Routes } from '@navigation/params';
-import {
-  Button,
-  Card,
-  ContextChip,
-  FormCard,
-  IconButton,
-  ListRow,
-  Row,
-  Screen,
-  TextField,
-} from '@ui';
-import { useTransfer, type Transferring } from '@viewmodels/assets/useTransfer';
-import { useAssetChoices } from '@viewmodels/core/useSiteChoices';
+import { Button, ContextChip, FormCard, Screen, TextField } from '@ui';
+import { useTransfer } from '@viewmodels/assets/useTransfer';
 import { CodeScanner } from '../scan/CodeScanner';
 import { BatchResults } from './BatchResults';
-
-/** A long batch folds, so that the destination stays within reach. */
-const FOLDED_ROWS = 4;
-
-function AssetChooser({
-  picked,
-  add,
-  onClose,
-}: Pick<Transferring, 'picked' | 'add'> & { onClose(): void }) {
-  const choices = useAssetChoices();
-  const taken = new Set(picked.map(({ id }) => id));
-  return (
-    <ChoiceSheet
-      label={t('assets.one')}
-      choices={choices.filter(({ value }) => !taken.has(value))}
-      value={null}
-      onChange={add}
-      onClose={onClose}
-    />
-  );
-}
-
-function PickedAssets({
-  picked,
-  add,
-  onScan,
-}: Pick<Transferring, 'picked' | 'add'> & { onScan(): void }) {
-  const [choosing, setChoosing] = useState(false);
-  const [unfolded, setUnfolded] = useState(false);
-  const shown = picked.filter(
-    (asset, index) =>
-      unfolded || asset.warned || index >= picked.length - FOLDED_ROWS,
-  );
-  return (
-    <Card rows>
-      {picked.length === 0 && (
-        <ListRow
-          icon="scan"
-          title={t('assets.moving.scanFirst')}
-          detail={t('assets.moving.scanHint')}
-          onPress={onScan}
-        />
-      )}
-      {shown.map(({ id, tag, title, detail, warned, remove }) => (
-        <ListRow
-          key={id}
-          icon={warned ? 'warning' : 'asset'}
-          tone={warned ? 'amber' : undefined}
-          title={title}
-          detail={detail}
-          tools={
-            <IconButton
-              icon="dismiss"
-              label={t('assets.moving.leaveOut', { tag })}
-              onPress={remove}
-            />
-          }
-        />
-      ))}
-      <Row wrap justify="space-between">
-        <Button
-          kind="plain"
-          icon="add"
-          label={t('assets.moving.choose')}
-          onPress={() => setChoosing(true)}
-        />
-        {shown.length < picked.length && (
-          <Button
-            kind="plain"
-            label={t('assets.moving.showAll', { count: picked.length })}
-            onPress={() => setUnfolded(true)}
-          />
-        )}
-      </Row>
-      {choosing && (
-        <AssetChooser
-          picked={picked}
-          add={add}
-          onClose={() => setChoosing(false)}
-        />
-      )}
-    </Card>
-  );
-}
+import { PickedAssets } from './PickedAssets';
 
 export function TransferScreen(params: Routes['Transfer']) {
   const transfer = useTransfer(params);
@@ -134,7 +40,11 @@ export function TransferScreen(params: Routes['Transfer']) {
         disabled: count === 0,
       }}
     >
-      <PickedAssets picked={picked} add={transfer.add} onScan={scan} />
+      <PickedAssets
+        picked={picked}
+        choosing={transfer.choosing}
+        onScan={scan}
+      />
       <FormCard
         icon={mode === 'move' ? 'moveLocation' : 'transfer'}
         title={t('assets.moving.destination')}

@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { ActiveFilters } from '@components/assets/ActiveFilters';
-import { EntryCard } from '@components/assets/LogEntries';
+import { EntryCard } from '@components/assets/EntryCard';
+import { LogHead, LogRow, useRoomForTable } from '@components/assets/LogTable';
 import { ShowMore } from '@components/ShowMore';
 import { t } from '@i18n/translate';
 import {
+  Button,
   Card,
   Chips,
   Column,
@@ -25,9 +27,10 @@ import { LogFilterSheet } from './FilterSheets';
 
 export function TransfersScreen() {
   const desk = useDesk();
+  const asTable = useRoomForTable();
   const { to, mayOpen } = useNavigate();
   const log = useCompanyLog();
-  const { filters } = log;
+  const { filters, rows } = log;
   const { departmentId } = filters.values;
   const [filtering, setFiltering] = useState(false);
 
@@ -36,22 +39,18 @@ export function TransfersScreen() {
     label: t('assets.moving.transfer.title'),
     onPress: () => to('Transfer'),
   };
+  const lookUp: Tool = {
+    icon: 'dateSearch',
+    label: t('assets.lookUp.whatWasHere'),
+    onPress: () => to('DepartmentOnDay', departmentId ? { departmentId } : {}),
+  };
   const controls = (
     <>
-      <Card rows>
-        <ListRow
-          icon="dateSearch"
-          title={t('assets.lookUp.whatWasHere')}
-          detail={t('assets.lookUp.pickBoth')}
-          onPress={() =>
-            to('DepartmentOnDay', departmentId ? { departmentId } : {})
-          }
-        />
-      </Card>
       <Row>
         <Column grow>
           <Chips label={t('assets.detail.show')} {...log.views} />
         </Column>
+        {desk && <Button kind="plain" {...lookUp} />}
         <IconButton
           look="card"
           icon="filter"
@@ -61,9 +60,24 @@ export function TransfersScreen() {
         />
       </Row>
       <ActiveFilters filters={filters.active} />
-      {log.rows.length > 0 && <CachedOnlyNote />}
+      {rows.length > 0 && <CachedOnlyNote />}
     </>
   );
+  const header = (
+    <>
+      {!desk && (
+        <Card rows style={{ marginTop: space.sm }}>
+          <ListRow
+            {...lookUp}
+            title={lookUp.label}
+            detail={t('assets.lookUp.pickBoth')}
+          />
+        </Card>
+      )}
+      {asTable && rows.length > 0 && <LogHead />}
+    </>
+  );
+  const Entry = asTable ? LogRow : EntryCard;
 
   return (
     <Screen
@@ -71,7 +85,7 @@ export function TransfersScreen() {
       scroll={false}
       controls={controls}
       tools={[
-        log.rows.length > 0 && {
+        rows.length > 0 && {
           icon: 'download',
           label: t('assets.log.export'),
           onPress: log.exportAll,
@@ -81,14 +95,16 @@ export function TransfersScreen() {
       actions={[!desk && transfer]}
     >
       <List
-        items={log.rows}
+        items={rows}
         load={log.load}
-        gap={space.sm}
+        gap={asTable ? 0 : space.sm}
         onEndReached={log.loadMore}
+        header={header}
         footer={<ShowMore {...log} />}
-        renderItem={row => (
-          <EntryCard
+        renderItem={(row, index) => (
+          <Entry
             {...row}
+            last={index === rows.length - 1}
             onPress={() =>
               to('Asset', { assetId: row.entry.assetId, tab: 'transfers' })
             }

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { DayAndTime } from '@components/assets/fields';
 import { LifecycleBadge } from '@components/assets/LifecycleBadge';
-import { TimelineEntry } from '@components/assets/LogEntries';
+import { TimelineEntry } from '@components/assets/TimelineEntry';
 import { ShowMore } from '@components/ShowMore';
 import { stayText, taggedName } from '@i18n/transferWords';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
-import type { Asset } from '@models/assets/records';
+import type { Asset, Transfer } from '@models/assets/records';
 import { Card, Column, ListRow, Loaded, Note, Sheet } from '@ui';
 import type { AssetTask } from '@viewmodels/assets/useAssetForms';
 import {
@@ -52,8 +52,8 @@ function WhereWasItSheet({
 
 export function TransfersTab({ asset }: { asset: Asset }) {
   const log = useAssetLog(asset);
-  const [sheet, setSheet] = useState<'where' | 'undo' | null>(null);
-  const task = { asset, onClose: () => setSheet(null) };
+  const [asking, setAsking] = useState(false);
+  const [undone, setUndone] = useState<Transfer | null>(null);
   return (
     <Loaded load={log.load}>
       <Card rows>
@@ -61,7 +61,7 @@ export function TransfersTab({ asset }: { asset: Asset }) {
           icon="dateSearch"
           title={t('assets.lookUp.whereWasIt')}
           detail={t('assets.lookUp.pickDate')}
-          onPress={() => setSheet('where')}
+          onPress={() => setAsking(true)}
         />
       </Card>
       <Card>
@@ -75,7 +75,7 @@ export function TransfersTab({ asset }: { asset: Asset }) {
                 undoable && {
                   icon: 'undo',
                   label: t('assets.reasons.undoMove.action'),
-                  onPress: () => setSheet('undo'),
+                  onPress: () => setUndone(row.entry),
                 }
               }
             />
@@ -86,8 +86,21 @@ export function TransfersTab({ asset }: { asset: Asset }) {
         <Note tone="slate" icon="offline" text={t('assets.log.partial')} />
       )}
       <ShowMore {...log} />
-      {sheet === 'where' && <WhereWasItSheet {...task} log={log} />}
-      {sheet === 'undo' && <ReasonSheet action="undoMove" {...task} />}
+      {asking && (
+        <WhereWasItSheet
+          asset={asset}
+          log={log}
+          onClose={() => setAsking(false)}
+        />
+      )}
+      {undone && (
+        <ReasonSheet
+          action="undoMove"
+          asset={asset}
+          undone={undone}
+          onClose={() => setUndone(null)}
+        />
+      )}
     </Loaded>
   );
 }

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { FieldRow } from '@components/assets/FieldRow';
 import { DayField } from '@components/fields';
 import { t } from '@i18n/translate';
 import type { ImportKind } from '@models/exchange/calls';
@@ -58,23 +59,20 @@ function OrdersCard({ online }: { online: boolean }) {
       hint={t('exchange.export.ordersHint')}
     >
       <Column gap="xs">
-        <Row wrap gap="md" align="flex-start">
-          <Column style={styles.day}>
-            <DayField
-              label={t('exchange.export.from')}
-              value={from}
-              onChange={day => choose({ from: day })}
-            />
-          </Column>
-          <Column style={styles.day}>
-            <DayField
-              label={t('exchange.export.until')}
-              value={until}
-              error={backwards ? t('exchange.export.backwards') : undefined}
-              onChange={day => choose({ until: day })}
-            />
-          </Column>
-        </Row>
+        <FieldRow>
+          <DayField
+            label={t('exchange.export.from')}
+            value={from}
+            onChange={day => choose({ from: day })}
+          />
+
+          <DayField
+            label={t('exchange.export.until')}
+            value={until}
+            error={backwards ? t('exchange.export.backwards') : undefined}
+            onChange={day => choose({ until: day })}
+          />
+        </FieldRow>
         <Text kind="caption">{t('exchange.export.rangeHint')}</Text>
       </Column>
       <ChipsField
@@ -141,5 +139,4 @@ function CatalogueCard({
 const styles = StyleSheet.create({
   wide: { flexGrow: 3, flexShrink: 1, flexBasis: 400 },
   narrow: { flexGrow: 2, flexShrink: 1, flexBasis: 300, maxWidth: 680 },
-  day: { flexGrow: 1, flexBasis: 170 },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { FieldRow } from '@components/assets/FieldRow';
 import { LikelyChips } from '@components/assets/LikelyChips';
 import { SelectField } from '@components/fields';
 import { Tallies } from '@components/exchange/Tallies';
@@ -13,12 +13,11 @@ import {
   FormCard,
   ListRow,
   Note,
-  Row,
   Screen,
   Text,
   TextField,
-  useDesk,
 } from '@ui';
+import { Halves } from '@ui/Halves';
 import type {
   ImportJob,
   PickedSpreadsheet,
@@ -47,9 +46,7 @@ export function ImportReviewStep({
   onStart,
 }: Props) {
   const review = useImportReview(kind, file);
-  const desk = useDesk();
   const count = review.job.batch.rows.length;
-  const Halves = desk ? Row : Column;
   return (
     <Screen
       title={title}
@@ -72,14 +69,14 @@ export function ImportReviewStep({
         },
       ]}
     >
-      <Halves gap="lg" align={desk ? 'flex-start' : undefined}>
-        <Column grow={desk}>
+      <Halves>
+        <Column>
           <Questions review={review} />
           {!review.unanswered && !review.missingKey && (
             <Forecast kind={kind} review={review} />
           )}
         </Column>
-        <Column grow={desk}>
+        <Column>
           <Matching review={review} />
         </Column>
       </Halves>
@@ -210,16 +207,15 @@ function Matching({
         title={t('exchange.import.columns.title')}
         hint={t('exchange.import.columns.hint')}
       >
-        <Row wrap gap="md" align="flex-end">
+        <FieldRow>
           {fields.map(field => (
-            <Column key={field.label} style={styles.field}>
-              <SelectField
-                placeholder={t('exchange.import.columns.none')}
-                {...field}
-              />
-            </Column>
+            <SelectField
+              key={field.label}
+              placeholder={t('exchange.import.columns.none')}
+              {...field}
+            />
           ))}
-        </Row>
+        </FieldRow>
         {unused.length > 0 && (
           <Text kind="caption" lines={4}>
             {t('exchange.import.columns.unused', { names: unused.join(', ') })}
@@ -229,7 +225,3 @@ function Matching({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexBasis: 200, minWidth: 0 },
-});

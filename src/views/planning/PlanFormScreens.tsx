@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { FieldRow } from '@components/assets/FieldRow';
 import { DayField, NumberField, SelectField } from '@components/fields';
 import { PriorityField } from '@components/orders/PriorityField';
 import { StepsField } from '@components/orders/StepsField';
 import { AssetsField } from '@components/planning/AssetsField';
+import { taggedName } from '@i18n/transferWords';
 import { t } from '@i18n/translate';
 import type { PreventivePlan } from '@models/planning/records';
 import { Chips, ContextChip, FormCard, Screen, TextField } from '@ui';
@@ -96,19 +98,21 @@ function PlanForm({ title, action, header, form, children }: Props) {
           }))}
           {...interval}
         />
-        <DayField
-          required
-          label={t('planning.fields.nextDue')}
-          hint={rhythm}
-          {...due}
-        />
-        <SelectField
-          icon="person"
-          label={t('planning.fields.owner')}
-          hint={t('planning.form.ownerHint')}
-          choices={owners}
-          {...owner}
-        />
+        <FieldRow>
+          <DayField
+            required
+            label={t('planning.fields.nextDue')}
+            hint={rhythm}
+            {...due}
+          />
+          <SelectField
+            icon="person"
+            label={t('planning.fields.owner')}
+            hint={t('planning.form.ownerHint')}
+            choices={owners}
+            {...owner}
+          />
+        </FieldRow>
       </FormCard>
     </Screen>
   );
@@ -135,11 +139,7 @@ function PlanEditor({ plan }: { plan: PreventivePlan }) {
     <PlanForm
       title={t('planning.actions.edit')}
       action={t('common.save')}
-      header={
-        asset && (
-          <ContextChip icon="asset" label={`${asset.tag} ${asset.name}`} />
-        )
-      }
+      header={asset && <ContextChip icon="asset" label={taggedName(asset)} />}
       form={useEditPlan(plan)}
     />
   );

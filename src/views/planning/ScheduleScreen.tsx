@@ -25,6 +25,7 @@ import {
   space,
   Text,
   useDesk,
+  useGutter,
 } from '@ui';
 import { useNavigate } from '@viewmodels/core/useNavigate';
 import { spans, useSchedule } from '@viewmodels/planning/useSchedule';
@@ -32,6 +33,7 @@ import { MoveSheet } from './MoveSheet';
 
 export function ScheduleScreen() {
   const desk = useDesk();
+  const gutter = useGutter();
   const navigate = useNavigate();
   const { wide, cramped } = useArrangement();
   const { board, cards, search, tray, earlier, task, ...schedule } =
@@ -91,7 +93,7 @@ export function ScheduleScreen() {
           <Column
             grow
             gap="sm"
-            style={desk ? styles.deskPage : styles.phonePage}
+            style={{ padding: desk ? gutter : space.sm, paddingTop: space.sm }}
           >
             {!wide && finder}
             {!schedule.hasOrders && (
@@ -174,8 +176,6 @@ export function ScheduleScreen() {
 }
 
 const styles = StyleSheet.create({
-  deskPage: { padding: space.xxl, paddingTop: space.sm },
-  phonePage: { padding: space.sm },
   sideBySide: { flexDirection: 'row' },
   finder: { width: 240 },
   segments: { width: 148 },
