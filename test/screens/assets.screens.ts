@@ -1,4 +1,4 @@
-import { button, choice, expect, field, text } from '../e2e/fixtures';
+import { button, choice, expect, text } from '../e2e/fixtures';
 import { shots } from './shots';
 
 const asset =
@@ -53,6 +53,11 @@ shots([
     choice(page, 'Workshop').click(),
   ),
   planner('transfer-move', '/assets/transfer?mode=move'),
+  planner('transfer-choosing', '/assets/transfer', async page => {
+    await button(page, /^Add from the list/).click();
+    await page.getByRole('textbox', { name: 'Search' }).fill('utilities');
+    await page.getByRole('checkbox', { name: /^B-01/ }).click();
+  }),
   planner('transfer-results', transfer('P-090', 'M-220'), async page => {
     await button(page, /^Keep the department/).click();
     await button(page, /^Location: /).click();
@@ -60,6 +65,9 @@ shots([
     await button(page, 'Move 2 assets').click();
   }),
   planner('transfers', '/transfers'),
+  planner('transfers-all', '/transfers', page =>
+    choice(page, 'All entries').click(),
+  ),
   planner('transfers-filters', '/transfers', tap('Filters')),
   planner(
     'transfers-day',
@@ -71,7 +79,6 @@ shots([
   admin('location-menu', '/admin/locations', tap(/^Packing hall/)),
   admin('location-new', '/admin/locations', async page => {
     await button(page, 'New location').click();
-    await field(page, 'Name').fill('Yard');
     await button(page, 'Save').click();
   }),
   { name: 'asset-card', as: 'requester', path: asset('P-101', '?source=qr') },

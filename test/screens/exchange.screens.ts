@@ -1,3 +1,4 @@
+import { createSinglebyteEncoder } from '@exodus/bytes/single-byte.js';
 import { giveCsv } from '../browser/files';
 import { button, choice, text } from '../e2e/fixtures';
 import { assetRegister } from '../kit/assetRegister';
@@ -44,12 +45,22 @@ shots([
     name: 'import-stopped',
     act: importing(4, 'The import has stopped'),
   },
+  {
+    ...assets,
+    name: 'import-places',
+    async act(page) {
+      await choose(FLAWED)(page);
+      await button(page, /locations will be added/).click();
+    },
+  },
   { ...assets, name: 'import-done', act: importing(7, 'Import finished') },
   {
     ...assets,
     name: 'import-question',
     act: choose(
-      'Tag;Name;Installed;Downtime cost;Colour\nX-1;Pump;03/04/2021;1.250;Blue',
+      createSinglebyteEncoder('windows-1250')(
+        'Tag;Name;Installed;Downtime cost;Colour\nX-1;Łożysko;03/04/2021;1.250;Blue',
+      ),
     ),
   },
   {

@@ -26,7 +26,7 @@ export const downtimeText = {
     start: 'Stopped',
     end: 'Running again',
     startedEarlier: 'It stopped earlier',
-    endedEarlier: 'It was running earlier',
+    endedEarlier: 'It restarted earlier',
     reasonHint:
       'Kept with what it said before. A stop that is struck out counts in no figure.',
   },

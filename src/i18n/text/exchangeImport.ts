@@ -49,6 +49,7 @@ export const importText = {
   newPlaces: {
     department_one: '1 department will be added',
     department: '{{count, number}} departments will be added',
+    more: 'And {{count, number}} more',
     location_one: '1 location will be added',
     location: '{{count, number}} locations will be added',
   },

@@ -1,6 +1,6 @@
 import { query, type Filter } from '../queries/query';
 
-export interface LogFilters {
+interface LogFilters {
   departmentId?: string | null;
   userId?: string | null;
   /** Leaves out registering, retiring and reinstating. */

@@ -14,6 +14,7 @@ import {
 } from './placeIndex';
 import type { Reading } from './readRows';
 import { tidy } from './table';
+import { unitSpeller } from './unitSpeller';
 
 /** What the company holds before the import. */
 export interface Holdings {
@@ -23,7 +24,7 @@ export interface Holdings {
   mayAddPlaces: boolean;
 }
 
-export interface ImportPlan extends Pick<Reading, 'problems' | 'remarks'> {
+interface ImportPlan extends Pick<Reading, 'problems' | 'remarks'> {
   fresh: ImportRow[];
   /** Rows for records that are here already, with other values. */
   differing: ImportRow[];
@@ -143,13 +144,15 @@ export function planImport(
     else plan.differing.push({ line, values, path: [] });
   }
 
-  for (const row of reading.rows) {
-    const record = known.get(comparable(row.values[key] ?? ''));
+  const withUsualUnit = unitSpeller(holdings.records);
+  for (const { line, values } of reading.rows) {
+    const record = known.get(comparable(values[key] ?? ''));
+    const row = { line, values: withUsualUnit(values, record) };
     const text = row.values.stickerCode ?? '';
     const wearer = stickers.get(comparable(text));
     if (wearer && wearer !== record)
       plan.problems.push({
-        line: row.line,
+        line,
         field: 'stickerCode',
         text,
         cause: 'stickerTaken',

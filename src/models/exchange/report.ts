@@ -1,4 +1,4 @@
-export interface ReportColumn {
+interface ReportColumn {
   title: string;
   /** Its part of the page's width, against the other columns' shares. */
   share: number;

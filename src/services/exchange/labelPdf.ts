@@ -18,7 +18,7 @@ import {
 import { openPdf, POINTS_PER_MM, type OpenPdf } from './pdfType';
 import type { FontFiles } from './ports';
 
-export interface LabelJob {
+interface LabelJob {
   title: string;
   companyName: string;
   labels: readonly Label[];

@@ -1,4 +1,4 @@
-export interface OutgoingFile {
+interface OutgoingFile {
   /** With its ending, and safe to use in a path. */
   name: string;
   mime: string;

@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
+import { dotted } from '@i18n/format';
 import { t } from '@i18n/translate';
 import {
   byTag,
@@ -92,10 +93,18 @@ export function useAssetList(params: Routes['Assets']) {
       clear: () => setFilters({ ...filters, locationId: null }),
     });
   }
-  const views = VIEWS.map(value => ({
-    value,
-    label: t(`assets.lifecycle.${value}`),
-  }));
+  const stopped = useMemo(
+    () => sorted.filter(asset => asset.openDowntime),
+    [sorted],
+  );
+  const views = VIEWS.map(value => {
+    const sieve = { typed, view: value, departmentIds, locationIds };
+    const count = value === 'inService' ? 0 : siftAssets(stopped, sieve).length;
+    return {
+      value,
+      label: dotted(t(`assets.lifecycle.${value}`), count > 0 && String(count)),
+    };
+  });
   const searchIsNarrowed =
     typed !== '' && (active.length > 0 || view !== 'inService');
 

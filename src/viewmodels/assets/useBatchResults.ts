@@ -11,7 +11,7 @@ import type { Batch } from './useTransfer';
 /** Those that need the user come first. */
 const STATES = ['refused', 'waiting', 'done'] as const;
 
-export interface MoveResult {
+interface MoveResult {
   state: (typeof STATES)[number];
   /** Why it was refused, or else where it came from. */
   detail?: string;

@@ -17,7 +17,7 @@ import { useCatalogue, useSyncMarks, useTable } from '../core/useRecords';
 
 export type PlaceKind = 'departments' | 'locations';
 
-export interface PlaceRow {
+interface PlaceRow {
   id: string;
   name: string;
   archived: boolean;

@@ -32,7 +32,7 @@ import {
 import { usePlaceNames } from './usePlaceNames';
 import { warnOfBatchLimit } from './useSelection';
 
-export type MoveMode = 'transfer' | 'move';
+type MoveMode = 'transfer' | 'move';
 
 export interface Batch {
   mode: MoveMode;

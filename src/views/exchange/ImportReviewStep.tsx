@@ -11,7 +11,6 @@ import {
   Column,
   ContextChip,
   FormCard,
-  ListRow,
   Note,
   Screen,
   Text,
@@ -27,8 +26,7 @@ import {
   type ImportReview,
 } from '@viewmodels/exchange/useImportReview';
 import { Findings, rowsIn } from './Findings';
-
-const NAMES_SHOWN = 30;
+import { NewPlaces } from './NewPlaces';
 
 interface Props {
   title: string;
@@ -145,21 +143,8 @@ function Forecast({
             {...review.update}
           />
         )}
-        {(['department', 'location'] as const).map(place => {
-          const names = review.newPlaces[place];
-          return (
-            names.length > 0 && (
-              <ListRow
-                key={place}
-                icon={place}
-                title={t(`exchange.import.newPlaces.${place}`, {
-                  count: names.length,
-                })}
-                detail={names.slice(0, NAMES_SHOWN).join(', ')}
-              />
-            )
-          );
-        })}
+        <NewPlaces kind="department" names={review.newPlaces.department} />
+        <NewPlaces kind="location" names={review.newPlaces.location} />
       </Card>
       <Findings kind="problems" findings={review.problems} />
       <Findings kind="remarks" findings={review.remarks} />

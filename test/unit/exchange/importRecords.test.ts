@@ -38,6 +38,18 @@ async function importInto(
   return { review, ...progress };
 }
 
+test('a unit in another case or with a full stop is the same unit', async () => {
+  const plant = await memoryPlant();
+  await importInto(plant, 'stock', 'SKU,Name,Unit\nA,Seal,pcs');
+  const { review } = await importInto(
+    plant,
+    'stock',
+    'SKU,Name,Unit\nA,Seal,PCS\nB,Bolt,Pcs.\nC,Oil,L\nD,Glycol,l',
+  );
+  expect(review.same).toBe(1);
+  expect(review.values.map(({ unit }) => unit)).toEqual(['pcs', 'L', 'L']);
+});
+
 test('new assets get their places, a first log entry and a code each', async () => {
   const plant = await memoryPlant();
   const { created, review } = await importInto(
