@@ -1,4 +1,5 @@
 import { refusalText } from '@i18n/translate';
+import { tablesCleared } from '@store/records';
 import { memoryDevice } from '../../../test/kit/memoryDevice';
 import { ZONE } from '../../../test/kit/plant';
 import { june, memoryPlant } from '../../../test/kit/staffedPlant';
@@ -216,6 +217,33 @@ test("a second offline move does not pass for following someone else's entry of 
     'assets.movedMeanwhile',
   );
   expect(await plant.logOf()).toHaveLength(2);
+});
+
+test('a device that never opened the log can move, undo and move again offline', async () => {
+  const device = await memoryDevice(plant, plant.planner);
+  device.store.dispatch(tablesCleared(['transfers']));
+  const shown = () => device.shows('assets', plant.assetId);
+  const transfer = to =>
+    device.submit('asset.transfer', {
+      ...asSeen(shown()),
+      toDeptId: plant.id(to),
+    });
+
+  await transfer('Ward B');
+  await device.submit('asset.undoMove', {
+    ...asSeen(shown()),
+    reason: 'Wrong destination',
+  });
+  expect(shown().departmentId).toBe(plant.departmentId);
+  await transfer('Ward C');
+  await device.sync();
+
+  expect((await plant.logOf()).map(entry => entry.toDeptName)).toEqual([
+    'ICU',
+    'Ward B',
+    'ICU',
+    'Ward C',
+  ]);
 });
 
 test('open work follows a move and a new name, with no new version to conflict with', async () => {

@@ -129,19 +129,18 @@ export const movingCommands = {
       const entry = (seq: number) =>
         scene.get('transfers', entryId(asset.id, seq));
       const undone = entry(asset.standing.seq);
-      const restored = entry(undone.followsSeq ?? 1);
       saveWithOpenWork(scene, {
         ...asset,
         ...appendEntry(scene, asset, asset, {
           kind: 'voided',
           to: {
-            departmentId: restored.toDeptId,
-            locationId: restored.toLocationId,
+            departmentId: undone.fromDeptId ?? undone.toDeptId,
+            locationId: undone.fromLocationId ?? undone.toLocationId,
           },
           voidsSeq: undone.seq,
           note: input.reason,
         }),
-        standing: standingOf(restored),
+        standing: undone.follows ?? standingOf(entry(undone.followsSeq ?? 1)),
       });
     },
   }),
