@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit';
 import { dashboardOf } from '@models/kpi/dashboard';
 import { evidenceOf } from '@models/kpi/evidence';
 import { answer, sortOrder } from '@models/queries/query';
@@ -41,7 +42,7 @@ export function memoryFigures(plant) {
           .filter(record => !after || order(record, after) > 0),
       );
       usage.reads += Math.max(1, page.length);
-      return page;
+      return page.map(record => pick(record, ['syncedAt', ...query.fields]));
     },
   };
 
@@ -61,6 +62,9 @@ export function memoryFigures(plant) {
     usage,
     /** Records are otherwise stamped when they are first read. */
     stampAll: () => plant.everything().forEach(({ record }) => stamp(record)),
+    /** As if its write had arrived then, and had only now committed. */
+    stampEarlier: (record, at) =>
+      stamped.set(record, { ...record, syncedAt: at * 1000 }),
     dashboard: asking(dashboardOf),
     records: asking(evidenceOf),
   };

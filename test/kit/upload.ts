@@ -1,5 +1,5 @@
 import '../emulators/connect';
-import { FieldValue, getFirestore } from 'firebase-admin/firestore';
+import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 import { pathOf } from '@models/queries/query';
 import type { Filed } from '@models/records';
 import { app } from '@server/data/app';
@@ -9,7 +9,7 @@ import { withoutTriggers } from '../emulators/control';
 const BATCH = 200;
 
 /** Copies records made in memory to the Firestore emulator, without the receipts and notices that nothing reads again. */
-export const upload = (made: Filed[]) =>
+export const upload = (made: Filed[], writtenAgoMs = 0) =>
   withoutTriggers(async () => {
     const records = made.filter(
       ({ collection }) => collection !== 'receipts' && collection !== 'notices',
@@ -17,11 +17,12 @@ export const upload = (made: Filed[]) =>
     const firestore = getFirestore(app);
     for (let from = 0; from < records.length; from += BATCH) {
       const batch = firestore.batch();
+      const syncedAt = Timestamp.fromMillis(Date.now() - writtenAgoMs);
       for (const { collection, record } of records.slice(from, from + BATCH)) {
         const orderId = 'onVersion' in record ? record.orderId : undefined;
         batch.set(
           firestore.collection(pathOf({ collection, orderId })).doc(record.id),
-          { ...record, syncedAt: FieldValue.serverTimestamp() },
+          { ...record, syncedAt },
         );
       }
       await batch.commit();

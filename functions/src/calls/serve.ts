@@ -1,4 +1,8 @@
-import { HttpsError, onCall } from 'firebase-functions/v2/https';
+import {
+  HttpsError,
+  onCall,
+  type CallableOptions,
+} from 'firebase-functions/v2/https';
 import { z } from 'zod';
 import {
   claimsHold,
@@ -24,6 +28,7 @@ import {
 } from '@models/changes/refusal';
 import { readRecords } from '../data/database';
 import { metered } from '../data/usage';
+import { withinBounds } from './bounds';
 import { keepPace } from './pace';
 
 export interface Caller {
@@ -67,19 +72,25 @@ async function admit({ permission }: Call, caller: Caller) {
 const envelope = z.object({ name: z.string(), input: z.unknown() });
 
 /** One callable for an area's calls. It checks the caller and the input, and returns refusals as data. */
-export function serve(handlers: { [Name in CallName]?: Handler<Name> }) {
-  return onCall(async ({ auth, data }): Promise<Result<unknown>> => {
+export function serve(
+  handlers: { [Name in CallName]?: Handler<Name> },
+  options: CallableOptions = {},
+) {
+  return onCall(options, async ({ auth, data }): Promise<Result<unknown>> => {
     if (!auth) throw new HttpsError('unauthenticated', 'Sign in first.');
+    const signedInAt = auth.token.auth_time * 1000;
+    const claims = claimsIn(auth.uid, auth.token);
     const caller: Caller = {
       userId: auth.uid,
       email: auth.token.email ?? '',
       emailVerified: auth.token.email_verified ?? false,
-      signedInAt: auth.token.auth_time * 1000,
-      claims: claimsIn(auth.uid, auth.token),
+      signedInAt,
+      claims: claims && { ...claims, signedInAt },
       now: Date.now(),
     };
     try {
       await keepPace(auth.uid);
+      if (!withinBounds(data)) refuse('common.tooLarge');
       const { name, input } = checkedInput(envelope, data);
       if (!Object.hasOwn(handlers, name)) refuse('common.unknownCommand');
       const call: Call = calls[name as CallName];

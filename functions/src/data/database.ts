@@ -67,6 +67,7 @@ export async function ask<C extends Collection>(
   if (companyId !== EVERY_COMPANY)
     built = built.where('companyId', '==', companyId);
   for (const condition of conditions) built = built.where(...condition);
+  if (query.fields) built = built.select('syncedAt', ...query.fields);
   if (query.orderBy) built = built.orderBy(...query.orderBy);
   if (position) {
     built = built

@@ -19,7 +19,7 @@ export async function onceCaughtUp<Value>(
   }
 }
 
-/** Answers a question from figures that include every change saved before it was asked. */
+/** Answers a question from figures that have caught up with the records. */
 export const answerFrom = <Answer>(
   store: Store,
   {

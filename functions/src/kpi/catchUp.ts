@@ -4,6 +4,7 @@ import { factKey, factOf, type Fact } from '@models/kpi/facts';
 import { kpiQueries } from '@models/kpi/queries';
 import type { Source } from '@models/kpi/records';
 import { amended, listingOf, type Listing } from '@models/kpi/register';
+import { resumed, settledBy } from '@models/queries/bookmark';
 import type { Records } from '@models/records';
 import type { Digest } from './digest';
 import type { Store } from './store';
@@ -11,8 +12,7 @@ import type { Store } from './store';
 /** How much of each source one round takes in, so that it fits in a call's time and memory. */
 const RECORDS_A_ROUND = 3000;
 
-/** A write can become visible a moment after one stamped later, so cursors stay this far behind. */
-const SETTLING_MS = 10_000;
+const BEGINNING = { syncedAt: 0, id: '-' };
 
 /** Puts facts in their books, and takes their earlier versions out of the books they were in. */
 async function file(digest: Digest, facts: Fact[]) {
@@ -56,7 +56,6 @@ async function file(digest: Digest, facts: Fact[]) {
  * that was all. A digest with no cursors is thereby rebuilt from the records.
  */
 export async function catchUp(store: Store, digest: Digest, now: number) {
-  const settledMicros = (now - SETTLING_MS) * 1000;
   let complete = true;
 
   async function news<C extends Source, Item>(
@@ -66,13 +65,14 @@ export async function catchUp(store: Store, digest: Digest, now: number) {
     const query = kpiQueries.changes(source);
     // A record that is written again between two pages comes twice, and the later one stands.
     const items = new Map<string, Item>();
-    let after = digest.cursors[source];
+    let after = resumed(digest.cursors[source] ?? BEGINNING, now);
+    digest.cursors[source] = after;
     for (let settled = 0; settled < RECORDS_A_ROUND;) {
       const page = await store.ask(store.companyId, query, after);
       for (const record of page) {
         items.set(record.id, itemOf(record as Records[C]));
-        after = { id: record.id, syncedAt: record.syncedAt ?? 0 };
-        if (after.syncedAt > settledMicros) continue;
+        after = { ...after, id: record.id, syncedAt: record.syncedAt ?? 0 };
+        if (after.syncedAt > settledBy(now)) continue;
         digest.cursors[source] = after;
         settled++;
       }
@@ -82,8 +82,7 @@ export async function catchUp(store: Store, digest: Digest, now: number) {
     return [...items.values()];
   }
 
-  const [register, assets, transfers, ...facts] = await Promise.all([
-    digest.fetch<Listing>(REGISTER_BOOK).then(unpacked => unpacked()),
+  const [assets, transfers, ...facts] = await Promise.all([
     news('assets', listingOf.assets),
     news('transfers', listingOf.transfers),
     news('downtimes', factOf.downtimes),
@@ -91,8 +90,11 @@ export async function catchUp(store: Store, digest: Digest, now: number) {
     news('requests', factOf.requests),
     news('consumptions', factOf.consumptions),
   ]);
-  const listings = amended(register, [...assets, ...transfers]);
-  if (!isEqual(listings, register)) digest.rewrite(REGISTER_BOOK, listings);
+  if (assets.length + transfers.length > 0) {
+    const register = (await digest.fetch<Listing>(REGISTER_BOOK))();
+    const listings = amended(register, [...assets, ...transfers]);
+    if (!isEqual(listings, register)) digest.rewrite(REGISTER_BOOK, listings);
+  }
   await file(digest, facts.flat());
   await digest.save();
   return complete;

@@ -7,7 +7,6 @@ import { faultIn, type Scope } from '@models/kpi/scope';
 import { serve, type Caller } from '../calls/serve';
 import { answerFrom } from './answer';
 import { storeOf } from './storeOf';
-import { inTurn } from './turns';
 
 function answer<Asked extends Scope & { asOf?: number }, Answer>(
   question: (accounts: Accounts, asked: Asked) => Promise<Answer>,
@@ -16,19 +15,21 @@ function answer<Asked extends Scope & { asOf?: number }, Answer>(
 ) {
   const fault = faultIn(asked, now);
   if (fault) throw new Refused(fault);
-  return inTurn(() =>
-    answerFrom(
-      storeOf(company.id),
-      { timeZone: company.timeZone, now: Date.now(), asOf: asked.asOf },
-      accounts => question(accounts, asked),
-    ),
+  return answerFrom(
+    storeOf(company.id),
+    { timeZone: company.timeZone, now, asOf: asked.asOf },
+    accounts => question(accounts, asked),
   );
 }
 
-export const kpi = serve({
-  'kpi.dashboard': (scope, caller) => answer(dashboardOf, scope, caller),
-  'kpi.records': (asked, caller) =>
-    mayList(caller.actor, asked.measure)
-      ? answer(evidenceOf, asked, caller)
-      : refuse('common.notAllowed'),
-});
+export const kpi = serve(
+  {
+    'kpi.dashboard': (scope, caller) => answer(dashboardOf, scope, caller),
+    'kpi.records': (asked, caller) =>
+      mayList(caller.actor, asked.measure)
+        ? answer(evidenceOf, asked, caller)
+        : refuse('common.notAllowed'),
+  },
+  // An instance has the memory for one large plant's figures, and working them out fills its core.
+  { concurrency: 1 },
+);

@@ -315,6 +315,33 @@ test('correcting a stop that spanned years replaces its pages within the size of
   );
 });
 
+test('a stop that commits minutes after a later one is still counted', async () => {
+  const plant = await memoryPlant();
+  const server = memoryFigures(plant);
+  const record = (downtimeId, start) =>
+    plant.planner.does('downtime.record', {
+      assetId: plant.assetId,
+      downtimeId,
+      start,
+      end: start + HOUR,
+      cause: 'Seized',
+    });
+  async function failuresAfter(minutes) {
+    plant.setClock(june(10) + minutes * MINUTE);
+    return (await server.dashboard({ from: june(1), to: june(5) })).totals
+      .failures;
+  }
+
+  expect(await failuresAfter(0)).toBe(0);
+  await record('quick', june(2));
+  server.stampAll();
+  expect(await failuresAfter(4)).toBe(1);
+
+  await record('slow', june(3));
+  server.stampEarlier(await plant.read('downtimes', 'slow'), june(10) - 1000);
+  expect(await failuresAfter(5)).toBe(2);
+});
+
 describe('with more records than a round or a page holds', () => {
   const COUNT = 7000;
   const YEAR = { from: june(10, '09:30') - 365 * DAY, to: june(10, '09:30') };

@@ -30,6 +30,8 @@ export interface User extends Colleague {
   laborRate: number | null;
   /** Set while a one-time password stands. The account has no claims until it is replaced. */
   passwordIssuedAt?: number | null;
+  /** Sign-ins from before this were made with an earlier password, and no longer count. */
+  signInsFrom?: number;
   /** They deleted their sign-in, so the record only keeps their name in the history. */
   left?: boolean;
 }

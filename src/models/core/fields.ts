@@ -7,6 +7,9 @@ export const limits = {
   steps: 100,
   laborEntries: 500,
   callsPerMinute: 600,
+  nesting: 10,
+  listLength: 1000,
+  valuesPerCall: 100_000,
   changesPerCall: 25,
   changeCharacters: 200_000,
   money: 1e12,
@@ -20,8 +23,13 @@ export const instantField = z.number().int().min(0).max(YEAR_2200);
 export const dayField = z.iso.date();
 export const moneyField = z.number().int().min(0).max(limits.money);
 
-export const requiredText = (max: number = limits.text) =>
-  z.string().trim().min(1).max(max);
+/** Half an emoji, as cutting text to length can leave, has no UTF-8 form to be stored in. */
+const text = z
+  .string()
+  .trim()
+  .overwrite(typed => typed.replace(/[\ud800-\udfff]/gu, '\ufffd'));
+
+export const requiredText = (max: number = limits.text) => text.min(1).max(max);
 export const optionalText = (max: number = limits.text) =>
-  z.string().trim().max(max).default('');
+  text.max(max).default('');
 export const optionalId = idField.nullable().default(null);

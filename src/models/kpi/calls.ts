@@ -6,7 +6,7 @@ import { MOST_ENTRIES, type Evidence } from './evidence';
 import { measures } from './figures';
 import { scopeSchema } from './scope';
 
-// Both answer null while the server is busy or still catching up with the records: ask again.
+// Both answer null while the server is still catching up with the records: ask again.
 export const kpiCalls = {
   'kpi.dashboard': defineCall<Dashboard | null>()({
     permission: ['kpi.view'],

@@ -5,13 +5,14 @@ import type { Register } from './register';
 import { departmentOf, inScope, type Scope } from './scope';
 import type { Line, Share } from './tally';
 
-/** A company's figures as of one moment, from its summaries or from a plain scan. */
+/** A company's figures as of one moment. They come in batches, since years of them would not fit in memory. */
 export interface Accounts {
   now: number;
   timeZone: string;
   register: Register;
-  sharesIn(span: Span): Promise<Share[]>;
-  linesIn(span: Span): Promise<Line[]>;
+  enterShares(span: Span, enter: (shares: Share[]) => void): Promise<void>;
+  /** All the lines of one fact are in the same batch. */
+  enterLines(span: Span, enter: (lines: Line[]) => void): Promise<void>;
   /** The requests and orders that were open just before a moment. */
   backlogAt(at: number): Promise<Line[]>;
 }
@@ -39,9 +40,6 @@ function addUnder(sums: Map<string, Totals>, key: string, share: Share) {
   sums.set(key, addTo(sums.get(key) ?? noTotals(), share.amounts));
 }
 
-const totalOf = (shares: Share[]) =>
-  shares.reduce((sum, { amounts }) => addTo(sum, amounts), noTotals());
-
 export async function dashboardOf(
   accounts: Accounts,
   scope: Scope,
@@ -49,29 +47,31 @@ export async function dashboardOf(
   const { now, timeZone, register } = accounts;
   const range = { from: scope.from, to: scope.to };
   const { grain, steps } = stepsOf(range, timeZone, now);
-  const previous = previousOf(range, timeZone, now);
+  const previous = { ...previousOf(range, timeZone, now), totals: noTotals() };
+  const changes = steps.map(step => ({ step, added: noTotals() }));
+  const totals = noTotals();
 
   const byAsset = new Map<string, Totals>();
   const byDepartment = new Map<string, Totals>();
-  function enter(all: Share[]) {
-    const shares = all.filter(inScope(scope));
-    for (const share of shares) {
+  const into = (sum: Totals) => (shares: Share[]) => {
+    for (const share of shares.filter(inScope(scope))) {
+      addTo(sum, share.amounts);
       addUnder(byDepartment, departmentOf(share), share);
       if (share.assetId) addUnder(byAsset, share.assetId, share);
     }
-    return totalOf(shares);
+  };
+  function intoPrevious(shares: Share[]) {
+    for (const { amounts } of shares.filter(inScope(scope)))
+      addTo(previous.totals, amounts);
   }
 
-  const [totals, changes, ...before] = await Promise.all([
-    accounts.backlogAt(range.from).then(enter),
-    Promise.all(
-      steps.map(async step => ({
-        step,
-        added: enter(await accounts.sharesIn(step)),
-      })),
+  await Promise.all([
+    accounts.backlogAt(range.from).then(into(totals)),
+    ...changes.map(({ step, added }) =>
+      accounts.enterShares(step, into(added)),
     ),
-    accounts.backlogAt(previous.from),
-    accounts.sharesIn(previous),
+    accounts.backlogAt(previous.from).then(intoPrevious),
+    accounts.enterShares(previous, intoPrevious),
   ]);
   const trend = changes.map(({ step, added }) => {
     const { openOrders, openRequests } = addTo(totals, added);
@@ -92,10 +92,7 @@ export async function dashboardOf(
   return {
     asOf: now,
     totals,
-    previous: {
-      ...previous,
-      totals: totalOf(before.flat().filter(inScope(scope))),
-    },
+    previous,
     grain,
     trend,
     departments: orderBy(

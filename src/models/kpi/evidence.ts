@@ -1,9 +1,7 @@
-import { orderBy } from 'es-toolkit';
-import { sumOf } from '../core/numbers';
 import type { Accounts } from './dashboard';
-import { factKey, type Fact, type Timed } from './facts';
+import type { Fact, Timed } from './facts';
 import { isBalance, type Measure } from './figures';
-import { cut } from './periods';
+import type { Register } from './register';
 import { inScope, type Scope } from './scope';
 import type { Line } from './tally';
 
@@ -28,48 +26,46 @@ export interface Evidence {
 
 export const MOST_ENTRIES = 25_000;
 
+function entryOf(fact: Fact, amount: number, register: Register): Entry {
+  const { id, kind, title, assetId, start, end } = fact;
+  return {
+    id,
+    kind,
+    title,
+    assetId,
+    assetTag: register.get(assetId ?? '')?.tag ?? null,
+    orderId: 'orderId' in fact ? fact.orderId : kind === 'order' ? id : null,
+    orderNumber: 'number' in fact ? fact.number : null,
+    start,
+    end,
+    amount,
+  };
+}
+
+const largestFirst = (a: Entry, b: Entry) =>
+  b.amount - a.amount || a.start - b.start || (a.id < b.id ? -1 : 1);
+
 /** The records behind one measure, the largest first, then the oldest. */
 export async function evidenceOf(
   accounts: Accounts,
   { measure, limit, ...scope }: Scope & { measure: Measure; limit: number },
 ): Promise<Evidence> {
-  const entries = new Map<string, Entry>();
+  const evidence: Evidence = { count: 0, total: 0, entries: [] };
   function enter(lines: Line[]) {
+    const sums = new Map<Fact, number>();
     for (const { fact, amounts } of lines.filter(inScope(scope))) {
       const amount = amounts[measure];
-      if (!amount) continue;
-      const { id, kind, title, assetId, start, end } = fact;
-      entries.set(factKey(fact), {
-        id,
-        kind,
-        title,
-        assetId,
-        assetTag: accounts.register.get(assetId ?? '')?.tag ?? null,
-        orderId:
-          'orderId' in fact ? fact.orderId : kind === 'order' ? id : null,
-        orderNumber: 'number' in fact ? fact.number : null,
-        start,
-        end,
-        amount: amount + (entries.get(factKey(fact))?.amount ?? 0),
-      });
+      if (amount) sums.set(fact, amount + (sums.get(fact) ?? 0));
     }
+    for (const [fact, amount] of sums) {
+      evidence.count++;
+      evidence.total += amount;
+      evidence.entries.push(entryOf(fact, amount, accounts.register));
+    }
+    evidence.entries.sort(largestFirst).splice(limit);
   }
 
   if (isBalance(measure)) enter(await accounts.backlogAt(scope.to));
-  else {
-    // A month at a time, so that years of facts are never in memory together.
-    for (const part of cut(scope, 'month', accounts.timeZone))
-      enter(await accounts.linesIn(part));
-  }
-
-  const all = [...entries.values()];
-  return {
-    count: all.length,
-    total: sumOf(all, entry => entry.amount),
-    entries: orderBy(
-      all,
-      ['amount', 'start', 'id'],
-      ['desc', 'asc', 'asc'],
-    ).slice(0, limit),
-  };
+  else await accounts.enterLines(scope, enter);
+  return evidence;
 }

@@ -1,4 +1,6 @@
 import type { Stored } from '../core/stored';
+import type { Bookmark } from '../queries/bookmark';
+import type { Cursor } from '../queries/query';
 
 /** The collections that figures are made from. None of them ever loses a record. */
 export type Source =
@@ -7,7 +9,7 @@ export type Source =
 /** A company's facts: how far each source has been read, and the pages of each book. */
 export interface KpiDigest extends Stored {
   format: number;
-  cursors: Partial<Record<Source, Required<Pick<Stored, 'id' | 'syncedAt'>>>>;
+  cursors: Partial<Record<Source, Cursor & Bookmark>>;
   books: Record<string, string[]>;
 }
 

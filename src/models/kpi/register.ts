@@ -5,8 +5,8 @@ import { startOfDay } from '../core/time';
 import type { Fact } from './facts';
 import type { Span } from './periods';
 
-const DETAILS = ['id', 'tag', 'name', 'installDate'] as const;
-const LOGGED = ['seq', 'kind', 'at', 'voidsSeq', 'toDeptId'] as const;
+export const DETAILS = ['id', 'tag', 'name', 'installDate'] as const;
+export const LOGGED = ['seq', 'kind', 'at', 'voidsSeq', 'toDeptId'] as const;
 
 /** What figures need to know of an asset. */
 export interface Listing extends Pick<Asset, (typeof DETAILS)[number]> {

@@ -18,6 +18,8 @@ export interface Query<C extends Collection = Collection> {
   where: readonly Filter<C>[];
   orderBy?: readonly [Field<C>, 'asc' | 'desc'];
   limit: number;
+  /** On the server: the only fields to fetch. */
+  fields?: readonly Field<C>[];
 }
 
 /** The last record read from a catalogue, in commit order. */
