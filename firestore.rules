@@ -8,12 +8,15 @@ service cloud.firestore {
       return get(/databases/$(database)/documents/$(collection)/$(id)).data;
     }
 
-    // Claims outlive a dismissal by up to an hour, so the live user must agree with them.
+    // A token outlives a dismissal or a new password by up to an hour, so the live user decides.
+    function admitted(user) {
+      return user.active && request.auth.token.auth_time * 1000 >= user.get('signInsFrom', 0);
+    }
     function member() {
       let user = record('users', request.auth.uid);
       return request.auth != null
         && resource.data.companyId == request.auth.token.companyId
-        && user.active
+        && admitted(user)
         && user.companyId == request.auth.token.companyId
         && user.profileId == request.auth.token.profileId;
     }
@@ -47,7 +50,7 @@ service cloud.firestore {
 
     match /users/{id} {
       // Whatever their token claims, so that a user hears of a new profile and renews it.
-      allow get: if request.auth.uid == id && resource.data.active;
+      allow get: if request.auth.uid == id && admitted(resource.data);
       allow read: if member() && holds(['user.manage']);
     }
 

@@ -35,6 +35,8 @@ export const permissionsOf = {
   provider: ['order.work'],
 };
 
+const SIGNED_IN_AT = Date.UTC(2027, 0, 1);
+
 /** Each person's claimed profile, and how their live user differs from what they claim. */
 export const people = {
   ...Object.fromEntries(
@@ -50,6 +52,12 @@ export const people = {
     shutOut: true,
   },
   movedAway: { profile: 'admin', live: { companyId: 'theirs' }, shutOut: true },
+  oldPassword: {
+    profile: 'admin',
+    live: { signInsFrom: SIGNED_IN_AT + 1000 },
+    shutOut: true,
+  },
+  newPassword: { profile: 'admin', live: { signInsFrom: SIGNED_IN_AT } },
   stranger: { shutOut: true },
   nobody: { shutOut: true },
 };
@@ -62,7 +70,9 @@ export const as = Object.fromEntries(
     name,
     client(
       name,
-      name === 'nobody' ? undefined : { sub: name, ...claimsOf(person) },
+      name === 'nobody'
+        ? undefined
+        : { sub: name, auth_time: SIGNED_IN_AT / 1000, ...claimsOf(person) },
     ),
   ]),
 );

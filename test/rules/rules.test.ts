@@ -125,15 +125,21 @@ test('a user reads their own user and profile, and can change neither', async ()
   ).toBe(false);
 });
 
-test('a demoted user can learn of it, and a deactivated one reads nothing', async () => {
-  await seed('notifications/theirs', { userId: 'deactivated', read: false });
+test('a demoted user can learn of it', async () => {
   expect(await get('demoted', 'users/demoted')).toBe(true);
-  expect(await get('deactivated', 'users/deactivated')).toBe(false);
-  expect(await get('deactivated', 'notifications/theirs')).toBe(false);
-  expect(
-    await update('deactivated', 'notifications/theirs', { read: true }),
-  ).toBe(false);
 });
+
+test.each(['deactivated', 'oldPassword'])(
+  '%s reaches nothing, even of their own',
+  async person => {
+    await seed('notifications/theirs', { userId: person, read: false });
+    expect(await get(person, `users/${person}`)).toBe(false);
+    expect(await get(person, 'notifications/theirs')).toBe(false);
+    expect(await update(person, 'notifications/theirs', { read: true })).toBe(
+      false,
+    );
+  },
+);
 
 test("an assignee reads their order's files and parts, and its request's files, until it is reassigned", async () => {
   await seed('requests/theirs', { createdBy: 'requester', orderId: 'job' });

@@ -169,6 +169,80 @@ test('a generated login reads nothing until its one-time password is replaced', 
   );
 });
 
+describe('a token from before a new password', () => {
+  /** What a device can still do: read, send a queued change, and call as a member and as an account. */
+  async function reachOf(device) {
+    const { uid: userId } = await accounts.getUserByEmail(device.email);
+    const at = Date.now();
+    const input = { messageId: newId(), text: 'Hello' };
+    const { value: outcomes } = await device.call('changes.send', {
+      userId,
+      companyId: plant.companyId,
+      sentAt: at,
+      changes: [
+        {
+          id: newId(),
+          name: 'support.ask',
+          input,
+          at,
+          version: null,
+          after: null,
+        },
+      ],
+    });
+    return [
+      await device.readsCompany(),
+      outcomes[0].status,
+      await outcome(device.call('assistant.prepare')),
+      await outcome(device.call('account.standing')),
+    ];
+  }
+  const everything = [true, 'applied', 'ok', 'ok'];
+  // A skipped change stays in the queue, for the next sign-in.
+  const nothing = [false, 'skipped', 'common.notMember', 'session.signInAgain'];
+
+  test('ends once the owner has signed in with the new one', async () => {
+    const { email, password } = await hire('technician');
+    const lost = await signedIn(email, password);
+    // A token tells the time of its sign-in to the second.
+    await pause(1000);
+    await (await signedIn(email, password)).call('account.endOldSignIns');
+    expect(await reachOf(lost)).toEqual(everything);
+
+    const owner = await throughTheLink(email);
+    await owner.call('account.endOldSignIns');
+    expect(await reachOf(lost)).toEqual(nothing);
+    expect(await outcome(lost.call('account.leave'))).toBe(
+      'session.signInAgain',
+    );
+    expect(await reachOf(owner)).toEqual(everything);
+  });
+
+  test('ends when an admin issues it', async () => {
+    async function firstSignIn({ value: { email, password: issued } }) {
+      const password = newId();
+      await (
+        await signedIn(email, issued)
+      ).call('account.choosePassword', { password });
+      return signedIn(email, password);
+    }
+    const lost = await firstSignIn(
+      await plant.admin.call('admin.createLogin', {
+        ...post(),
+        loginId: newId(),
+      }),
+    );
+    expect(await reachOf(lost)).toEqual(everything);
+
+    await pause(1000);
+    const { uid: userId } = await accounts.getUserByEmail(lost.email);
+    const issued = await plant.admin.call('admin.issuePassword', { userId });
+    expect(await reachOf(lost)).toEqual(nothing);
+    expect(await reachOf(await firstSignIn(issued))).toEqual(everything);
+    expect(await reachOf(lost)).toEqual(nothing);
+  });
+});
+
 test('of two admins who deactivate each other at once, one succeeds and the other reads nothing', async () => {
   const people = await Promise.all(['admin', 'admin'].map(hire));
   const devices = await Promise.all(

@@ -10,13 +10,13 @@ import { adminQueries } from '@models/admin/queries';
 import type { User } from '@models/admin/records';
 import { createLogin, editUser, issuePassword } from '@models/admin/users';
 import { ask } from '../data/database';
-import { accounts, alignClaims, tolerating } from '../session/claims';
+import { accounts, alignClaims, ifUnknown } from '../session/claims';
 import { makeMailable } from '../session/invited';
+import { endOldSignIns } from '../session/signIns';
 import { administerAs, type Handlers } from './administer';
 import { releasingOrders } from './releasingOrders';
 
 const draw = customAlphabet(LEGIBLE_CHARACTERS, 4);
-const ifUnknown = tolerating('auth/user-not-found');
 
 async function unusedLogin(name: string): Promise<string> {
   const email = generatedLogin(name, draw);
@@ -34,7 +34,9 @@ async function withNewPassword({
   const login = { email, password: oneTimePassword(draw) };
   await alignClaims(id);
   const updated = await accounts.updateUser(id, login).catch(ifUnknown);
-  if (!updated) await accounts.createUser({ ...login, uid: id });
+  await (updated
+    ? endOldSignIns(id)
+    : accounts.createUser({ ...login, uid: id }));
   return { ...login, name };
 }
 

@@ -13,6 +13,8 @@ export const tolerating = (code: string) => (error: unknown) => {
   return null;
 };
 
+export const ifUnknown = tolerating('auth/user-not-found');
+
 export const readUser = async (id: string) =>
   (await readRecords([{ collection: 'users', id }]))[0];
 
@@ -28,6 +30,6 @@ export async function alignClaims(
   if (isEqual(due, written)) return;
   await (
     due ? grantClaims(due) : accounts.setCustomUserClaims(userId, null)
-  ).catch(tolerating('auth/user-not-found'));
+  ).catch(ifUnknown);
   await alignClaims(userId, due);
 }

@@ -4,7 +4,8 @@ import { refuse } from '@models/changes/refusal';
 import { foundCompany } from '@models/session/foundCompany';
 import type { Handler } from '../calls/serve';
 import { commit } from '../data/commit';
-import { alignClaims, readUser } from './claims';
+import { alignClaims } from './claims';
+import { ownUser } from './signIns';
 
 /** Derived from the founder, so that two tries at once make one company. */
 const companyIdFor = (userId: string) =>
@@ -12,10 +13,11 @@ const companyIdFor = (userId: string) =>
 
 export const createCompany: Handler<'account.createCompany'> = async (
   input,
-  { userId, email, now },
+  caller,
 ) => {
+  const { userId, email, now } = caller;
   const companyId = companyIdFor(userId);
-  const user = await readUser(userId);
+  const user = await ownUser(caller);
   if (user && (user.companyId !== companyId || !user.active))
     refuse('session.alreadyMember');
   const claims = await commit(companyId, draft =>

@@ -2,6 +2,7 @@ import { serve } from '../calls/serve';
 import { createCompany } from './createCompany';
 import { accept, decline } from './invited';
 import { choosePassword, leave } from './ownSignIn';
+import { endOldSignIns } from './signIns';
 import { standing } from './standing';
 
 export const account = serve({
@@ -10,5 +11,6 @@ export const account = serve({
   'account.accept': accept,
   'account.decline': decline,
   'account.choosePassword': choosePassword,
+  'account.endOldSignIns': (_input, { userId }) => endOldSignIns(userId),
   'account.leave': leave,
 });

@@ -11,7 +11,8 @@ import { sessionQueries } from '@models/session/queries';
 import type { Caller, Handler } from '../calls/serve';
 import { commit } from '../data/commit';
 import { ask, EVERY_COMPANY } from '../data/database';
-import { accounts, alignClaims, readUser, tolerating } from './claims';
+import { accounts, alignClaims, tolerating } from './claims';
+import { endOldSignIns, ownUser } from './signIns';
 
 /** Firebase mails a reset link only to an account. One that exists already is left as it is. */
 export const makeMailable = (email: string) =>
@@ -48,12 +49,13 @@ export const accept: Handler<'account.accept'> = async (
     companyId,
     email: provenAddress(caller),
   };
-  const user = await readUser(caller.userId);
+  const user = await ownUser(caller);
   if (user && user.companyId !== companyId) refuse('session.alreadyMember');
   await commit(companyId, draft =>
     acceptInvitation(draft, newcomer, caller.now),
   );
-  await alignClaims(caller.userId);
+  // Whoever held the address before its owner took it back may still have a token.
+  await Promise.all([alignClaims(caller.userId), endOldSignIns(caller.userId)]);
   return null;
 };
 
@@ -62,6 +64,7 @@ export const decline: Handler<'account.decline'> = async (
   caller,
 ) => {
   const invitee = { companyId, email: provenAddress(caller) };
+  await ownUser(caller);
   await commit(companyId, draft => declineInvitation(draft, invitee));
   return null;
 };

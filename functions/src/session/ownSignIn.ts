@@ -9,8 +9,9 @@ import { releasingOrders } from '../admin/releasingOrders';
 import type { Caller, Handler } from '../calls/serve';
 import { commit } from '../data/commit';
 import { ask } from '../data/database';
-import { accounts, alignClaims, readUser, tolerating } from './claims';
+import { accounts, alignClaims, ifUnknown } from './claims';
 import { makeMailable, offersTo } from './invited';
+import { ownUser } from './signIns';
 
 const RECENT = 5 * MINUTE;
 
@@ -23,7 +24,7 @@ export const choosePassword: Handler<'account.choosePassword'> = async (
   { password },
   caller,
 ) => {
-  const user = await readUser(caller.userId);
+  const user = await ownUser(caller);
   if (!user?.passwordIssuedAt || !user.active) refuse('session.signInAgain');
   checkSignedInSince(caller, user.passwordIssuedAt);
   if (looksOneTime(password))
@@ -43,7 +44,7 @@ export const choosePassword: Handler<'account.choosePassword'> = async (
 export const leave: Handler<'account.leave'> = async (_input, caller) => {
   checkSignedInSince(caller, caller.now - RECENT);
   const { id, companyId, profileId } =
-    (await readUser(caller.userId)) ?? refuse('common.notMember');
+    (await ownUser(caller)) ?? refuse('common.notMember');
   const peers = await ask(companyId, adminQueries.activeOnProfile(profileId));
   await releasingOrders(
     { companyId, userIds: [id] },
@@ -57,7 +58,7 @@ export const leave: Handler<'account.leave'> = async (_input, caller) => {
         peers.map(peer => peer.id),
       ),
   );
-  await accounts.deleteUser(id).catch(tolerating('auth/user-not-found'));
+  await accounts.deleteUser(id).catch(ifUnknown);
 
   const invited = (await offersTo(caller)).length > 0;
   if (invited) await makeMailable(caller.email);

@@ -1,10 +1,11 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, omit } from 'es-toolkit';
 import type { User } from '@models/admin/records';
 import { claimsDueTo } from '@models/admin/users';
 import type { Standing } from '@models/session/calls';
 import type { Caller, Handler } from '../calls/serve';
-import { alignClaims, readUser } from './claims';
+import { alignClaims } from './claims';
 import { offersTo } from './invited';
+import { ownUser } from './signIns';
 
 function statusOf(
   user: User | null,
@@ -17,11 +18,8 @@ function statusOf(
 
 /** Also mends the claims, which stay behind if a function dies between saving a user and setting them. */
 export const standing: Handler<'account.standing'> = async (_input, caller) => {
-  const [user, offers] = await Promise.all([
-    readUser(caller.userId),
-    offersTo(caller),
-  ]);
-  if (!isEqual(claimsDueTo(user), caller.claims))
-    await alignClaims(caller.userId);
+  const [user, offers] = await Promise.all([ownUser(caller), offersTo(caller)]);
+  const claimed = caller.claims && omit(caller.claims, ['signedInAt']);
+  if (!isEqual(claimsDueTo(user), claimed)) await alignClaims(caller.userId);
   return { status: statusOf(user, caller), offers };
 };

@@ -48,6 +48,11 @@ export const sessionCalls = {
     permission: 'signedIn',
     input: z.object({ password: newPasswordField }),
   }),
+  /** Shuts out the tokens that were obtained with an earlier password. */
+  'account.endOldSignIns': defineCall<null>()({
+    permission: 'signedIn',
+    input: z.object({}),
+  }),
   'account.leave': defineCall<{ invited: boolean }>()({
     permission: 'signedIn',
     input: z.object({}),

@@ -5,7 +5,7 @@ import {
 } from 'firebase/auth';
 import { refused, type Result } from '@models/changes/refusal';
 import type { Backend } from '../firebase/backend';
-import { askAuth } from './account';
+import { askAuth, signIn } from './account';
 
 /** Shows that whoever holds the device knows the password. A wrong one marks the `current` field. */
 export async function provePassword(
@@ -37,7 +37,9 @@ export async function changePassword(
 ) {
   const user = backend.auth.currentUser;
   const proof = await provePassword(backend, current);
-  return proof.ok && user
-    ? askAuth(() => updatePassword(user, password))
-    : proof;
+  if (!proof.ok || !user?.email) return proof;
+  const changed = await askAuth(() => updatePassword(user, password));
+  // Sign-ins made with the old password are about to end, so this device makes a new one.
+  if (changed.ok) await signIn(backend, user.email, password);
+  return changed;
 }

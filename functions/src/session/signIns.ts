@@ -1,0 +1,28 @@
+import { signInStands } from '@models/access/membership';
+import { refuse } from '@models/changes/refusal';
+import type { Caller } from '../calls/serve';
+import { commit } from '../data/commit';
+import { accounts, ifUnknown, readUser } from './claims';
+
+/** The caller's user, if they have one. A sign-in made with an earlier password is refused. */
+export async function ownUser(caller: Caller) {
+  const user = await readUser(caller.userId);
+  if (user && !signInStands(caller, user)) refuse('session.signInAgain');
+  return user;
+}
+
+/** Copies the time of the account's latest new password to its user, where the rules can see it. */
+export async function endOldSignIns(userId: string) {
+  const account = await accounts.getUser(userId).catch(ifUnknown);
+  if (!account?.tokensValidAfterTime) return null;
+  const signInsFrom = Date.parse(account.tokensValidAfterTime);
+  if (signInsFrom <= Date.parse(account.metadata.creationTime)) return null;
+
+  const user = await readUser(userId);
+  if (user && user.signInsFrom !== signInsFrom)
+    await commit(user.companyId, draft => {
+      if (signInsFrom > (draft.get('users', userId).signInsFrom ?? 0))
+        draft.patch('users', userId, { signInsFrom });
+    });
+  return null;
+}
