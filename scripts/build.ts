@@ -1,17 +1,46 @@
-import { copyFileSync, rmSync } from 'node:fs';
+import {
+  copyFileSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
+import path from 'node:path';
 import { bundleFunctions } from './bundleFunctions';
 import { bundleWeb } from './bundleWeb';
 import { readDeployment } from './deployment';
 import { main, outPath } from './shell';
 
+const inRelease = (...parts: string[]) => outPath('release', ...parts);
+
+function takeSourceMapsOffSite() {
+  mkdirSync(inRelease('sourcemaps'));
+  const files = readdirSync(inRelease('web'), {
+    recursive: true,
+    encoding: 'utf8',
+  });
+  for (const map of files.filter(file => file.endsWith('.map')))
+    renameSync(
+      inRelease('web', map),
+      inRelease('sourcemaps', path.basename(map)),
+    );
+}
+
 main(async () => {
   const { region } = readDeployment();
-  rmSync(outPath('release'), { recursive: true, force: true });
+  rmSync(inRelease(), { recursive: true, force: true });
   await Promise.all([
-    bundleWeb(outPath('release/web')),
-    bundleFunctions(outPath('release/functions'), region),
+    bundleWeb(inRelease('web'), {}, '--sourcemap', 'hidden'),
+    bundleFunctions(inRelease('functions'), region),
   ]);
+  takeSourceMapsOffSite();
   for (const file of ['firestore.rules', 'firestore.indexes.json'])
-    copyFileSync(file, outPath('release', file));
+    copyFileSync(file, inRelease(file));
+  writeFileSync(
+    inRelease('firebase.json'),
+    readFileSync('firebase.json', 'utf8').replaceAll('.out/release/', ''),
+  );
   console.log('The release is in .out/release');
 });

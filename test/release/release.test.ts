@@ -52,6 +52,42 @@ test.each(['android', 'ios'])(
   },
 );
 
+test('the site and the functions take nothing from dev or test', () => {
+  const ofSite = readdirSync(outPath('release/sourcemaps')).flatMap(
+    file =>
+      JSON.parse(readFileSync(outPath('release/sourcemaps', file), 'utf8'))
+        .sources,
+  );
+  // esbuild heads each module with its path.
+  const ofFunctions =
+    textUnder('release/functions').match(/(?<=^\/\/ )\S+\.\w+$/gm);
+  const sources = [...ofSite, ...ofFunctions].map(file =>
+    file.replace(/^(\.\.\/)+/, ''),
+  );
+  expect(sources).toEqual(
+    expect.arrayContaining(['App.tsx', 'functions/src/index.ts']),
+  );
+  expect(
+    sources.filter(file =>
+      /^(dev|test)\/|^(src|functions)\/.*\.test\./.test(file),
+    ),
+  ).toEqual([]);
+});
+
+test('the release names only its own files, so a copy of it deploys', () => {
+  const { firestore, functions, hosting } = JSON.parse(
+    readFileSync(outPath('release/firebase.json'), 'utf8'),
+  );
+  expect(readdirSync(outPath('release'))).toEqual(
+    expect.arrayContaining([
+      firestore.rules,
+      firestore.indexes,
+      functions.source,
+      hosting.public,
+    ]),
+  );
+});
+
 test('the build stops, naming each setting that is missing', () => {
   const file = writeJson(outPath('settings/partial.json'), {
     ...settings,
