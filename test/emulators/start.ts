@@ -8,6 +8,7 @@ import {
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { debounce } from 'es-toolkit';
 import which from 'which';
 import { bundleFunctions } from '../../scripts/bundleFunctions';
 import { root } from '../../scripts/deployment';
@@ -53,13 +54,12 @@ async function layOut(folder: string, { watch, functions }: Options) {
       path.join(folder, 'firestore.rules'),
     );
   copyRules();
+  // An editor or git empties the file before it fills it again.
+  const copyOnceSaved = debounce(copyRules, 500);
   if (watch)
     watchFile(
       root,
-      (_event, file) =>
-        file === 'firestore.rules' &&
-        existsSync(path.join(root, file)) &&
-        copyRules(),
+      (_event, file) => file === 'firestore.rules' && copyOnceSaved(),
     );
 
   writeJson(path.join(folder, 'firebase.json'), {

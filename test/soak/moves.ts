@@ -135,7 +135,15 @@ const moves = {
       note: mark,
     }),
   ],
-  'stock.count': [4, 'stockItems', ({ id }, { roll, mark }) => ({ itemId: id, counted: roll.between(0, 6000), note: mark })],
+  'stock.count': [
+    4,
+    'stockItems',
+    ({ id }, { roll, mark }) => ({
+      itemId: id,
+      counted: roll.between(0, 6000),
+      note: mark,
+    }),
+  ],
 };
 
 const weighted = Object.entries(moves).flatMap(([name, [weight]]) =>
