@@ -115,6 +115,7 @@ export function kpiWords(format: Format) {
   }
 
   return {
+    sizes,
     plain,
     exact,
     brief,

@@ -29,7 +29,7 @@ export default function BarPlot({
   valueText,
 }: BarPlotProps) {
   const top = Math.max(...stacks.map(values => sum(values)));
-  const step = axisWidth ? roundStep(top) : top || 1;
+  const step = Math.max(1, axisWidth ? roundStep(top) : top);
   const sections = Math.max(1, Math.ceil(top / step));
   const barWidth = Math.min(WIDEST_BAR, slot * 0.64);
   const spacing = slot - barWidth;

@@ -14,7 +14,7 @@ interface Bar {
   label: string;
   /** In the readout and for screen readers: "July 2026". */
   title?: string;
-  /** One for each series, from the bottom up. None is negative. */
+  /** A whole number for each series, from the bottom up. None is negative. */
   values: number[];
 }
 

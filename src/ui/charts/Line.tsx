@@ -17,6 +17,8 @@ interface Props {
   /** What the chart shows, for screen readers. */
   label: string;
   steps: readonly Step[];
+  /** How much of a value makes one on the axis, so that its marks are round: an hour in milliseconds. */
+  unit: number;
   short(value: number): string;
   full(value: number | null): string;
 }
@@ -27,11 +29,11 @@ const AXIS_WIDTH = 54;
 const LABEL_WIDTH = 48;
 
 /** Round values that enclose the data. They need not start at zero, or 99% and 99.9% would look alike. */
-function scaleFor(values: number[]) {
+function scaleFor(values: number[], unit: number) {
   const high = Math.max(0, ...values);
   const least = Math.min(...values);
   const low = least < high ? least : 0;
-  const gap = roundStep(Math.max(high - low, high / 10_000));
+  const gap = unit * roundStep(Math.max(high - low, high / 10_000) / unit);
   const last = Math.max(1, Math.ceil(high / gap));
   const first = Math.min(last - 1, Math.floor(low / gap));
   return {
@@ -42,13 +44,16 @@ function scaleFor(values: number[]) {
 }
 
 /** A line chart for ratios, which may be missing. Touching or pointing at a step reads out its value. */
-export function Line({ label, steps, short, full }: Props) {
+export function Line({ label, steps, unit, short, full }: Props) {
   const [width, setWidth] = useState(0);
   const [picked, setPicked] = useState(Infinity);
   const current = steps[picked] ?? steps.at(-1);
   const slot = width / steps.length;
   const labelEvery = Math.ceil(LABEL_WIDTH / 1.2 / slot);
-  const { rules, y } = scaleFor(steps.flatMap(step => step.value ?? []));
+  const { rules, y } = scaleFor(
+    steps.flatMap(step => step.value ?? []),
+    unit,
+  );
   const readout = (step: Step) => `${step.title}: ${full(step.value)}`;
 
   return (

@@ -41,6 +41,7 @@ export function readingOf(
       value: figuresOf(step.totals)[figure],
       values: parts.map(measure => step.totals[measure]),
     })),
+    unit: words.sizes[unitOf[figure]],
     /** A percentage as text, since it needs all its digits, and anything else as a number to shorten. */
     onAxis: (amount: number) =>
       unitOf[figure] === 'percent'

@@ -1,9 +1,12 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { dotted } from '@i18n/format';
 import { t } from '@i18n/translate';
-import { Column, ListRow, palette, Row, size, Text, Touch, useDesk } from '@ui';
+import { Column, ListRow, palette, Row, size, Text, Touch } from '@ui';
 import { TotalCard } from '@ui/charts/TotalCard';
 import type { Board } from '@viewmodels/kpi/useDashboard';
+
+/** The narrowest window with room for a column per figure. */
+const TABLE_WIDTH = 900;
 
 type Cells = Board['total'];
 
@@ -33,7 +36,7 @@ function TableRow({
   );
 }
 
-/** Every figure for each department at a desk, and the two that matter most on a phone. */
+/** Every figure for each department where there is room, and otherwise the two that matter most. */
 export function DepartmentsCard({
   departments,
   total,
@@ -43,7 +46,7 @@ export function DepartmentsCard({
     cells.filter(cell => cell.figure === figure);
   return (
     <TotalCard title={t('kpi.departments')}>
-      {useDesk() ? (
+      {useWindowDimensions().width >= TABLE_WIDTH ? (
         <>
           <TableRow
             kind="overline"

@@ -81,7 +81,7 @@ export function TrendChart({ reading }: Pick<Props, 'reading'>) {
       {...{ label, short, full }}
     />
   ) : (
-    <Line {...{ label, steps, short, full }} />
+    <Line unit={reading.unit} {...{ label, steps, short, full }} />
   );
 }
 
