@@ -16,11 +16,15 @@ const visitBy = ({ actor, company, now }: Caller & Member): Visit => ({
   data: firestoreData(company.id),
 });
 
-export const assistant = serve({
-  async 'assistant.prepare'(_, { company, now }) {
-    await registers(firestoreData(company.id), 'all', now);
-    return null;
+export const assistant = serve(
+  {
+    async 'assistant.prepare'(_, { company, now }) {
+      await registers(firestoreData(company.id), 'all', now);
+      return null;
+    },
+    'assistant.say': (input, caller) => say(input, visitBy(caller)),
+    'assistant.choose': (input, caller) => choose(input, visitBy(caller)),
   },
-  'assistant.say': (input, caller) => say(input, visitBy(caller)),
-  'assistant.choose': (input, caller) => choose(input, visitBy(caller)),
-});
+  // Each call at once may hold another company's index in memory.
+  { concurrency: 10 },
+);
