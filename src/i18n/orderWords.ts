@@ -19,6 +19,12 @@ export const assetName = ({ assetTag, assetName: name }: WorkSite) =>
 export const hoursText = (hours: number) =>
   durationText(hours * 3_600_000, 'hours');
 
+/** What giving this order an assignee and a start is called. */
+export const bookingText = ({ startedAt, assigneeId }: OrderSummary) =>
+  t(
+    `orders.actions.${startedAt ? 'handOver' : assigneeId ? 'reschedule' : 'schedule'}`,
+  );
+
 export function dueText(
   {
     status,

@@ -13,6 +13,7 @@ import {
   Spacer,
   Tag,
   Text,
+  type Glyph,
 } from '@ui';
 import { SyncBadge } from '../sync/SyncBadge';
 import { PriorityBadge, StatusBadge, statusLooks } from './badges';
@@ -25,6 +26,31 @@ export interface ListCardProps extends Partial<
   onPress(): void;
 }
 
+/** A card's last line: when, and who has the work. */
+export function CardFoot({
+  icon,
+  text,
+  color = palette.soft,
+  person,
+}: {
+  icon: Glyph;
+  text: string;
+  color?: string;
+  person: string | null | undefined;
+}) {
+  return (
+    <Row gap="xs">
+      <Icon name={icon} size={16} color={color} />
+      <Column grow>
+        <Text kind="caption" color={color} lines={1}>
+          {text}
+        </Text>
+      </Column>
+      {person ? <Avatar name={person} size={30} /> : null}
+    </Row>
+  );
+}
+
 /** `sited={false}` leaves out the asset and place, for a list that is already about one asset. */
 export function OrderCard({
   order,
@@ -34,7 +60,6 @@ export function OrderCard({
   onPress,
 }: ListCardProps & { order: OrderSummary | ServiceOrder; sited?: boolean }) {
   const format = useFormat();
-  const color = isOverdue(order, format.now) ? palette.danger : palette.soft;
   return (
     <Card
       stripe={statusLooks[order.status].tone}
@@ -52,19 +77,12 @@ export function OrderCard({
         {order.title}
       </Text>
       {sited && <SiteBoxes site={order} />}
-      <Row gap="xs">
-        <Icon
-          name={order.type === 'preventive' ? 'plan' : 'clock'}
-          size={16}
-          color={color}
-        />
-        <Column grow>
-          <Text kind="caption" color={color}>
-            {dueText(order, format, 'closedAt' in order && closedLate(order))}
-          </Text>
-        </Column>
-        {order.assigneeName && <Avatar name={order.assigneeName} size={30} />}
-      </Row>
+      <CardFoot
+        icon={order.type === 'preventive' ? 'plan' : 'clock'}
+        text={dueText(order, format, 'closedAt' in order && closedLate(order))}
+        color={isOverdue(order, format.now) ? palette.danger : undefined}
+        person={order.assigneeName}
+      />
     </Card>
   );
 }

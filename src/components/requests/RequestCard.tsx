@@ -1,11 +1,11 @@
-import { dotted } from '@i18n/format';
+import { capitalised, dotted } from '@i18n/format';
 import { orderNumber } from '@i18n/orderWords';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import type { RequestStatus, ServiceRequest } from '@models/requests/records';
 import { Badge, Card, Row, Spacer, Tag, Text } from '@ui';
 import { PriorityBadge, statusLooks, type Look } from '../orders/badges';
-import type { ListCardProps } from '../orders/OrderCard';
+import { CardFoot, type ListCardProps } from '../orders/OrderCard';
 import { SiteBoxes } from '../orders/site';
 import { SyncBadge } from '../sync/SyncBadge';
 
@@ -66,9 +66,14 @@ export function RequestCard({
         {request.title}
       </Text>
       <SiteBoxes site={request} />
-      <Text kind="caption">
-        {dotted(request.createdByName, format.ago(request.createdAt))}
-      </Text>
+      <CardFoot
+        icon="send"
+        text={dotted(
+          capitalised(format.ago(request.createdAt)),
+          request.createdByName,
+        )}
+        person={request.progress?.assigneeName}
+      />
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { ActivityIndicator, Image, StyleSheet } from 'react-native';
+import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { t } from '@i18n/translate';
 import { palette } from '../tokens';
 import type { PreviewProps } from './types';
@@ -18,7 +18,7 @@ export function PhotoPreview({ uri, label, onError }: PreviewProps) {
   // The browser's Image starts loading again whenever it is handed a new function.
   const onLoad = useCallback(() => setLoaded(true), []);
   return (
-    <>
+    <View style={styles.backdrop}>
       {!loaded && <PreviewSpinner />}
       <Image
         source={{ uri }}
@@ -29,6 +29,10 @@ export function PhotoPreview({ uri, label, onError }: PreviewProps) {
         onError={onError}
         style={StyleSheet.absoluteFill}
       />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: palette.ink },
+});

@@ -1,4 +1,4 @@
-import { dotted, type Format } from '@i18n/format';
+import { capitalised, dotted, type Format } from '@i18n/format';
 import { t } from '@i18n/translate';
 import { MEGABYTE } from '@models/media/checkFile';
 import type { Attachment, FileFacts } from '@models/media/records';
@@ -16,4 +16,7 @@ export const sizeText = ({ size, seconds }: FileFacts) =>
   );
 
 export const originText = (attachment: Attachment, format: Format) =>
-  dotted(attachment.createdByName, format.stamp(attachment.createdAt));
+  dotted(
+    capitalised(format.stamp(attachment.createdAt)),
+    attachment.createdByName,
+  );

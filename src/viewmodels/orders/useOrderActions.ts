@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { bookingText } from '@i18n/orderWords';
 import { t } from '@i18n/translate';
 import type { ServiceOrder } from '@models/orders/records';
 import type { Action, Offered } from '@ui/Button';
@@ -58,9 +59,7 @@ export function useOrderActions() {
     );
     const schedule = scheduling && {
       ...scheduling,
-      label: t(
-        `orders.actions.${order.startedAt ? 'handOver' : order.assigneeId ? 'reschedule' : 'schedule'}`,
-      ),
+      label: bookingText(order),
     };
     const cancel = sheet('cancel', 'cancel');
     const close = sheet('close', 'confirm');

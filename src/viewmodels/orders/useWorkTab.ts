@@ -6,7 +6,7 @@ import { orderViews, type OrderView } from '@models/orders/listing';
 import { orderReaders } from '@models/orders/visible';
 import { requestQueries } from '@models/requests/queries';
 import { useNavigate } from '../core/useNavigate';
-import { useQuery } from '../core/useRecords';
+import { useQuery, useTable } from '../core/useRecords';
 import { useMember } from '../core/useWorkspace';
 import {
   requestViews,
@@ -36,7 +36,7 @@ function useRequestViews(): readonly RequestView[] {
 }
 
 /** Which list the Orders tab shows, and the choices between them. */
-export function useWorkTab(linked: string | undefined) {
+export function useWorkTab(linked: string | undefined, selectedId = '') {
   const navigate = useNavigate();
   const [picked, setPicked] = useState({ linked, show: linked });
   if (linked !== picked.linked)
@@ -47,9 +47,10 @@ export function useWorkTab(linked: string | undefined) {
   const [[firstOrders], [firstRequests]] = [forOrders, forRequests];
   const openCount = useOpenOrders().records.length;
   const undecidedCount = useUndecidedRequests().records.length;
+  const besideRequest = selectedId in useTable('requests') && !picked.show;
   const requestView =
     forRequests.find(view => view === picked.show) ??
-    (firstOrders ? undefined : firstRequests);
+    (firstOrders && !besideRequest ? undefined : firstRequests);
   const creates =
     navigate.mayOpen('NewOrder') && !requestView ? 'NewOrder' : 'NewRequest';
 

@@ -94,7 +94,9 @@ function FileViewer({
           {failure && <Note {...failure} />}
           <Row>
             <Column gap="hair" grow>
-              <Text kind="strong">{originText(attachment, format)}</Text>
+              <Text kind="strong" lines={2}>
+                {originText(attachment, format)}
+              </Text>
               <Row wrap>
                 <Text kind="caption">
                   {dotted(steps && steps.position, sizeText(attachment))}

@@ -1,7 +1,11 @@
+import { groupBy } from 'es-toolkit';
+import { Fragment } from 'react';
 import { NotificationRow } from '@components/notifications/NotificationRow';
 import { ShowMore } from '@components/ShowMore';
+import { capitalised } from '@i18n/format';
 import { t } from '@i18n/translate';
-import { Card, Empty, Loaded, Note, Screen } from '@ui';
+import { useFormat } from '@i18n/useFormat';
+import { Card, Empty, Loaded, Note, Screen, SectionTitle } from '@ui';
 import { useAlertPermission } from '@viewmodels/notifications/useAlerts';
 import { useNotifications } from '@viewmodels/notifications/useNotifications';
 
@@ -9,6 +13,8 @@ export function NotificationsScreen() {
   const notifications = useNotifications();
   const { records, unread, load, open, readAll } = notifications;
   const { permission, ask } = useAlertPermission();
+  const format = useFormat();
+  const days = Object.entries(groupBy(records, ({ at }) => format.date(at)));
   return (
     <Screen
       title={t('notifications.title')}
@@ -39,23 +45,27 @@ export function NotificationsScreen() {
         />
       )}
       <Loaded load={load}>
-        {records.length === 0 ? (
+        {days.length === 0 && (
           <Empty
             icon="notification"
             title={t('notifications.empty.title')}
             body={t('notifications.empty.body')}
           />
-        ) : (
-          <Card rows>
-            {records.map(notification => (
-              <NotificationRow
-                key={notification.id}
-                notification={notification}
-                onPress={() => open(notification)}
-              />
-            ))}
-          </Card>
         )}
+        {days.map(([day, news]) => (
+          <Fragment key={day}>
+            <SectionTitle title={capitalised(day)} />
+            <Card rows>
+              {news.map(notification => (
+                <NotificationRow
+                  key={notification.id}
+                  notification={notification}
+                  onPress={() => open(notification)}
+                />
+              ))}
+            </Card>
+          </Fragment>
+        ))}
         <ShowMore {...notifications} />
       </Loaded>
     </Screen>

@@ -2,7 +2,7 @@ import { InstantField, ReasonField } from '@components/fields';
 import { AssigneeField } from '@components/orders/AssigneeField';
 import { t, textsUnder } from '@i18n/translate';
 import type { ServiceOrder } from '@models/orders/records';
-import { Note } from '@ui';
+import { Field, Note } from '@ui';
 import type { FormWith } from '@viewmodels/core/useEntryForm';
 import { useBookingTerms } from '@viewmodels/orders/useBookingTerms';
 
@@ -31,10 +31,13 @@ export function BookingFields({ order, form }: Props) {
         {...form.field('scheduledStart')}
       />
       {needsReason && (
-        <ReasonField
-          reasons={textsUnder('orders.reasons.handOver')}
-          {...form.field('reason')}
-        />
+        <Field required label={t('orders.fields.reason')}>
+          <ReasonField
+            reasons={textsUnder('orders.reasons.handOver')}
+            placeholder={t('orders.pause.placeholder')}
+            {...form.field('reason')}
+          />
+        </Field>
       )}
       {pauses && (
         <Note tone="violet" icon="pause" text={t('orders.schedule.pauses')} />

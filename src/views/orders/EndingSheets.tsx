@@ -159,6 +159,7 @@ export function CancelSheet(task: TaskProps) {
     >
       <ReasonField
         reasons={textsUnder('orders.reasons.cancel')}
+        placeholder={t('orders.cancel.placeholder')}
         {...form.field('reason')}
       />
       <LooseEnds

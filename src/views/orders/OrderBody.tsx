@@ -1,4 +1,5 @@
 import { statusLooks } from '@components/orders/badges';
+import { DescriptionCard } from '@components/orders/DescriptionCard';
 import { EventTimeline } from '@components/orders/EventTimeline';
 import { dotted } from '@i18n/format';
 import { hoursText } from '@i18n/orderWords';
@@ -21,7 +22,7 @@ import { useLaborSoFar, useOrderHistory } from '@viewmodels/orders/useOrder';
 import { DowntimeTile } from '../assets/DowntimeTile';
 import { AttachmentsTile } from '../media/AttachmentsTile';
 import { PartsTile } from '../stock/PartsTile';
-import { Checklist } from './Checklist';
+import { stepCounts, WholeChecklist } from './Checklist';
 
 const EVENTS_AT_DESK = 8;
 
@@ -42,11 +43,7 @@ function Story({
           text={reason ?? notes}
         />
       )}
-      {description ? (
-        <Card>
-          <Text selectable>{description}</Text>
-        </Card>
-      ) : null}
+      <DescriptionCard text={description} />
     </>
   );
 }
@@ -84,18 +81,12 @@ export function OrderBody({
   mayReadRequest: boolean;
   onChecklist(): void;
 }) {
-  const {
-    id: orderId,
-    checklist,
-    requestId,
-    planId,
-    followUpOf,
-    scheduledStart,
-  } = order;
+  const { id: orderId, requestId, planId, followUpOf, scheduledStart } = order;
   const desk = useDesk();
   const format = useFormat();
   const { to, mayOpen } = useNavigate();
   const history = useOrderHistory(order);
+  const steps = stepCounts(order);
   const labor = useLaborSoFar(order.labor);
 
   return (
@@ -106,20 +97,17 @@ export function OrderBody({
           <Tile
             icon="checklist"
             label={t('orders.fields.steps')}
-            count={
-              checklist.length &&
-              `${checklist.filter(step => step.done).length}/${checklist.length}`
-            }
+            count={steps.total && `${steps.done}/${steps.total}`}
             onPress={onChecklist}
           />
           <AttachmentsTile order={order} />
           <PartsTile order={order} />
           <DowntimeTile order={order} />
         </TileGrid>
-        {desk && checklist.length > 0 && (
+        {desk && steps.total > 0 && (
           <Card>
             <Text kind="heading">{t('orders.fields.steps')}</Text>
-            <Checklist order={order} />
+            <WholeChecklist order={order} />
           </Card>
         )}
         <Card rows>

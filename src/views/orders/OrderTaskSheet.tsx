@@ -1,7 +1,8 @@
 import { InstantField, ReasonField } from '@components/fields';
+import { bookingText } from '@i18n/orderWords';
 import { t, textsUnder } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
-import { Note, Sheet, Text, TextField } from '@ui';
+import { Field, Note, Sheet, Text, TextField } from '@ui';
 import {
   useOrderActions,
   type OrderActions,
@@ -12,7 +13,7 @@ import {
   type TaskProps,
 } from '@viewmodels/orders/useOrderForms';
 import { BookingFields } from './BookingFields';
-import { Checklist } from './Checklist';
+import { WholeChecklist } from './Checklist';
 import { CancelSheet, CloseSheet } from './EndingSheets';
 
 function PauseSheet(task: TaskProps) {
@@ -52,10 +53,13 @@ function DeadlineSheet(task: TaskProps) {
         hint={t('orders.deadline.hint')}
         {...form.field('deadline')}
       />
-      <ReasonField
-        reasons={textsUnder('orders.reasons.deadline')}
-        {...form.field('reason')}
-      />
+      <Field required label={t('orders.fields.reason')}>
+        <ReasonField
+          reasons={textsUnder('orders.reasons.deadline')}
+          placeholder={t('orders.deadline.placeholder')}
+          {...form.field('reason')}
+        />
+      </Field>
     </Sheet>
   );
 }
@@ -64,7 +68,10 @@ function ScheduleSheet(task: TaskProps) {
   const form = useScheduleForm(task);
   return (
     <Sheet
-      title={t('orders.schedule.title', { number: task.order.number })}
+      title={t('orders.schedule.title', {
+        action: bookingText(task.order),
+        number: task.order.number,
+      })}
       subtitle={task.order.title}
       form={form}
       submit={{ label: t('common.save'), icon: 'confirm' }}
@@ -118,7 +125,7 @@ function ChecklistSheet({ order, onClose }: TaskProps) {
       {order.checklist.length === 0 ? (
         <Text kind="note">{t('orders.detail.noSteps')}</Text>
       ) : (
-        <Checklist order={order} />
+        <WholeChecklist order={order} />
       )}
       {order.open && !order.startedAt && order.checklist.length > 0 && (
         <Note tone="blue" text={t('orders.detail.startToTick')} />

@@ -9,7 +9,7 @@ export function OrdersScreen({
   show?: string;
   selectedId?: string;
 }) {
-  const tab = useWorkTab(show);
+  const tab = useWorkTab(show, selectedId);
   return tab.requestView ? (
     <RequestList tab={tab} view={tab.requestView} selectedId={selectedId} />
   ) : (

@@ -23,8 +23,8 @@ export function ApproveSheet(props: DecisionProps) {
       onClose={onClose}
     >
       {!request.locationId && <SiteFields form={form} />}
-      <PlanFields form={form} />
       <PriorityField {...priority} />
+      <PlanFields form={form} />
       {asksSite && request.locationId && <SiteFields form={form} />}
     </Sheet>
   );

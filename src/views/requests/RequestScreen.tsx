@@ -1,3 +1,4 @@
+import { DescriptionCard } from '@components/orders/DescriptionCard';
 import { LaborRows } from '@components/orders/LaborRows';
 import { SiteFacts } from '@components/orders/site';
 import { RequestBadges } from '@components/requests/RequestCard';
@@ -6,7 +7,8 @@ import { capitalised } from '@i18n/format';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import type { ServiceRequest } from '@models/requests/records';
-import { Card, Fact, FactGrid, ListRow, Note, Screen, Text } from '@ui';
+import { Card, Column, Fact, FactGrid, ListRow, Note, Screen, Text } from '@ui';
+import { Halves } from '@ui/Halves';
 import { useNavigate } from '@viewmodels/core/useNavigate';
 import { useRequest } from '@viewmodels/requests/useRequest';
 import { AttachmentsCard } from '../media/AttachmentsCard';
@@ -86,17 +88,17 @@ export function RequestScreen({ requestId }: { requestId: string }) {
           text={t('orders.detail.followUpOf', request.followUpOf)}
         />
       )}
-      {request.description ? (
-        <Card>
-          <Text selectable>{request.description}</Text>
-        </Card>
-      ) : null}
-      <HeldWork request={request} />
-      <Card>
-        <Text kind="heading">{t('requests.detail.progress')}</Text>
-        <RequestProgress request={request} />
-      </Card>
-      <AttachmentsCard ownerType="request" ownerId={requestId} />
+      <Halves>
+        <Column>
+          <DescriptionCard text={request.description} />
+          <HeldWork request={request} />
+          <Card>
+            <Text kind="heading">{t('requests.detail.progress')}</Text>
+            <RequestProgress request={request} />
+          </Card>
+        </Column>
+        <AttachmentsCard ownerType="request" ownerId={requestId} />
+      </Halves>
       {task === 'approve' && (
         <ApproveSheet request={request} onClose={closeTask} />
       )}
