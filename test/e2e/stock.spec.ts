@@ -48,9 +48,9 @@ test('check 8: issuing more than is on hand is refused, and issuing less records
   ]);
 
   await button(ravi, 'Parts: 1').click();
-  await expect(button(ravi, 'Seal kit: $20.00')).toBeVisible();
+  await expect(button(ravi, 'Seal kit 2 pcs $20.00')).toBeVisible();
   await choice(ravi, 'Quantity (pcs)').click();
-  await expect(button(ravi, 'Seal kit: 2 pcs')).toBeVisible();
+  await expect(button(ravi, 'Seal kit $20.00 2 pcs')).toBeVisible();
 });
 
 test('a storekeeper adds an item, receives and counts it as they type numbers, and reads its ledger', async ({

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { dotted } from '@i18n/format';
+import { capitalised, dotted } from '@i18n/format';
 import { orderNumber } from '@i18n/orderWords';
 import { outcomeText, quantityText, returnedText } from '@i18n/stockWords';
 import { t } from '@i18n/translate';
@@ -121,8 +121,8 @@ export function PartRequestCard({
         <QuantityBoxes {...shown} />
         <Text kind="caption" lines={2}>
           {dotted(
+            capitalised(format.ago(request.requestedAt)),
             request.requestedByName,
-            format.ago(request.requestedAt),
             request.note,
           )}
         </Text>

@@ -1,13 +1,15 @@
 import { uniq } from 'es-toolkit';
 import { useState } from 'react';
+import type { Format } from '@i18n/format';
 import { quantityText } from '@i18n/stockWords';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import { sumOf } from '@models/core/numbers';
 import type { PartLine } from '@models/orders/terms';
 import { UNIT } from '@models/stock/quantities';
-import { Chips, Column, ListRow, Text } from '@ui';
+import { Chips, Column } from '@ui';
 import { Bars } from '@ui/charts/Bars';
+import { Ranking } from '@ui/charts/Ranking';
 import { shortNumber } from '@ui/charts/shortNumber';
 
 /** A chart shows cost (null), or the quantity of one unit, so units are never added together. */
@@ -17,6 +19,11 @@ const amountOf = (line: PartLine, measure: Measure) => {
   if (measure === null) return line.cost;
   return line.unit === measure ? line.qty : 0;
 };
+
+const amountText = (amount: number, measure: Measure, format: Format) =>
+  measure === null
+    ? format.money(amount)
+    : quantityText(amount, measure, format);
 
 const measureName = (unit: Measure) =>
   unit === null ? t('stock.usage.cost') : t('stock.usage.quantity', { unit });
@@ -41,38 +48,30 @@ export function MeasureChips({
 export function UsageBars({
   groups,
   measure,
-  startAt,
 }: {
   groups: { label: string; title?: string; used: PartLine[] }[];
   measure: Measure;
-  startAt?: number;
 }) {
   const format = useFormat();
   const scale = measure === null ? 10 ** format.moneyDigits : UNIT;
   return (
     <Bars
       label={measureName(measure)}
-      startAt={startAt}
+
       bars={groups.map(({ used, ...words }) => ({
         ...words,
         values: [sumOf(used, line => amountOf(line, measure))],
       }))}
       short={value => shortNumber(value / scale)}
-      full={value =>
-        measure === null
-          ? format.money(value)
-          : quantityText(value, measure, format)
-      }
+      full={value => amountText(value, measure, format)}
     />
   );
 }
 
-const MOST_BARS = 5;
-
-/** An order's parts: a bar for each of the largest, then all of them in figures. */
+/** An order's parts, by cost or by the quantity of one unit. */
 export function PartLines({
   lines,
-  onItem,
+  onItem = false,
 }: {
   lines: PartLine[];
   onItem?: ((itemId: string) => void) | false;
@@ -91,30 +90,19 @@ export function PartLines({
         value={measure}
         onChange={setPicked}
       />
-      <UsageBars
-        measure={measure}
-        startAt={0}
-        groups={measured
-          .slice(0, MOST_BARS)
-          .map(line => ({ label: line.itemName, used: [line] }))}
+      <Ranking
+        full={amount => amountText(amount, measure, format)}
+        entries={measured.map(line => {
+          const other = measure === null ? line.unit : null;
+          return {
+            id: line.itemId,
+            title: line.itemName,
+            detail: amountText(amountOf(line, other), other, format),
+            amount: amountOf(line, measure),
+            onPress: onItem && (() => onItem(line.itemId)),
+          };
+        })}
       />
-      {measured.length > MOST_BARS && (
-        <Text kind="small" centred>
-          {t('stock.usage.largest', { total: MOST_BARS })}
-        </Text>
-      )}
-      <Column gap="none">
-        {lines.map(({ itemId, itemName, qty, unit, cost }) => (
-          <ListRow
-            key={itemId}
-            icon="stock"
-            title={itemName}
-            detail={quantityText(qty, unit, format)}
-            aside={<Text kind="strong">{format.money(cost)}</Text>}
-            onPress={onItem && (() => onItem(itemId))}
-          />
-        ))}
-      </Column>
     </Column>
   );
 }

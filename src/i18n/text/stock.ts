@@ -239,7 +239,6 @@ export const stockText = {
     total: 'Cost of parts used',
     recent: 'Used in 6 months',
     unused: 'No order has used this item in the last 6 months.',
-    largest: 'The {{total}} largest are drawn.',
     byItem: 'By item',
     byOrder: 'By order',
     items_one: '1 item',

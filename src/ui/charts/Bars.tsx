@@ -28,8 +28,6 @@ interface Props {
   short(value: number): string;
   /** A value in full: "$14,412.50". */
   full(value: number): string;
-  /** The bar that the readout starts on. The last one, unless given. */
-  startAt?: number;
 }
 
 const HEIGHT = 140;
@@ -41,16 +39,9 @@ const WIDEST_HIGHLIGHT = 84;
 const LETTER_WIDTH = 7;
 
 /** A bar chart, stacked if it has series. Touching or pointing at a bar reads out its exact values. */
-export function Bars({
-  label,
-  bars,
-  series = [],
-  short,
-  full,
-  startAt,
-}: Props) {
+export function Bars({ label, bars, series = [], short, full }: Props) {
   const [width, setWidth] = useState(0);
-  const [picked, setPicked] = useState(startAt ?? Infinity);
+  const [picked, setPicked] = useState(Infinity);
   const current = bars[Math.min(picked, bars.length - 1)];
   const colours = series.length > 1 ? seriesColours : [palette.solid];
 

@@ -89,13 +89,13 @@ export function CostCard({ reading, onPress }: Props) {
   return (
     <Card style={styles.fills}>
       <Touch aria-label={spoken(reading)} onPress={onPress} style={styles.head}>
-        <Row wrap align="flex-start" justify="space-between">
-          <Column gap="hair">
+        <Column gap="none">
+          <Row wrap justify="space-between" style={styles.headline}>
             <Text kind="heading">{reading.name}</Text>
-            <ChangeMark reading={reading} />
-          </Column>
-          <Text kind="display">{reading.value}</Text>
-        </Row>
+            <Text kind="display">{reading.value}</Text>
+          </Row>
+          <ChangeMark reading={reading} />
+        </Column>
         <Row wrap justify="space-between">
           {reading.parts.map(part => (
             <Column key={part.name} gap="none" style={styles.fills}>
@@ -115,6 +115,7 @@ const styles = StyleSheet.create({
   small: { flexGrow: 1, flexBasis: 136, padding: 0 },
   inside: { padding: 14, gap: space.hair },
   head: { gap: space.md },
+  headline: { rowGap: 0 },
   fills: { flexGrow: 1 },
   mark: { marginLeft: -space.xs, marginVertical: -3 },
 });

@@ -36,13 +36,13 @@ function ItemPage({ item }: { item: StockItem }) {
       <Halves>
         {(page.showsUsage || requests.length > 0) && (
           <>
-            {page.showsUsage && <UsageCard item={item} />}
             {requests.length > 0 && (
               <SectionTitle title={t('stock.item.requests')} />
             )}
             {requests.map(request => (
               <PartRequestCard key={request.id} {...parts.on(request)} />
             ))}
+            {page.showsUsage && <UsageCard item={item} />}
           </>
         )}
         <>

@@ -17,8 +17,8 @@ type Task = NonNullable<OpenPartTask>;
 const about = ({ request, onClose }: Task) => ({
   onClose,
   subtitle: dotted(
-    request.itemName,
     orderNumber({ number: request.orderNumber }),
+    request.itemName,
     request.requestedByName,
   ),
 });
