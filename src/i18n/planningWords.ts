@@ -9,15 +9,13 @@ export const plainDay = (day: string, momentPattern = 'D MMM YYYY') =>
 
 export const longDay = (day: string) => plainDay(day, 'dddd D MMMM');
 
-/** "4 – 10 January" or "28 Jun – 4 Jul", with the year unless it is this one. */
+/** "4 – 10 Jan" or "28 Jun – 4 Jul", with the year unless it is this one. */
 export function weekText(monday: string, today: string) {
   const first = moment.utc(monday);
   const last = first.clone().add(6, 'days');
   const year = last.isSame(moment.utc(today), 'year') ? '' : ' YYYY';
-  const [from, to] = first.isSame(last, 'month')
-    ? ['D', 'D MMMM']
-    : ['D MMM', 'D MMM'];
-  return `${first.format(from)} – ${last.format(to + year)}`;
+  const from = first.isSame(last, 'month') ? 'D' : 'D MMM';
+  return `${first.format(from)} – ${last.format(`D MMM${year}`)}`;
 }
 
 /** "1.5 h": shorter than a duration, and easier to add up by eye. */

@@ -36,7 +36,7 @@ shots([
         button(page, /Van pulls left/),
         size === 'desk' ? 'mouse' : 'touch',
       );
-      await hand.to(page.getByRole('group', { name: /^Ana Mendes, / }).last());
+      await hand.to(page.getByRole('group', { name: /^Ana Mendes/ }).last());
     },
   },
   {

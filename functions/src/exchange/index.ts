@@ -5,16 +5,20 @@ import { serve } from '../calls/serve';
 import { commit } from '../data/commit';
 import { newServerId } from '../data/database';
 
-export const exchange = serve({
-  'exchange.import': (batch, { actor, company, now }) =>
-    commit(
-      company.id,
-      importBatch(batch, {
-        actor,
-        company,
-        now,
-        idFor: memoize<(name: string) => string>(newServerId),
-        reason: exchangeText.import.reason,
-      }),
-    ),
-});
+export const exchange = serve(
+  {
+    'exchange.import': (batch, { actor, company, now }) =>
+      commit(
+        company.id,
+        importBatch(batch, {
+          actor,
+          company,
+          now,
+          idFor: memoize<(name: string) => string>(newServerId),
+          reason: exchangeText.import.reason,
+        }),
+      ),
+  },
+  // The usual 80 batches at once would not fit an instance's memory.
+  { concurrency: 8 },
+);

@@ -39,7 +39,7 @@ export function Tallies({ tallies }: { tallies: Offered<Tally> }) {
             <Text kind="display" color={text} centred>
               {format.number(count)}
             </Text>
-            <Text kind="caption" color={text} centred>
+            <Text kind="small" color={text} centred>
               {label}
             </Text>
           </Column>

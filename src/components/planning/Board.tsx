@@ -28,6 +28,7 @@ interface Props extends CardSetting, ComingSetting, DayStripProps {
   lanes: readonly Lane[];
   /** Each row is one day, rather than a week. */
   rowPerDay: boolean;
+  own: boolean;
   empty: ReactElement;
 }
 
@@ -35,6 +36,7 @@ interface Props extends CardSetting, ComingSetting, DayStripProps {
 export function Board({
   lanes,
   rowPerDay,
+  own,
   empty,
   days,
   shownDay,
@@ -64,8 +66,8 @@ export function Board({
 
   const cardSize = rowPerDay ? 'full' : cramped ? 'tiny' : 'brief';
   const setting = useMemo(
-    (): LaneSetting => ({ wide, cardSize, movable, markOf, onShowDay }),
-    [wide, cardSize, movable, markOf, onShowDay],
+    (): LaneSetting => ({ wide, cardSize, own, movable, markOf, onShowDay }),
+    [wide, cardSize, own, movable, markOf, onShowDay],
   );
   const share =
     lanes[0]?.kind === 'coming'

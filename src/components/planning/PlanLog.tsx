@@ -1,9 +1,13 @@
+import { useState } from 'react';
 import { dotted } from '@i18n/format';
 import { planLogWords } from '@i18n/planningWords';
+import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import type { PlanLogEntry } from '@models/planning/records';
-import { Card, Column, Text, TimelineItem } from '@ui';
+import { Button, Card, Column, Text, TimelineItem } from '@ui';
 import type { Look } from '../orders/badges';
+
+const FOLDED_ENTRIES = 3;
 
 const looks: Record<PlanLogEntry['kind'], Look> = {
   created: { icon: 'add', tone: 'blue' },
@@ -16,10 +20,12 @@ const looks: Record<PlanLogEntry['kind'], Look> = {
 /** What people have done to a plan, the latest first. */
 export function PlanLog({ log }: { log: readonly PlanLogEntry[] }) {
   const format = useFormat();
+  const [unfolded, setUnfolded] = useState(false);
+  const shown = log.slice(unfolded ? 0 : -FOLDED_ENTRIES).reverse();
   return (
     <Card>
       <Column gap="none">
-        {[...log].reverse().map((entry, index) => {
+        {shown.map((entry, index) => {
           const { title, detail } = planLogWords(entry);
           return (
             <TimelineItem
@@ -27,13 +33,20 @@ export function PlanLog({ log }: { log: readonly PlanLogEntry[] }) {
               {...looks[entry.kind]}
               title={title}
               byline={dotted(entry.userName, format.dateTime(entry.at))}
-              last={index === log.length - 1}
+              last={index === shown.length - 1}
             >
               {detail && <Text kind="note">{detail}</Text>}
             </TimelineItem>
           );
         })}
       </Column>
+      {shown.length < log.length && (
+        <Button
+          kind="plain"
+          label={t('planning.log.showAll', { count: log.length })}
+          onPress={() => setUnfolded(true)}
+        />
+      )}
     </Card>
   );
 }

@@ -32,6 +32,8 @@ export interface CardSetting {
 export interface LaneSetting extends CardSetting {
   wide: boolean;
   cardSize: CardSize;
+  /** The board shows one person's own work, so its cards have the whole width. */
+  own: boolean;
   /** A cell holds more than it can show. */
   onShowDay(day: string): void;
 }
@@ -59,6 +61,7 @@ export const laneLook = StyleSheet.create({
   past: { backgroundColor: palette.tag },
   phoneCard: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   deskCard: { width: 204 },
+  ownCard: { width: '100%' },
 });
 
 export const cellLooks = StyleSheet.create({
@@ -79,6 +82,9 @@ export const stackLooks = StyleSheet.create({
   },
 });
 
-/** In a day, cards stand side by side. */
-export const cardPlacing = ({ cardSize, wide }: LaneSetting) =>
-  cardSize === 'full' && (wide ? laneLook.deskCard : laneLook.phoneCard);
+/** In a team's day, cards stand side by side. */
+export function cardPlacing({ cardSize, wide, own }: LaneSetting) {
+  if (cardSize !== 'full') return null;
+  if (own) return laneLook.ownCard;
+  return wide ? laneLook.deskCard : laneLook.phoneCard;
+}

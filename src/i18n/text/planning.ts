@@ -27,8 +27,7 @@ export const planningText = {
     earlier: '{{count}} open orders are left in earlier weeks.',
     earlier_one: '1 open order is left in an earlier week.',
     showEarlier: 'Show',
-    noOrders:
-      'There is nothing to schedule. Approved requests and preventive orders arrive in the tray.',
+    noOrders: 'No orders yet. New ones wait under Unscheduled.',
     noOrders_own: 'Orders show here once a planner gives them to you.',
     empty: {
       title: 'Nobody to schedule yet',
@@ -122,6 +121,7 @@ export const planningText = {
     body: 'The next one is then due {{day}}. The skip is kept in the plan’s history.',
   },
   log: {
+    showAll: 'Show all {{count}}',
     created: 'Created',
     edited: 'Edited',
     turnedOn: 'Turned on',

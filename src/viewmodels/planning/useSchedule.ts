@@ -85,7 +85,13 @@ export function useSchedule(cramped: boolean) {
     rules,
     span,
     setSpan,
-    board: { ...rows, shownDay, onShowDay, assets: useAssetCards() },
+    board: {
+      ...rows,
+      own: !seesAll,
+      shownDay,
+      onShowDay,
+      assets: useAssetCards(),
+    },
     cards: { movable, markOf: useSyncMarks() },
     pager: { monday, onTurn: turn, onToday: () => setPicked(null) },
     search: (headcount >= SEARCH_FROM || typed !== '') && {

@@ -1,16 +1,7 @@
 import { Fragment } from 'react';
+import { Outcome } from '@components/assets/Outcome';
 import { t } from '@i18n/translate';
-import {
-  Badge,
-  Button,
-  Card,
-  Column,
-  Divider,
-  IconPlate,
-  Row,
-  Screen,
-  Text,
-} from '@ui';
+import { Badge, Button, Card, Column, Divider, Row, Screen, Text } from '@ui';
 import { useBatchResults } from '@viewmodels/assets/useBatchResults';
 import type { Batch } from '@viewmodels/assets/useTransfer';
 import { useNavigate } from '@viewmodels/core/useNavigate';
@@ -55,15 +46,7 @@ export function BatchResults({
       ]}
     >
       <Card>
-        <Row gap="md">
-          <IconPlate {...looks[state]} size={52} round />
-          <Column gap="none" grow aria-live="polite">
-            <Text role="heading" aria-level={2} kind="title">
-              {summary}
-            </Text>
-            <Text kind="note">{title}</Text>
-          </Column>
-        </Row>
+        <Outcome {...looks[state]} title={summary} detail={title} />
         {rows.map(row => (
           <Fragment key={row.id}>
             <Divider />

@@ -1,11 +1,10 @@
 import { Tallies } from '@components/exchange/Tallies';
+import { Outcome } from '@components/assets/Outcome';
 import { refusalText, t } from '@i18n/translate';
 import {
   Card,
   Column,
-  IconPlate,
   Note,
-  Row,
   Screen,
   Text,
   type Action,
@@ -97,17 +96,11 @@ export function ImportRunStep({
       actions={actions[state]}
     >
       <Card>
-        <Row gap="md">
-          <IconPlate {...looks[state]} size={52} round />
-          <Column gap="none" grow aria-live="polite">
-            <Text role="heading" aria-level={2} kind="title">
-              {t(`exchange.import.run.${state}`)}
-            </Text>
-            <Text kind="note">
-              {t(`exchange.import.run.${state}Body`, { context })}
-            </Text>
-          </Column>
-        </Row>
+        <Outcome
+          {...looks[state]}
+          title={t(`exchange.import.run.${state}`)}
+          detail={t(`exchange.import.run.${state}Body`, { context })}
+        />
         {state !== 'done' && (
           <Column gap="xs">
             <ProgressBar

@@ -17,6 +17,7 @@ import {
   SectionTitle,
   Text,
 } from '@ui';
+import { Halves } from '@ui/Halves';
 import { useNavigate } from '@viewmodels/core/useNavigate';
 import { usePlan } from '@viewmodels/planning/usePlan';
 import { HeldNote } from '../sync/HeldNote';
@@ -99,29 +100,35 @@ export function PlanScreen({ planId }: { planId: string }) {
         text={standing}
         action={skip && { label: t('planning.actions.skip'), onPress: skip }}
       />
-      <SectionTitle title={t('orders.fields.steps')} />
-      {plan && <Steps plan={plan} />}
-      {orders && (
-        <>
-          <SectionTitle title={t('planning.detail.orders')} />
-          <Loaded load={orders.load}>
-            {orders.records.map(order => (
-              <OrderCard
-                key={order.id}
-                order={order}
-                sited={false}
-                onPress={() => to('Order', { orderId: order.id })}
-              />
-            ))}
-            {orders.records.length === 0 && (
-              <Text kind="note">{t('planning.detail.noOrders')}</Text>
-            )}
-            <ShowMore {...orders} />
-          </Loaded>
-        </>
-      )}
-      <SectionTitle title={t('planning.detail.history')} />
-      {plan && <PlanLog log={plan.log} />}
+      <Halves>
+        {plan && (
+          <>
+            <SectionTitle title={t('orders.fields.steps')} />
+            <Steps plan={plan} />
+            <SectionTitle title={t('planning.detail.history')} />
+            <PlanLog log={plan.log} />
+          </>
+        )}
+        {orders && (
+          <>
+            <SectionTitle title={t('planning.detail.orders')} />
+            <Loaded load={orders.load}>
+              {orders.records.map(order => (
+                <OrderCard
+                  key={order.id}
+                  order={order}
+                  sited={false}
+                  onPress={() => to('Order', { orderId: order.id })}
+                />
+              ))}
+              {orders.records.length === 0 && (
+                <Text kind="note">{t('planning.detail.noOrders')}</Text>
+              )}
+              <ShowMore {...orders} />
+            </Loaded>
+          </>
+        )}
+      </Halves>
     </Screen>
   );
 }
