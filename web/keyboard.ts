@@ -22,7 +22,7 @@ const all = (within: ParentNode | null, selector: string) => [
 ];
 
 function nextChoice(from: HTMLElement, step: number) {
-  const choices = all(from.closest('[role=radiogroup]'), '[role=radio]');
+  const choices = all(from.parentElement, '[role=radio]');
   return choices.at((choices.indexOf(from) + step) % choices.length);
 }
 

@@ -55,6 +55,10 @@ input {
   text-overflow: ellipsis;
 }
 
+textarea {
+  field-sizing: content;
+}
+
 .skip {
   position: fixed;
   z-index: 1;

@@ -42,6 +42,7 @@ export default defineConfig({
         globPatterns: ['**/*.{js,css,html,ttf,woff2,svg,png,wasm}'],
         maximumFileSizeToCacheInBytes: 8e6,
         clientsClaim: true,
+        sourcemap: false,
       },
       manifest: {
         name: 'Wrenchwell',

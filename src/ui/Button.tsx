@@ -195,7 +195,12 @@ const styles = StyleSheet.create({
   fill: { position: 'absolute', inset: 0, borderRadius: corner.lg },
   label: { flexShrink: 1 },
   disabled: { opacity: 0.45 },
-  sharing: { flexGrow: 1, minWidth: 116, maxWidth: '100%' },
+  sharing: {
+    flexGrow: 1,
+    minWidth: 112,
+    maxWidth: '100%',
+    paddingHorizontal: space.sm,
+  },
   tight: { minWidth: 140 },
   square: {
     width: size.target,

@@ -5,7 +5,15 @@ import { Button, type Action } from './Button';
 import type { Glyph } from './glyphs';
 import { Column, Divider, Row } from './layout';
 import { Text } from './Text';
-import { corner, elevation, palette, space, tones, type Tone } from './tokens';
+import {
+  corner,
+  elevation,
+  palette,
+  size,
+  space,
+  tones,
+  type Tone,
+} from './tokens';
 import { Touch } from './Touch';
 
 interface Props {
@@ -78,7 +86,7 @@ export function SectionTitle({
   action?: Action | false;
 }) {
   return (
-    <Row justify="space-between">
+    <Row justify="space-between" style={styles.titleRow}>
       <Text role="heading" aria-level={2} kind="title" style={styles.title}>
         {title}
       </Text>
@@ -98,6 +106,7 @@ const styles = StyleSheet.create({
   rows: { paddingVertical: space.xs, gap: 0 },
   selected: { boxShadow: `0 0 0 2px ${palette.solid}` },
   form: { padding: space.xl, gap: space.lg, borderRadius: corner.xxl },
+  titleRow: { minHeight: size.target - 2 * space.sm },
   title: { flexShrink: 1 },
   titleAction: { marginVertical: -space.sm, marginRight: -space.sm },
 });

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { IconButton } from './Button';
 import { TextField } from './fields/TextField';
 import { useGutter } from './frame';
+import { usePlainHeader } from './Header';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { corner, palette, size, space } from './tokens';
@@ -38,7 +39,7 @@ export function ChatScroll({
       aria-label={label}
       aria-live="polite"
       tabIndex={0}
-      style={styles.scroller}
+      style={[styles.scroller, usePlainHeader() && styles.ruled]}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.thread,
@@ -132,6 +133,11 @@ export function Composer({
 
 const styles = StyleSheet.create({
   scroller: { outlineOffset: -2 },
+  ruled: {
+    marginTop: space.md,
+    borderTopWidth: 1,
+    borderTopColor: palette.border,
+  },
   thread: { flexGrow: 1, gap: space.md, paddingVertical: space.lg },
   bubble: {
     maxWidth: '86%',

@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 import type { Glyph } from './glyphs';
 import { Icon } from './Icon';
-import { Row, useDesk } from './layout';
+import { Row, useWide } from './layout';
 import { Text } from './Text';
 import { corner, palette, size, space } from './tokens';
 import { Touch } from './Touch';
@@ -37,15 +37,20 @@ export function Chip({
   onPress,
   onLayout,
 }: ChipProps) {
-  const color = selected ? palette.onSolid : palette.soft;
+  const acts = selected === undefined;
+  const color = acts
+    ? palette.accent
+    : selected
+      ? palette.onSolid
+      : palette.soft;
   return (
     <Touch
-      role={selected === undefined ? 'button' : role}
+      role={acts ? 'button' : role}
       aria-checked={selected}
       hitSlop={2}
       onPress={onPress}
       onLayout={onLayout}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.chip, acts && styles.acting, selected && styles.selected]}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
       <Text kind="strong" color={color} lines={1} style={styles.word}>
@@ -62,7 +67,7 @@ export interface ChoosingProps<Value> {
   onChange(value: Value): void;
 }
 
-/** One of a few choices. With `scroll` they keep to one line on a phone. */
+/** One of a few choices. With `scroll` they keep to one line on a phone or a tablet. */
 export function Chips<Value>({
   label,
   choices,
@@ -70,7 +75,7 @@ export function Chips<Value>({
   onChange,
   scroll,
 }: ChoosingProps<Value> & { scroll?: boolean }) {
-  const scrolls = !useDesk() && scroll;
+  const scrolls = !useWide() && scroll;
   const scroller = useRef<ScrollView>(null);
   const room = useWindowDimensions().width - size.target;
   const bringIntoView = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
@@ -93,6 +98,7 @@ export function Chips<Value>({
   if (!scrolls) return row;
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -148,6 +154,7 @@ const styles = StyleSheet.create({
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
+  acting: { backgroundColor: palette.tint, borderColor: palette.tintBorder },
   selected: { backgroundColor: palette.solid, borderColor: palette.solid },
   word: { fontWeight: '500', flexShrink: 1 },
   bleed: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },

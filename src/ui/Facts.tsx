@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { chunk } from 'es-toolkit';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Glyph } from './glyphs';
 import { Icon } from './Icon';
@@ -7,12 +8,26 @@ import { Text } from './Text';
 import { corner, palette, size, space } from './tokens';
 import { Touch } from './Touch';
 
-/** Lays facts out two to a line, or four where there is room. */
-export const FactGrid = ({ children }: { children: ReactNode }) => (
-  <Row wrap align="stretch">
-    {children}
-  </Row>
-);
+/** As many facts to a line as fit. Four wrap in pairs, so that none is left alone. */
+export function FactGrid({ children }: { children: ReactNode }) {
+  const facts = Children.toArray(children);
+  return (
+    <Row wrap align="stretch">
+      {facts.length === 4
+        ? chunk(facts, 2).map((pair, index) => (
+            <Row
+              key={index}
+              wrap
+              align="stretch"
+              style={[styles.pair, styles.double]}
+            >
+              {pair}
+            </Row>
+          ))
+        : facts}
+    </Row>
+  );
+}
 
 interface FactProps {
   icon: Glyph;
@@ -97,6 +112,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.well,
   },
   fact: { minHeight: size.target, flexDirection: 'row', gap: space.sm },
+  pair: { flexGrow: 1, flexShrink: 1, alignContent: 'stretch' },
   double: { flexBasis: 248 },
   narrow: { flexBasis: 90 },
   outlined: { borderWidth: 1, borderColor: palette.border },

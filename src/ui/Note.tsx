@@ -27,20 +27,23 @@ export function Note({
   return (
     <Row
       role={tone === 'red' ? 'alert' : undefined}
-      gap="md"
+      wrap
+      justify="flex-end"
       style={[styles.note, { backgroundColor: fill }]}
     >
-      <Icon name={icon} color={color} />
-      <Column gap="none" grow>
-        {title ? (
-          <Text kind="strong" color={color}>
-            {title}
+      <Row gap="md" align="flex-start" style={styles.message}>
+        <Icon name={icon} color={color} />
+        <Column gap="none" grow>
+          {title ? (
+            <Text kind="strong" color={color}>
+              {title}
+            </Text>
+          ) : null}
+          <Text kind="note" color={color}>
+            {text}
           </Text>
-        ) : null}
-        <Text kind="note" color={color}>
-          {text}
-        </Text>
-      </Column>
+        </Column>
+      </Row>
       {action && <Button kind="plain" {...action} style={styles.action} />}
     </Row>
   );
@@ -48,5 +51,6 @@ export function Note({
 
 const styles = StyleSheet.create({
   note: { padding: space.md, borderRadius: corner.md },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
   action: { marginVertical: -space.md },
 });

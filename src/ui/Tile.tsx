@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { inRange } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Blend } from './Blend';
 import type { Action } from './Button';
@@ -24,6 +25,9 @@ interface Props {
   add?: Pick<Action, 'label' | 'onPress'> | false;
 }
 
+/** A narrower tile sets its label smaller. One on a hidden screen has no width, and does not. */
+const ROOM_FOR_A_HEADING = 154;
+
 /** One part of a record, with how much is in it and a shortcut to add more. */
 export function Tile({
   icon,
@@ -33,12 +37,19 @@ export function Tile({
   onPress,
   add,
 }: Props) {
+  const [narrow, setNarrow] = useState(false);
   return (
-    <Blend name={blend} style={styles.tile}>
+    <Blend
+      name={blend}
+      onLayout={({ nativeEvent }) =>
+        setNarrow(inRange(nativeEvent.layout.width, 1, ROOM_FOR_A_HEADING))
+      }
+      style={styles.tile}
+    >
       <Touch
         aria-label={`${label}: ${count}`}
         onPress={onPress}
-        style={styles.face}
+        style={[styles.face, narrow && styles.narrowFace]}
       >
         <Row justify="space-between" align="flex-start">
           <View style={styles.plate}>
@@ -51,7 +62,7 @@ export function Tile({
           </View>
         </Row>
         <Text
-          kind="heading"
+          kind={narrow ? 'strong' : 'heading'}
           color={palette.onSolid}
           lines={1}
           style={add ? styles.besideAdd : undefined}
@@ -60,7 +71,11 @@ export function Tile({
         </Text>
       </Touch>
       {add && (
-        <Touch aria-label={add.label} onPress={add.onPress} style={styles.add}>
+        <Touch
+          aria-label={add.label}
+          onPress={add.onPress}
+          style={[styles.add, narrow && styles.narrowAdd]}
+        >
           <View style={styles.disc}>
             <Icon name="add" color={palette.onSolid} />
           </View>
@@ -93,6 +108,8 @@ const styles = StyleSheet.create({
     borderRadius: corner.round,
     backgroundColor: palette.shade,
   },
+  narrowFace: { paddingHorizontal: 10 },
+  narrowAdd: { right: -2 },
   besideAdd: { marginRight: 30 },
   add: {
     position: 'absolute',

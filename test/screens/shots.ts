@@ -50,7 +50,9 @@ export function shots(list) {
           );
           await expect(page.getByRole('main')).toBeVisible();
           await expect(
-            page.getByRole('progressbar', { name: 'Loading' }),
+            page
+              .getByRole('progressbar', { name: 'Loading' })
+              .or(page.getByRole('heading', { name: 'Still opening' })),
           ).toHaveCount(0);
           await act?.(page, size);
           await page.evaluate('document.fonts.ready');

@@ -61,7 +61,7 @@ export function ReplyBubble({ message, onOpen }: Props) {
               >
                 <Icon name={sourceIcons[source.kind]} size={18} />
                 <Column gap="none" style={styles.label}>
-                  <Text kind="strong" color={palette.accent} lines={1}>
+                  <Text kind="strong" color={palette.accent} lines={2}>
                     {source.label}
                   </Text>
                   {source.detail ? (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { t } from '@i18n/translate';
-import { Chips, Column, TextField } from '@ui';
+import { ChipsField, Column, TextField } from '@ui';
 
 interface Props {
   /** The usual reasons. None is preselected. */
@@ -23,7 +23,8 @@ export function ReasonField({ reasons, placeholder, error, onChange }: Props) {
 
   return (
     <Column>
-      <Chips
+      <ChipsField
+        required
         label={t('orders.fields.reason')}
         choices={[
           ...reasons.map(reason => ({ value: reason, label: reason })),

@@ -17,6 +17,7 @@ export const homeText = {
     fixed: 'Fixed lately',
   },
   shortcuts: { scan: 'Scan', report: 'New request', assistant: 'Assistant' },
+  waiting: 'Waiting for you',
   upNext: 'Up next · #{{number}}',
   later: 'Then · #{{number}}',
   toApprove: 'To approve',

@@ -1,11 +1,17 @@
-import { useContext, useState } from 'react';
-import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { useContext, useEffect, useRef, useState } from 'react';
+import {
+  StyleSheet,
+  View,
+  type TextInput,
+  type TextInputProps,
+} from 'react-native';
 import { t } from '@i18n/translate';
 import { IconButton } from '../Button';
 import { SubmitAction } from '../foot';
 import type { Glyph } from '../glyphs';
 import { Icon } from '../Icon';
 import { useDesk } from '../layout';
+import { DialogShown } from '../overlays/Scrim';
 import { Text } from '../Text';
 import { elevation, palette, size, space } from '../tokens';
 import { controlLook, Field, type FieldProps } from './Field';
@@ -62,6 +68,12 @@ export function TextField(props: TextFieldProps) {
   const Input = useContext(InputKind);
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
+
+  const control = useRef<TextInput>(null);
+  const claimsFocus = useContext(DialogShown) && input.autoFocus;
+  useEffect(() => {
+    if (claimsFocus) control.current?.focus();
+  }, [claimsFocus]);
   return (
     <Field {...{ label, required, hint, error, unlabelled }}>
       <View
@@ -77,6 +89,7 @@ export function TextField(props: TextFieldProps) {
           </View>
         )}
         <Input
+          ref={control}
           aria-label={label}
           value={value ?? ''}
           onChangeText={onChange}
@@ -158,7 +171,12 @@ const styles = StyleSheet.create({
     height: size.target,
     justifyContent: 'center',
   },
-  tall: { minHeight: 92, paddingVertical: 14, textAlignVertical: 'top' },
+  tall: {
+    minHeight: 92,
+    maxHeight: 220,
+    paddingVertical: 14,
+    textAlignVertical: 'top',
+  },
   unit: { paddingRight: space.lg },
   search: {
     flex: 1,

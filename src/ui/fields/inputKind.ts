@@ -1,6 +1,8 @@
-import { createContext, type ComponentType } from 'react';
+import { createContext, type ComponentType, type RefAttributes } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 /** A phone's sheet needs its own kind of input in order to rise above the keyboard. */
 export const InputKind =
-  createContext<ComponentType<TextInputProps>>(TextInput);
+  createContext<ComponentType<TextInputProps & RefAttributes<TextInput>>>(
+    TextInput,
+  );

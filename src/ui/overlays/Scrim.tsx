@@ -1,8 +1,11 @@
-import { useContext, type ReactNode } from 'react';
+import { createContext, useContext, useState, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useFocusReturn } from '../focus/focus';
 import { BannerHeight } from '../frame';
 import { palette, space } from '../tokens';
+
+/** Until a dialog is shown, the one that it was opened from may still take the focus back. */
+export const DialogShown = createContext(false);
 
 interface Props {
   label: string;
@@ -13,16 +16,18 @@ interface Props {
 
 export function Scrim({ label, anchor, onRequestClose, children }: Props) {
   const marginTop = useContext(BannerHeight);
+  const [shown, setShown] = useState(false);
   useFocusReturn();
   return (
     <Modal
       transparent
       statusBarTranslucent
       aria-label={label}
+      onShow={() => setShown(true)}
       onRequestClose={onRequestClose}
     >
       <View style={[styles.scrim, styles[anchor], { marginTop }]}>
-        {children}
+        <DialogShown value={shown}>{children}</DialogShown>
         {/* Not a Pressable, which the focus trap would stop at. */}
         <View
           onStartShouldSetResponder={() => true}

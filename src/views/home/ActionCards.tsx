@@ -18,7 +18,6 @@ import {
   offered,
   Row,
   space,
-  Spacer,
   Text,
   Touch,
   type Action,
@@ -46,14 +45,15 @@ export function NextOrderCard({
         onPress={() => navigate.to('Order', { orderId: order.id })}
         style={styles.order}
       >
-        <Row wrap>
+        <Row wrap justify="space-between">
           <Text kind="overline">
             {t(first ? 'home.upNext' : 'home.later', { number: order.number })}
           </Text>
-          <Spacer />
-          <SyncBadge mark={mark} />
-          <PriorityBadge priority={order.priority} urgentOnly />
-          <StatusBadge status={order.status} />
+          <Row wrap style={styles.badges}>
+            <SyncBadge mark={mark} />
+            <PriorityBadge priority={order.priority} urgentOnly />
+            <StatusBadge status={order.status} />
+          </Row>
         </Row>
         <Text kind="heading" lines={2}>
           {order.title}
@@ -61,8 +61,8 @@ export function NextOrderCard({
         <Text kind="caption" lines={2}>
           {dotted(
             order.assetTag,
-            order.locationName,
             dueText(order, format),
+            order.locationName,
             order.reason,
           )}
         </Text>
@@ -98,11 +98,11 @@ export function ApprovalCard({
         <Text kind="heading" lines={2}>
           {request.title}
         </Text>
-        <Text kind="caption">
+        <Text kind="caption" lines={2}>
           {dotted(
-            request.assetTag ?? request.locationName,
             t(`orders.priority.${request.priority}`),
             format.ago(request.createdAt),
+            request.assetTag ?? request.locationName,
           )}
         </Text>
       </Touch>
@@ -121,6 +121,7 @@ export function ApprovalCard({
 
 const styles = StyleSheet.create({
   order: { gap: space.sm },
+  badges: { flexShrink: 1 },
   approval: { flexDirection: 'row', alignItems: 'center' },
   request: { flex: 1, gap: space.hair },
 });

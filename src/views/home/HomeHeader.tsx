@@ -1,5 +1,4 @@
-import { StyleSheet } from 'react-native';
-import { t } from '@i18n/translate';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   BrandMark,
   Card,
@@ -8,13 +7,14 @@ import {
   offered,
   palette,
   Row,
+  size,
   space,
   Text,
   Touch,
   useDesk,
+  type Offered,
   type Tool,
 } from '@ui';
-import { useNavigate } from '@viewmodels/core/useNavigate';
 import type { Counter } from '@viewmodels/home/counter';
 
 export function Greeting({
@@ -25,9 +25,10 @@ export function Greeting({
   greeting: string;
 }) {
   const desk = useDesk();
+  const roomy = useWindowDimensions().width > size.smallPhone;
   return (
     <Row gap="md">
-      {!desk && <BrandMark size={48} />}
+      {!desk && roomy && <BrandMark size={48} />}
       <Column gap="none" grow>
         <Text kind="caption" color={desk ? undefined : palette.onNavy}>
           {date}
@@ -78,25 +79,8 @@ export function Counters({
   );
 }
 
-export function Shortcuts() {
-  const { to, mayOpen } = useNavigate();
-  const shortcuts = offered<Tool>([
-    mayOpen('Scan') && {
-      icon: 'scan',
-      label: t('home.shortcuts.scan'),
-      onPress: () => to('Scan'),
-    },
-    mayOpen('NewRequest') && {
-      icon: 'add',
-      label: t('home.shortcuts.report'),
-      onPress: () => to('NewRequest'),
-    },
-    mayOpen('Assistant') && {
-      icon: 'assistant',
-      label: t('home.shortcuts.assistant'),
-      onPress: () => to('Assistant'),
-    },
-  ]);
+export function Shortcuts(props: { shortcuts: Offered<Tool> }) {
+  const shortcuts = offered(props.shortcuts);
   if (shortcuts.length === 0) return null;
   return (
     <Row align="stretch">

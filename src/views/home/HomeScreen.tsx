@@ -3,10 +3,21 @@ import { NotificationRow } from '@components/notifications/NotificationRow';
 import { OrderCard } from '@components/orders/OrderCard';
 import { RequestCard } from '@components/requests/RequestCard';
 import { t } from '@i18n/translate';
-import { Card, Column, ListRow, Loaded, Row, Screen, SectionTitle } from '@ui';
+import {
+  Card,
+  Column,
+  Empty,
+  Loaded,
+  Row,
+  Screen,
+  SectionTitle,
+  useDesk,
+  type Tool,
+} from '@ui';
 import { useNavigate } from '@viewmodels/core/useNavigate';
 import { useSyncMarks } from '@viewmodels/core/useRecords';
 import { useHome } from '@viewmodels/home/useHome';
+import { useShortcuts } from '@viewmodels/home/useShortcuts';
 import { useNotifications } from '@viewmodels/notifications/useNotifications';
 import { useOrderActions } from '@viewmodels/orders/useOrderActions';
 import { SetupGuide } from '../admin/SetupGuide';
@@ -20,12 +31,20 @@ const LATEST = 6;
 
 export function HomeScreen() {
   const { to } = useNavigate();
+  const desk = useDesk();
   const home = useHome();
+  const shortcuts = useShortcuts();
   const marks = useSyncMarks();
   const actions = useOrderActions();
   const notifications = useNotifications();
   const unread = notifications.unread.length;
-  const bell = t('notifications.title');
+  const label = t('notifications.title');
+  const bell: Tool = {
+    icon: 'notification',
+    marked: unread > 0,
+    label: unread > 0 ? t('common.newCount', { label, count: unread }) : label,
+    onPress: () => to('Notifications'),
+  };
   const seeAll = (show: string) => ({
     label: t('common.seeAll'),
     onPress: () => to('Orders', { show }),
@@ -36,24 +55,26 @@ export function HomeScreen() {
       title={t('home.title')}
       heading={<Greeting {...home} />}
       header={<Counters {...home} />}
-      tools={[
-        {
-          icon: 'notification',
-          kind: 'soft',
-          marked: unread > 0,
-          label:
-            unread > 0
-              ? t('common.newCount', { label: bell, count: unread })
-              : bell,
-          onPress: () => to('Notifications'),
-        },
-      ]}
+      tools={
+        desk ? [shortcuts.scan, shortcuts.assistant, shortcuts.report] : [bell]
+      }
     >
       <Row wrap gap="xl" align="flex-start">
         <Column style={styles.work}>
           <SetupGuide />
-          <Shortcuts />
+          {!desk && (
+            <Shortcuts
+              shortcuts={[
+                shortcuts.scan,
+                shortcuts.report,
+                shortcuts.assistant,
+              ]}
+            />
+          )}
           <StoreHome />
+          {desk && home.next.length + home.toApprove.length > 0 && (
+            <SectionTitle title={t('home.waiting')} />
+          )}
           {home.next.map((order, index) => (
             <NextOrderCard
               key={order.id}
@@ -101,12 +122,12 @@ export function HomeScreen() {
             (home.load ? (
               <Loaded load={home.load} />
             ) : (
-              <Card rows>
-                <ListRow
+              <Card>
+                <Empty
                   icon="success"
                   tone="green"
                   title={t('home.clear.title')}
-                  detail={t('home.clear.body')}
+                  body={t('home.clear.body')}
                 />
               </Card>
             ))}
@@ -115,10 +136,7 @@ export function HomeScreen() {
           <Column style={styles.latest}>
             <SectionTitle
               title={t('home.latest')}
-              action={{
-                label: t('common.seeAll'),
-                onPress: () => to('Notifications'),
-              }}
+              action={{ label: t('common.seeAll'), onPress: bell.onPress }}
             />
             <Card rows>
               {notifications.records.slice(0, LATEST).map(notification => (
@@ -145,5 +163,5 @@ export function HomeScreen() {
 
 const styles = StyleSheet.create({
   work: { flexGrow: 3, flexShrink: 1, flexBasis: 420 },
-  latest: { flexGrow: 2, flexShrink: 1, flexBasis: 300 },
+  latest: { flexGrow: 2, flexShrink: 1, flexBasis: 340 },
 });

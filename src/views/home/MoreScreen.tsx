@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import { dotted } from '@i18n/format';
 import { t } from '@i18n/translate';
 import { Avatar, Badge, Card, ListRow, Screen } from '@ui';
@@ -8,6 +9,9 @@ import {
   useNewCount,
   type MenuEntry,
 } from '@viewmodels/shell/useMenu';
+
+/** The entries from this rank on are messages and housekeeping, not work on the plant. */
+const HOUSEKEEPING = 100;
 
 function MenuRow({ entry }: { entry: MenuEntry }) {
   const count = useNewCount(entry);
@@ -24,7 +28,10 @@ function MenuRow({ entry }: { entry: MenuEntry }) {
 export function MoreScreen() {
   const { user, profile, company } = useMember();
   const navigate = useNavigate();
-  const entries = useMenu().filter(entry => !entry.tab);
+  const groups = partition(
+    useMenu().filter(entry => !entry.tab),
+    entry => entry.rank < HOUSEKEEPING,
+  ).filter(entries => entries.length > 0);
   return (
     <Screen title={t('common.more')} width="form">
       <Card rows>
@@ -35,11 +42,13 @@ export function MoreScreen() {
           onPress={() => navigate.to('Account')}
         />
       </Card>
-      <Card rows>
-        {entries.map(entry => (
-          <MenuRow key={entry.label} entry={entry} />
-        ))}
-      </Card>
+      {groups.map((entries, index) => (
+        <Card key={index} rows>
+          {entries.map(entry => (
+            <MenuRow key={entry.label} entry={entry} />
+          ))}
+        </Card>
+      ))}
     </Screen>
   );
 }

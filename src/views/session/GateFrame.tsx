@@ -1,5 +1,9 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@i18n/translate';
 import {
@@ -17,6 +21,9 @@ import {
 import { SubmitAction, submitAction, type Foot } from '@ui/foot';
 import { FormScroll } from '@ui/FormScroll';
 
+const SHORT_SCREEN = 720;
+const OVERLAP = 44;
+
 export interface GateFrameProps extends Pick<Foot, 'form' | 'submit'> {
   title: string;
   children: ReactNode;
@@ -28,6 +35,7 @@ export interface GateFrameProps extends Pick<Foot, 'form' | 'submit'> {
 export function GateFrame({ title, children, foot, ...props }: GateFrameProps) {
   const { bottom } = useSafeAreaInsets();
   const top = useTopClearance();
+  const air = useWindowDimensions().height < SHORT_SCREEN ? space.xxl : 64;
   const submit = submitAction(props);
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
@@ -35,7 +43,13 @@ export function GateFrame({ title, children, foot, ...props }: GateFrameProps) {
         statusBar="blue"
         contentContainerStyle={{ paddingBottom: bottom + space.xxl }}
       >
-        <Blend name="blue" style={[styles.brand, { paddingTop: top + 72 }]}>
+        <Blend
+          name="blue"
+          style={[
+            styles.brand,
+            { paddingTop: top + air, paddingBottom: OVERLAP + 0.6 * air },
+          ]}
+        >
           <BrandMark size={72} />
           <Text kind="figure" color={palette.onSolid}>
             {t('common.appName')}
@@ -61,7 +75,7 @@ const styles = StyleSheet.create({
   brand: {
     alignItems: 'center',
     gap: space.sm,
-    paddingBottom: 84,
+
     borderBottomLeftRadius: 32,
     borderBottomRightRadius: 32,
   },
@@ -69,7 +83,7 @@ const styles = StyleSheet.create({
     width: '90%',
     maxWidth: 440,
     alignSelf: 'center',
-    marginTop: -44,
+    marginTop: -OVERLAP,
     padding: space.xxl,
     gap: space.lg,
     borderRadius: corner.header,
