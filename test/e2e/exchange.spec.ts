@@ -85,6 +85,25 @@ test('a storekeeper fixes a column, answers two questions, and the export import
   await expect(page.getByRole('checkbox')).toHaveCount(0);
 });
 
+test('a planner, who cannot add places, picks where rows with none go', async ({
+  plant,
+  open,
+}) => {
+  const page = await open(plant.planner, { size: 'desk', path: '/assets' });
+  await expect(button(page, /^P-7/)).toBeVisible();
+  await button(page, 'Import a spreadsheet').click();
+  await giveCsv(button(page, 'Choose a file'), 'new.csv', 'Tag,Name\nL-1,Lamp');
+  await pick(page, 'Default department', 'ICU');
+  await pick(page, 'Default location', 'Bay 3');
+  await button(page, 'Import 1 asset').click();
+  await expect(tally(page, 'Added: 1')).toBeVisible();
+
+  const { departmentId, locationId } = plant;
+  expect(await plant.all('assets')).toContainEqual(
+    expect.objectContaining({ tag: 'L-1', departmentId, locationId }),
+  );
+});
+
 test('orders are exported, and an order’s report is saved with no connection', async ({
   plant,
   open,

@@ -3,6 +3,7 @@ import { capitalised, dotted } from '@i18n/format';
 import { recordedText } from '@i18n/transferWords';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
+import { isMove } from '@models/assets/moving';
 import {
   Column,
   corner,
@@ -57,6 +58,7 @@ function TwoLines(props: {
 export function LogRow(props: EntryProps & { last: boolean; onPress(): void }) {
   const { entry, undone, last, onPress } = props;
   const format = useFormat();
+  const travelled = isMove(entry) || entry.kind === 'voided';
   const faded = undone ? palette.soft : undefined;
   return (
     <Touch onPress={onPress} style={[styles.row, last && styles.last]}>
@@ -69,15 +71,17 @@ export function LogRow(props: EntryProps & { last: boolean; onPress(): void }) {
         />
       </Row>
       <Row style={columns.from}>
-        <TwoLines
-          top={entry.fromDeptName}
-          under={entry.fromLocationName}
-          color={faded}
-        />
+        {travelled && (
+          <TwoLines
+            top={entry.fromDeptName}
+            under={entry.fromLocationName}
+            color={faded}
+          />
+        )}
       </Row>
       <Row gap="none" style={columns.to}>
         <Text kind="note" style={styles.arrow}>
-          →
+          {travelled && '→'}
         </Text>
         <TwoLines
           top={entry.toDeptName}

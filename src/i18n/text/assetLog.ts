@@ -48,7 +48,7 @@ export const assetLogText = {
     },
     results: {
       title: 'To {{place}}',
-      done: '{{count}} done',
+      done: '{{count}} moved',
       waiting: '{{count}} waiting to be sent',
       refused: '{{count}} not moved',
       from: 'From {{department}}, {{location}}',

@@ -1,7 +1,6 @@
-import { mapValues, pickBy } from 'es-toolkit';
+import { mapValues } from 'es-toolkit';
 import { useMemo, useState } from 'react';
-import { fieldError } from '@i18n/fieldErrors';
-import { findingWords, usualDefaults } from '@i18n/importWords';
+import { findingWords } from '@i18n/importWords';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import { naturalKey, sortedBy } from '@models/assets/listing';
@@ -10,13 +9,11 @@ import type { Columns } from '@models/exchange/columns';
 import {
   importFields,
   keyFields,
-  placeNameRule,
   type FieldName,
 } from '@models/exchange/importFields';
 import { planImport } from '@models/exchange/planImport';
 import type { Conventions } from '@models/exchange/readCell';
 import { readRows } from '@models/exchange/readRows';
-import { tidy } from '@models/exchange/table';
 import { useOnline } from '../core/useWorkspace';
 import {
   columnChoices,
@@ -27,6 +24,7 @@ import {
 } from './reviewWords';
 import { useHoldings } from './useHoldings';
 import type { ImportJob, PickedSpreadsheet } from './useImport';
+import { useImportDefaults } from './useImportDefaults';
 
 const ROWS_SHOWN = 4;
 const NOT_IN_FILE = -1;
@@ -35,10 +33,6 @@ const UNANSWERED: Conventions & { columns: Columns } = {
   decimalMark: null,
   columns: {},
 };
-const DEFAULTED = {
-  assets: ['department', 'location'],
-  stock: ['unit'],
-} as const;
 
 /** What a file would do, worked out again at every change of the user's choices. */
 export function useImportReview(kind: ImportKind, file: PickedSpreadsheet) {
@@ -49,7 +43,7 @@ export function useImportReview(kind: ImportKind, file: PickedSpreadsheet) {
     ...UNANSWERED,
     name: file.likeliest.name,
   });
-  const [typed, setTyped] = useState(usualDefaults);
+  const { defaults, fieldsFor } = useImportDefaults(kind, holdings);
   const [update, setUpdate] = useState(false);
 
   const { moneyDigits } = format;
@@ -62,10 +56,6 @@ export function useImportReview(kind: ImportKind, file: PickedSpreadsheet) {
       columns: { ...read.columns, ...answers.columns },
     };
   }, [answers, file]);
-  const defaults = useMemo(
-    () => pickBy(mapValues(typed, tidy), Boolean),
-    [typed],
-  );
   const reading = useMemo(
     () => readRows(sheet.rows, { ...sheet, kind, moneyDigits }),
     [kind, moneyDigits, sheet],
@@ -95,23 +85,7 @@ export function useImportReview(kind: ImportKind, file: PickedSpreadsheet) {
     (dayOrder && !sheet.dayOrder) ||
     (decimalMark && !sheet.decimalMark),
   );
-  const blanks = DEFAULTED[kind]
-    .filter(
-      field =>
-        typed[field] !== usualDefaults()[field] ||
-        reading.rows.some(({ values }) => !values[field]),
-    )
-    .map(field => {
-      const rule = importFields[kind].find(({ name }) => name === field)?.rule;
-      return {
-        label: t(`exchange.import.defaults.labels.${field}`),
-        value: typed[field],
-        error: (rule ?? placeNameRule).safeParse(typed[field], {
-          error: fieldError,
-        }).error?.issues[0]?.message,
-        onChange: (text: string) => setTyped({ ...typed, [field]: text }),
-      };
-    });
+  const blanks = fieldsFor(reading);
   const match = (field: FieldName, column: number) =>
     setAnswers({
       ...answers,

@@ -3,7 +3,7 @@ import { dotted } from '@i18n/format';
 import { t } from '@i18n/translate';
 import type { Asset, AssetCard } from '@models/assets/records';
 import type { Routes } from '@navigation/params';
-import { Chips, Empty, Screen, useDesk, type EmptyProps } from '@ui';
+import { Chips, Empty, Screen, useWide, type EmptyProps } from '@ui';
 import {
   useAsset,
   useAssetLinks,
@@ -27,12 +27,12 @@ function WholeAsset({
   source,
   tab,
 }: Props & { asset: Asset }) {
-  const desk = useDesk();
+  const wide = useWide();
   const tabs = useAssetTabs(tab);
   const links = useAssetLinks(asset, asset, source);
   const downtime = useDowntimeActions(asset);
   const roomForDowntime =
-    (desk || !links.transfer) && tabs.value !== 'downtime';
+    (wide || !links.transfer) && tabs.value !== 'downtime';
   return (
     <Screen
       title={t('assets.one')}

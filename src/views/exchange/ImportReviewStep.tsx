@@ -182,9 +182,13 @@ function Matching({
           title={t('exchange.import.defaults.title')}
           hint={t('exchange.import.defaults.hint')}
         >
-          {blanks.map(blank => (
-            <TextField key={blank.label} required {...blank} />
-          ))}
+          {blanks.map(({ choices, ...blank }) =>
+            choices ? (
+              <SelectField key={blank.label} choices={choices} {...blank} />
+            ) : (
+              <TextField key={blank.label} required {...blank} />
+            ),
+          )}
         </FormCard>
       )}
       <FormCard

@@ -122,7 +122,9 @@ export function PlanScreen({ planId }: { planId: string }) {
                 />
               ))}
               {orders.records.length === 0 && (
-                <Text kind="note">{t('planning.detail.noOrders')}</Text>
+                <Card>
+                  <Text kind="note">{t('planning.detail.noOrders')}</Text>
+                </Card>
               )}
               <ShowMore {...orders} />
             </Loaded>
