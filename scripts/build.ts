@@ -11,7 +11,7 @@ import path from 'node:path';
 import { bundleFunctions } from './bundleFunctions';
 import { bundleWeb } from './bundleWeb';
 import { readDeployment } from './deployment';
-import { main, outPath } from './shell';
+import { main, outPath, run } from './shell';
 
 const inRelease = (...parts: string[]) => outPath('release', ...parts);
 
@@ -28,12 +28,25 @@ function takeSourceMapsOffSite() {
     );
 }
 
+/** npm prunes our lockfile to what the functions need, so a deploy installs the versions that were tested. */
+function lockFunctions() {
+  copyFileSync('package-lock.json', inRelease('functions/package-lock.json'));
+  return run('npm', [
+    'install',
+    '--prefix',
+    inRelease('functions'),
+    '--package-lock-only',
+    '--offline',
+    '--silent',
+  ]);
+}
+
 main(async () => {
   const { region } = readDeployment();
   rmSync(inRelease(), { recursive: true, force: true });
   await Promise.all([
     bundleWeb(inRelease('web'), {}, '--sourcemap', 'hidden'),
-    bundleFunctions(inRelease('functions'), region),
+    bundleFunctions(inRelease('functions'), region).then(lockFunctions),
   ]);
   takeSourceMapsOffSite();
   for (const file of ['firestore.rules', 'firestore.indexes.json'])

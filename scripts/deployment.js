@@ -20,6 +20,10 @@ const REQUIRED = [
   'mediaStore',
 ];
 
+const WITH_EMULATORS = ['host', 'auth', 'firestore', 'functions'].map(
+  name => `emulators.${name}`,
+);
+
 /** Reads the settings that a build is for, and stops if any is missing. */
 function readDeployment(
   file = process.env.WRENCHWELL_SETTINGS ?? 'settings.json',
@@ -28,7 +32,9 @@ function readDeployment(
   const settings = existsSync(location)
     ? JSON.parse(readFileSync(location, 'utf8'))
     : {};
-  const missing = REQUIRED.filter(
+  const missing = REQUIRED.concat(
+    settings.emulators ? WITH_EMULATORS : [],
+  ).filter(
     name => !name.split('.').reduce((value, key) => value?.[key], settings),
   );
   if (missing.length > 0)

@@ -92,6 +92,7 @@ test('the build stops, naming each setting that is missing', () => {
   const file = writeJson(outPath('settings/partial.json'), {
     ...settings,
     mediaStore: undefined,
+    emulators: { host: 'localhost', auth: 1, firestore: 2 },
     firebase: { ...settings.firebase, apiKey: '' },
   });
   const { status, stderr } = spawnSync('tsx', ['scripts/build.ts'], {
@@ -99,7 +100,9 @@ test('the build stops, naming each setting that is missing', () => {
     encoding: 'utf8',
   });
   expect(status).toBe(1);
-  expect(stderr).toContain('must set firebase.apiKey, mediaStore');
+  expect(stderr).toContain(
+    'must set firebase.apiKey, mediaStore, emulators.functions.',
+  );
 });
 
 test('every native library is linked on both phones', () => {

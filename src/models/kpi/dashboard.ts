@@ -17,7 +17,7 @@ export interface Accounts {
   backlogAt(at: number): Promise<Line[]>;
 }
 
-export interface RankedAsset {
+interface RankedAsset {
   assetId: string;
   tag: string;
   name: string;

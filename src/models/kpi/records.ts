@@ -14,12 +14,12 @@ export interface KpiDigest extends Stored {
 }
 
 /** Part of a compressed book. A page is never changed, only replaced by one with a new id. */
-export interface KpiPage extends Stored {
+interface KpiPage extends Stored {
   packed: string;
 }
 
 /** The compressed sums of one month, or of each of its days. */
-export interface KpiSummary extends KpiPage {
+interface KpiSummary extends KpiPage {
   /** A hash of all that it was made from. */
   basis: string;
 }
