@@ -50,7 +50,10 @@ shots([
     name: 'part-requests-issued',
     as,
     path: '/part-requests',
-    act: page => choice(page, 'Issued').click(),
+    async act(page) {
+      await choice(page, 'Issued').click();
+      await button(page, 'Return to stock').first().waitFor();
+    },
   },
   { name: 'part-requests-empty', as, path: '/part-requests', empty: true },
   { name: 'part-request', as, path: part('gearbox BR-30207') },

@@ -7,6 +7,7 @@ import type { StockItem } from '@models/stock/records';
 import {
   Badge,
   Card,
+  Column,
   Fact,
   FactBox,
   FactGrid,
@@ -52,9 +53,18 @@ export function ItemCard({ item, mark, ...card }: Props & ListCardProps) {
   return (
     <Card stripe={levelLook(item).tone} {...card}>
       <ItemBadges item={item} mark={mark} />
-      <Text kind="heading" lines={2}>
-        {item.name}
-      </Text>
+      <Row>
+        <Column grow>
+          <Text kind="heading" lines={2}>
+            {item.name}
+          </Text>
+        </Column>
+        {item.shelf ? (
+          <Text kind="caption" lines={1} style={styles.shelf}>
+            {t('stock.onShelf', { shelf: item.shelf })}
+          </Text>
+        ) : null}
+      </Row>
       <FactGrid>
         {(['onHand', 'minLevel'] as const).map(level => (
           <FactBox
@@ -63,9 +73,6 @@ export function ItemCard({ item, mark, ...card }: Props & ListCardProps) {
             value={quantityText(item[level], item.unit, format)}
           />
         ))}
-        {item.shelf ? (
-          <FactBox label={t('stock.fields.shelf')} value={item.shelf} />
-        ) : null}
       </FactGrid>
     </Card>
   );
@@ -113,4 +120,7 @@ export function ItemFacts({ item, mark }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ name: { maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  name: { maxWidth: '100%' },
+  shelf: { maxWidth: '40%' },
+});

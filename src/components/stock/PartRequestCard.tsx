@@ -89,9 +89,7 @@ export function QuantityBoxes({ request, item }: Wanted) {
         <FactBox
           label={t('stock.fields.onHand')}
           value={quantityText(item.onHand, item.unit, format)}
-          detail={
-            item.shelf && t('stock.requests.shelf', { shelf: item.shelf })
-          }
+          detail={item.shelf && t('stock.onShelf', { shelf: item.shelf })}
         />
       )}
     </FactGrid>

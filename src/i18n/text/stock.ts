@@ -6,6 +6,7 @@ export const stockText = {
   one: 'Stock item',
   onHand: '{{quantity}} on hand',
   noneOnHand: 'None on hand',
+  onShelf: 'Shelf: {{shelf}}',
   level: {
     ok: 'In stock',
     low: 'Low stock',
@@ -156,7 +157,6 @@ export const stockText = {
     waiting: 'Waiting for the store',
     waitingHint: 'Whoever asked is told at each step',
     showAll: 'Show all requests',
-    shelf: 'Shelf: {{shelf}}',
     orderEnded: 'Ended, so its parts are final',
     lapsed: 'The order ended',
     issuedOnly: 'Only {{quantity}} issued',

@@ -10,6 +10,7 @@ import {
   Text,
   tones,
   Touch,
+  useDesk,
 } from '@ui';
 import { Bars } from '@ui/charts/Bars';
 import { Line } from '@ui/charts/Line';
@@ -50,7 +51,7 @@ export function ChangeMark({ reading }: Pick<Props, 'reading'>) {
 
 export function FigureCard({ reading, onPress }: Props) {
   return (
-    <Card style={styles.small}>
+    <Card style={[styles.small, useDesk() && styles.roomy]}>
       <Touch
         aria-label={spoken(reading)}
         onPress={onPress}
@@ -113,6 +114,7 @@ export function CostCard({ reading, onPress }: Props) {
 
 const styles = StyleSheet.create({
   small: { flexGrow: 1, flexBasis: 136, padding: 0 },
+  roomy: { flexBasis: 164 },
   inside: { padding: 14, gap: space.hair },
   head: { gap: space.md },
   headline: { rowGap: 0 },
