@@ -1,4 +1,5 @@
-import { button, expect, field, link, test } from './fixtures';
+import { centreOf } from '../browser/dragging';
+import { button, dialog, expect, field, link, test } from './fixtures';
 
 test('splitting a tablet’s screen or darkening the system keeps what is being typed', async ({
   plant,
@@ -22,4 +23,19 @@ test('splitting a tablet’s screen or darkening the system keeps what is being 
   await expect(link(page, 'Schedule')).toBeHidden();
   await expect(listed).toBeHidden();
   await expect(title).toHaveValue('Belt slips');
+});
+
+test('a tap outside a sheet closes it, and does not press what lies under it', async ({
+  plant,
+  open,
+}) => {
+  const page = await open(plant.planner, { path: '/orders' });
+  const { x, y } = await centreOf(button(page, 'New order'));
+  await button(page, 'Filters').tap();
+  await expect(dialog(page)).toBeVisible();
+
+  await page.touchscreen.tap(x, y);
+  await expect(dialog(page)).toBeHidden();
+  await button(page, 'Filters').tap();
+  await expect(page).toHaveURL(/\/orders$/);
 });

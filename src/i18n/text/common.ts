@@ -8,7 +8,7 @@ export const commonText = {
   cancel: 'Cancel',
   close: 'Close',
   dismiss: 'Dismiss',
-  nothingPicked: 'Nothing open yet',
+  nothingPicked: 'Nothing selected',
   noChoices: 'There is nothing to choose from yet.',
   moreChoices: '{{count}} more. Search to narrow the list.',
   save: 'Save',
