@@ -4,6 +4,7 @@ import { defaultProfiles } from '@models/access/defaultProfiles';
 import { transact } from '@server/data/database';
 import { newId } from '@services/device/ids';
 import { main, outPath, writeJson } from '../../scripts/shell';
+import { quiet } from '../bench/measure';
 import { withAccount } from '../kit/accounts';
 import { foundPlant } from '../kit/plant';
 import { wordy } from './wordy';
@@ -17,8 +18,11 @@ async function samplePlant(reword?) {
     email: `${key}@${domain}`,
     password: newId(),
   }));
+  const companyId = await buildSamplePlant(logins, { reword });
+  // Loading the next plant turns the triggers off, which would drop those still queued.
+  await quiet();
   return {
-    companyId: await buildSamplePlant(logins, { reword }),
+    companyId,
     logins: Object.fromEntries(logins.map(login => [login.profile, login])),
   };
 }
