@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { dotted } from '@i18n/format';
 import { t } from '@i18n/translate';
-import { byName } from '@models/assets/locationTree';
+import { byName, lineOf } from '@models/assets/locationTree';
 import type { Place } from '@models/assets/log';
 import { useTable } from '../core/useRecords';
 import { useAssetCards, useAssetChoices } from '../core/useSiteChoices';
@@ -16,21 +16,27 @@ export function usePlaceNames() {
   });
 }
 
-/** Assets to choose from, which a department's name finds too. */
+/** Assets to choose from, which their department or any place around them finds too. */
 export function useAssetsByPlace() {
   const choices = useAssetChoices();
   const assets = useAssetCards();
   const departments = useTable('departments');
+  const locations = useTable('locations');
   return useMemo(
     () =>
-      choices.map(choice => ({
-        ...choice,
-        hint: dotted(
-          departments[assets[choice.value]?.departmentId ?? '']?.name,
-          choice.hint,
-        ),
-      })),
-    [assets, choices, departments],
+      choices.map(choice => {
+        const {
+          departmentId = '',
+          locationId = '',
+          category,
+        } = assets[choice.value] ?? {};
+        const path = lineOf(locations, locationId).map(({ name }) => name);
+        return {
+          ...choice,
+          hint: dotted(departments[departmentId]?.name, ...path, category),
+        };
+      }),
+    [assets, choices, departments, locations],
   );
 }
 
