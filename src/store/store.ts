@@ -3,6 +3,7 @@ import {
   configureStore,
   type Reducer,
 } from '@reduxjs/toolkit';
+import { mapValues } from 'es-toolkit';
 import {
   persistReducer,
   persistStore,
@@ -13,7 +14,12 @@ import type { Claims } from '@models/access/membership';
 import { FORMAT_VERSION } from '@models/records';
 import { feedsReducer, type FeedStatuses } from './link';
 import { outboxReducer, type Entry } from './outbox';
-import { deviceCollections, tableReducer, type Tables } from './records';
+import {
+  deviceCollections,
+  tableReducer,
+  type Table,
+  type Tables,
+} from './records';
 
 export interface State {
   claims: Claims;
@@ -26,20 +32,20 @@ export const cachePrefix = ({ userId, companyId }: Claims) =>
   `cache:${userId}:${companyId}:`;
 
 const cacheSettings = (claims: Claims, storage: Storage) => ({
-  keyPrefix: `${cachePrefix(claims)}table:`,
+  keyPrefix: cachePrefix(claims),
   version: FORMAT_VERSION,
   throttle: 200,
   // With a timeout, a slow read would be overwritten by an empty table.
   timeout: 0,
-  // Left to itself, redux-persist encodes each table twice and keeps the text in memory.
+  // Left to encode a table itself, redux-persist keeps the text in memory.
   serialize: false,
-  deserialize: false,
   storage: {
     ...storage,
-    getItem: async (key: string): Promise<unknown> =>
-      JSON.parse((await storage.getItem(key)) ?? 'null'),
-    setItem: (key: string, table: unknown) =>
-      storage.setItem(key, JSON.stringify(table)),
+    setItem: (key: string, table: Table) =>
+      storage.setItem(
+        key,
+        JSON.stringify(mapValues(table, field => JSON.stringify(field))),
+      ),
   },
 });
 
