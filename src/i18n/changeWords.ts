@@ -39,7 +39,12 @@ export function changeWords(
         typeof step === 'string' ? step : step.text,
       )
     : [];
-  const title = commandText(name) ?? t('sync.change');
+  const title =
+    name === 'order.tick'
+      ? t('orders.events.checklist', {
+          context: input.done ? 'done' : 'undone',
+        })
+      : (commandText(name) ?? t('sync.change'));
   return {
     title: value ? `${title}: ${value}` : title,
     detail: dotted(

@@ -80,6 +80,21 @@ test('check 4: pausing needs a reason, and is logged', async ({
   await expect(text(page, 'Waiting for parts')).toBeVisible();
 });
 
+test('the browser’s Back asks before it drops the notes typed in a sheet', async ({
+  plant,
+  open,
+}) => {
+  await plant.order('inProgress');
+  const page = await open(plant.t1, { path: '/orders' });
+  await button(page, /In progress.*Seal is leaking/).click();
+  await button(page, 'Close order').click();
+  await field(page, 'Notes').fill('Sleeve is scored');
+
+  await page.goBack();
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Notes')).toHaveValue('Sleeve is scored');
+});
+
 test('check 6: the second of two devices to save gets the conflict, and keeps its text', async ({
   plant,
   open,
@@ -94,7 +109,7 @@ test('check 6: the second of two devices to save gets the conflict, and keeps it
   await editDeadline(omar, inDays(plant, 1), 'Seal kit arrives tomorrow');
 
   await button(omar, 'Save deadline').click();
-  await expect(text(lena, 'Now tomorrow, 16:00')).toBeVisible();
+  await expect(text(lena, 'Currently tomorrow, 16:00')).toBeVisible();
   await button(lena, 'Save deadline').click();
 
   await expect(dialog(lena)).toContainText('Order changed by someone else');

@@ -47,6 +47,30 @@ test('a requester is warned of open work, edits the request, and follows the ord
   await expect(text(rita, 'In progress')).toBeVisible();
 });
 
+test('a request made offline says that it is not sent, until it is', async ({
+  plant,
+  open,
+}) => {
+  const page = await open(plant.requester, {
+    path: `/requests/new?assetId=${plant.assetId}&title=Leaking`,
+  });
+  await expect(text(page, 'Infusion pump')).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, 'Send request').click();
+  await expect(text(page, 'Not sent yet')).toBeVisible();
+
+  await page.context().setOffline(false);
+  await expect.poll(() => plant.all('requests')).toHaveLength(1);
+  const [{ id: requestId }] = await plant.all('requests');
+  await plant.planner.does('request.approve', {
+    requestId,
+    orderId: plant.id('order'),
+  });
+  await page.goto('/notifications');
+  await button(page, /#1 was approved/).click();
+  await expect(text(page, 'Approved as order #1')).toBeVisible();
+});
+
 test('the list filters, pages through history and finds an old order; Back retraces the steps', async ({
   plant,
   open,

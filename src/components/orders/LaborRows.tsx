@@ -1,4 +1,4 @@
-import { capitalised, dotted } from '@i18n/format';
+import { capitalised } from '@i18n/format';
 import { hoursText, spanText } from '@i18n/orderWords';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
@@ -23,10 +23,10 @@ export function LaborRows({
             key={entry.id}
             lead={<Avatar name={entry.userName} size={40} />}
             title={entry.userName}
-            detail={dotted(
+            detail={[
               capitalised(spanText(entry, format)),
               t('orders.labor.rate', { rate: format.money(entry.rate) }),
-            )}
+            ].join('\n')}
             onPress={onPress && (() => onPress(entry))}
             aside={
               <Column gap="none" align="flex-end">

@@ -35,11 +35,11 @@ export function RequestBadges({
 }) {
   return (
     <Row wrap>
-      <Tag
-        label={
-          request.progress ? orderNumber(request.progress) : t('requests.one')
-        }
-      />
+      {request.progress ? (
+        <Tag label={orderNumber(request.progress)} />
+      ) : (
+        !mark && <Tag label={t('requests.one')} />
+      )}
       <SyncBadge mark={mark} />
       <Spacer />
       <PriorityBadge priority={request.priority} urgentOnly={urgentOnly} />

@@ -180,7 +180,7 @@ export const orderText = {
   },
   deadline: {
     label: 'New deadline',
-    now: 'Now {{when}}',
+    now: 'Currently {{when}}',
     hint: 'With no time, it is the end of that day.',
     placeholder: 'This goes in the history',
     action: 'Save deadline',

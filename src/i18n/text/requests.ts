@@ -40,6 +40,7 @@ export const requestText = {
   },
   done: {
     sent: 'Request sent',
+    kept: 'Saved. It is sent when you are back online.',
     saved: 'Request saved',
     withdrawn: 'Request withdrawn',
     approved: 'Approval sent',
@@ -93,7 +94,7 @@ export const requestText = {
   },
   detail: {
     by: 'Requested by',
-    when: 'Sent',
+    when: 'Reported',
     progress: 'Progress',
     deciding: 'Your change is waiting for the server.',
     heldWork: 'Work already done',
@@ -101,6 +102,9 @@ export const requestText = {
   },
   progress: {
     sent: 'Sent',
+    unsent: 'Not sent yet',
+    unsentHint:
+      'No planner has seen it. If it is urgent, tell someone as well.',
     awaiting: 'Waiting for a planner',
     awaitingHint: 'You will be told when it is decided',
     approved: 'Approved as order #{{number}}',

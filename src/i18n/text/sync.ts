@@ -10,6 +10,7 @@ export const syncText = {
   },
   waitingTitle: 'Waiting to be sent',
   sendNow: 'Send now',
+  outOfReach: '{{obstacle}} Your work is kept, and can go to the planner.',
   handBack: 'Send to planner',
   handedBack: 'Your work was sent to the planner',
   handBackIntro: 'Work done on {{order}} that could not be saved there:',

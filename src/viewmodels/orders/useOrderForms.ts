@@ -5,6 +5,7 @@ import type { ServiceOrder } from '@models/orders/records';
 import { toast } from '@ui/overlays/toast';
 import { useCommandForm } from '../core/useCommandForm';
 import type { Unfinished } from '../core/useEntryForm';
+import { useLeaveGuard } from '../core/useLeaveGuard';
 
 export interface TaskProps {
   order: ServiceOrder;
@@ -26,7 +27,7 @@ export function useOrderForm<Name extends keyof typeof outcomes>(
   { order, onClose }: TaskProps,
   initial: Unfinished<InputOf<Name>>,
 ) {
-  return useCommandForm(name, {
+  const form = useCommandForm(name, {
     initial: { ...initial, orderId: order.id },
     onGiveWay: onClose,
     onDone() {
@@ -38,6 +39,8 @@ export function useOrderForm<Name extends keyof typeof outcomes>(
       );
     },
   });
+  useLeaveGuard(form);
+  return form;
 }
 
 export const thisMinute = () => Math.floor(Date.now() / MINUTE) * MINUTE;

@@ -78,6 +78,7 @@ export function useApproval({ request, onClose }: DecisionProps) {
       toast(t('requests.done.approved'));
     },
   });
+  useLeaveGuard(form);
   return {
     form,
     priority: linked(form.field('priority'), form.field('deadline')),
@@ -121,6 +122,7 @@ export function useRejection({ request, onClose }: DecisionProps) {
       toast(t('requests.done.rejected'));
     },
   });
+  useLeaveGuard(form);
   const nearness = (order: {
     assetId: string | null;
     locationId: string | null;

@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { t } from '@i18n/translate';
 import { isOpen } from '@models/orders/states';
 import type { ServiceRequest } from '@models/requests/records';
+import { recordAt } from '@store/records';
 import { selectQueue } from '@store/view';
 import type { Action, Offered } from '@ui/Button';
 import { confirm } from '@ui/overlays/confirm';
 import { useActions } from '../core/useActions';
 import { useNavigate } from '../core/useNavigate';
 import { useRecord, useSyncMarks } from '../core/useRecords';
-import { useStored } from '../core/useWorkspace';
+import { useOnline, useStored } from '../core/useWorkspace';
 import { useFollowUp } from './useFollowUp';
 
 export function useRequest(requestId: string) {
@@ -18,6 +19,10 @@ export function useRequest(requestId: string) {
   const { record: request, load } = useRecord('requests', requestId);
   const mark = useSyncMarks()('requests', requestId);
   const deciding = useAwaitsApproval()(requestId);
+  const online = useOnline();
+  const arrived = useStored(({ records }) =>
+    Boolean(recordAt(records, { collection: 'requests', id: requestId })),
+  );
   const [task, setTask] = useState<'approve' | 'reject' | null>(null);
 
   async function withdraw() {
@@ -76,6 +81,7 @@ export function useRequest(requestId: string) {
     load,
     mark,
     deciding,
+    unsent: !arrived && (!online || mark === 'held'),
     task,
     closeTask: () => setTask(null),
     actions: request && !deciding ? actionsOn(request) : [],

@@ -7,10 +7,12 @@ import { useCommandForm } from '../core/useCommandForm';
 import { useLeaveGuard } from '../core/useLeaveGuard';
 import { useNavigate } from '../core/useNavigate';
 import { useNewId } from '../core/useNewId';
+import { useOnline } from '../core/useWorkspace';
 import { usePickedFiles } from '../media/usePickedFiles';
 
 export function useNewRequest(link: Routes['NewRequest']) {
   const navigate = useNavigate();
+  const online = useOnline();
   const files = usePickedFiles();
   const ownId = useNewId();
   const requestId = link.requestId ?? ownId;
@@ -28,7 +30,8 @@ export function useNewRequest(link: Routes['NewRequest']) {
     },
     async onDone() {
       await files.attachTo('request', requestId);
-      toast(t('requests.done.sent'));
+      if (online) toast(t('requests.done.sent'));
+      else toast(t('requests.done.kept'), { tone: 'amber' });
       navigate.replace('Request', { requestId });
     },
   });

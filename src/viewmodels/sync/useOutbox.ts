@@ -1,9 +1,11 @@
+import { groupBy } from 'es-toolkit';
 import { dotted } from '@i18n/format';
 import { refusalText, t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import { refused } from '@models/changes/refusal';
 import { contested, workIn } from '@models/orders/heldWork';
 import { isWorker } from '@models/orders/states';
+import { refKey } from '@models/records';
 import type { Chain } from '@store/outbox';
 import { selectQueue } from '@store/view';
 import { moveHeldFiles } from '@sync/media/moveHeldFiles';
@@ -24,7 +26,9 @@ export function useOutbox() {
   const files = useUnsentFileCount();
   const { flush } = useWorkspace();
   return {
-    waiting,
+    waiting: Object.values(
+      groupBy(waiting, ({ subject }) => refKey(subject)),
+    ) as Chain[],
     held,
     empty: waiting.length + held.length + files === 0,
     sendNow: useOnline() && flush,
@@ -104,18 +108,15 @@ export function useHeldChain(chain: Chain) {
     toast(t('sync.handedBack'));
   }
 
+  const obstacle = refusalText({
+    code:
+      order && !order.open ? `orders.${order.status}` : 'orders.notAssignee',
+  });
   return {
-    reason: dotted(
-      first.held && refusalText(first.held.refusal),
-      inConflict &&
-        outOfReach &&
-        refusalText({
-          code:
-            order && !order.open
-              ? `orders.${order.status}`
-              : 'orders.notAssignee',
-        }),
-    ),
+    reason:
+      inConflict && outOfReach
+        ? t('sync.outOfReach', { obstacle })
+        : first.held && refusalText(first.held.refusal),
     /** Retrying would overwrite what someone else set, so the user must choose first. */
     mustChoose: clashing.length > 0,
     retry: () => outbox.retry(first.id),

@@ -8,7 +8,7 @@ export function AttachmentsCard(owner: {
   ownerType: 'request' | 'asset';
   ownerId: string;
 }) {
-  const { readable, all, own, load, complete } = useAttachments(owner);
+  const { readable, all, own, load } = useAttachments(owner);
   const { add, menu } = useAttaching(owner);
   if (!readable) return null;
   return (
@@ -31,9 +31,9 @@ export function AttachmentsCard(owner: {
             <Text kind="note">
               {load.status === 'offline'
                 ? t('media.partial')
-                : add
-                  ? t('media.limits')
-                  : t(complete ? 'media.noneBody' : 'common.loading')}
+                : load.status === 'loading'
+                  ? t('common.loading')
+                  : t(add ? 'media.limits' : 'media.noneBody')}
             </Text>
           )
         )}

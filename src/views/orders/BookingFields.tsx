@@ -2,7 +2,7 @@ import { InstantField, ReasonField } from '@components/fields';
 import { AssigneeField } from '@components/orders/AssigneeField';
 import { t, textsUnder } from '@i18n/translate';
 import type { ServiceOrder } from '@models/orders/records';
-import { Field, Note } from '@ui';
+import { Note } from '@ui';
 import type { FormWith } from '@viewmodels/core/useEntryForm';
 import { useBookingTerms } from '@viewmodels/orders/useBookingTerms';
 
@@ -31,13 +31,11 @@ export function BookingFields({ order, form }: Props) {
         {...form.field('scheduledStart')}
       />
       {needsReason && (
-        <Field required label={t('orders.fields.reason')}>
-          <ReasonField
-            reasons={textsUnder('orders.reasons.handOver')}
-            placeholder={t('orders.pause.placeholder')}
-            {...form.field('reason')}
-          />
-        </Field>
+        <ReasonField
+          reasons={textsUnder('orders.reasons.handOver')}
+          placeholder={t('orders.pause.placeholder')}
+          {...form.field('reason')}
+        />
       )}
       {pauses && (
         <Note tone="violet" icon="pause" text={t('orders.schedule.pauses')} />

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { OrderFacts } from '@components/orders/OrderFacts';
 import { orderNumber } from '@i18n/orderWords';
 import { t } from '@i18n/translate';
-import { MenuSheet, offered, Screen, useDesk } from '@ui';
+import { MenuSheet, offered, Screen, useWide } from '@ui';
 import { useNavigate } from '@viewmodels/core/useNavigate';
 import { useOrder } from '@viewmodels/orders/useOrder';
 import { useOrderActions } from '@viewmodels/orders/useOrderActions';
@@ -11,7 +11,7 @@ import { OrderBody, SummaryBody } from './OrderBody';
 import { OrderTaskSheet } from './OrderTaskSheet';
 
 export function OrderScreen({ orderId }: { orderId: string }) {
-  const desk = useDesk();
+  const wide = useWide();
   const navigate = useNavigate();
   const { order, summary, load, mark, mayReadRequest } = useOrder(orderId);
   const { on, task } = useOrderActions();
@@ -39,7 +39,7 @@ export function OrderScreen({ orderId }: { orderId: string }) {
             onPress: () => setMenuOpen(true),
           },
         ]}
-        actions={[(desk || main.length < 2) && actions?.deadline, ...main]}
+        actions={[(wide || main.length < 2) && actions?.deadline, ...main]}
         header={
           shown && (
             <OrderFacts

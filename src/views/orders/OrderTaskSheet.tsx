@@ -2,7 +2,7 @@ import { InstantField, ReasonField } from '@components/fields';
 import { bookingText } from '@i18n/orderWords';
 import { t, textsUnder } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
-import { Field, Note, Sheet, Text, TextField } from '@ui';
+import { Note, Sheet, Text, TextField } from '@ui';
 import {
   useOrderActions,
   type OrderActions,
@@ -53,13 +53,12 @@ function DeadlineSheet(task: TaskProps) {
         hint={t('orders.deadline.hint')}
         {...form.field('deadline')}
       />
-      <Field required label={t('orders.fields.reason')}>
-        <ReasonField
-          reasons={textsUnder('orders.reasons.deadline')}
-          placeholder={t('orders.deadline.placeholder')}
-          {...form.field('reason')}
-        />
-      </Field>
+
+      <ReasonField
+        reasons={textsUnder('orders.reasons.deadline')}
+        placeholder={t('orders.deadline.placeholder')}
+        {...form.field('reason')}
+      />
     </Sheet>
   );
 }

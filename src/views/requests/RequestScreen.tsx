@@ -59,7 +59,7 @@ function HeldWork({
 }
 
 export function RequestScreen({ requestId }: { requestId: string }) {
-  const { request, load, mark, deciding, actions, task, closeTask } =
+  const { request, load, mark, deciding, unsent, actions, task, closeTask } =
     useRequest(requestId);
   if (!request) return <Screen title={t('requests.one')} load={load} />;
   const header = (
@@ -94,7 +94,16 @@ export function RequestScreen({ requestId }: { requestId: string }) {
           <HeldWork request={request} />
           <Card>
             <Text kind="heading">{t('requests.detail.progress')}</Text>
-            <RequestProgress request={request} />
+            {unsent ? (
+              <Note
+                tone="amber"
+                icon="offline"
+                title={t('requests.progress.unsent')}
+                text={t('requests.progress.unsentHint')}
+              />
+            ) : (
+              <RequestProgress request={request} />
+            )}
           </Card>
         </Column>
         <AttachmentsCard ownerType="request" ownerId={requestId} />

@@ -11,13 +11,16 @@ import { useHeldChain } from '@viewmodels/sync/useOutbox';
 
 function ConflictDialog({
   changes,
+  reason,
   ...dialog
 }: Pick<DialogProps, 'actions' | 'onClose'> & {
   changes: [Clash, ...Clash[]];
+  /** Why they cannot simply be saved again. */
+  reason?: string | null;
 }) {
   const { title, body, mine, theirs } = useConflictSides(changes);
   return (
-    <Dialog icon="conflict" title={title} body={body} {...dialog}>
+    <Dialog icon="conflict" title={title} body={reason ?? body} {...dialog}>
       {theirs.map((change, index) => (
         <Well key={index}>
           <Text kind="overline">{change.by}</Text>
@@ -50,7 +53,8 @@ export function HeldConflict({
   onClose(): void;
 }) {
   const navigate = useNavigate();
-  const { mustChoose, retry, handBack, keepTheirs } = useHeldChain(chain);
+  const { reason, mustChoose, retry, handBack, keepTheirs } =
+    useHeldChain(chain);
   const review = () => {
     onClose();
     navigate.to('Outbox');
@@ -66,7 +70,14 @@ export function HeldConflict({
           ? { label: t('sync.handBack'), onPress: handBack }
           : { label: t('common.retry'), onPress: retry },
       ];
-  return <ConflictDialog changes={chain} actions={actions} onClose={onClose} />;
+  return (
+    <ConflictDialog
+      changes={chain}
+      reason={handBack ? reason : null}
+      actions={actions}
+      onClose={onClose}
+    />
+  );
 }
 
 export function ConflictWatcher() {

@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
+import { EventDetails } from '@components/orders/EventTimeline';
 import { SyncBadge } from '@components/sync/SyncBadge';
-import { dotted } from '@i18n/format';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import {
@@ -8,7 +8,6 @@ import {
   Card,
   Column,
   Empty,
-  ListRow,
   Note,
   Row,
   Screen,
@@ -22,38 +21,54 @@ import { useHeldChain, useOutbox } from '@viewmodels/sync/useOutbox';
 import { UnsentFiles } from '../media/UnsentFiles';
 import { HeldConflict, type HeldChain } from './ConflictDialog';
 
-function HeldCard({ chain }: { chain: HeldChain }) {
+interface CardProps {
+  chain: HeldChain;
+  reason?: string | null;
+  children?: ReactNode;
+}
+
+/** The changes to one record that the server does not have. */
+function ChainCard({ chain, reason, children }: CardProps) {
   const format = useFormat();
   const wordsOf = useChangeWords();
-  const { reason, mustChoose, retry, handBack, skip, discard } =
-    useHeldChain(chain);
-  const wayOn = useAssetWayOn(chain);
-  const [choosing, setChoosing] = useState(false);
+  const [first] = chain;
   return (
-    <Card stripe="red">
+    <Card stripe={first.held ? 'red' : 'slate'}>
       <Row>
         <Column grow>
-          <Text kind="heading">
-            {chain[0].about || wordsOf(chain[0]).title}
+          <Text kind="heading" lines={2}>
+            {first.about || wordsOf(first).title}
           </Text>
         </Column>
-        <SyncBadge mark="held" />
+        <SyncBadge mark={first.held ? 'held' : 'waiting'} />
       </Row>
       <Note text={reason} />
       {chain.map(entry => {
         const { title, detail } = wordsOf(entry);
         return (
           <Well key={entry.id}>
-            <Text kind="overline">{format.stamp(entry.at)}</Text>
-            <Text kind="strong">{title}</Text>
-            {detail ? (
-              <Text kind="note" selectable>
-                {detail}
-              </Text>
-            ) : null}
+            <Row align="baseline">
+              <Column grow>
+                <Text kind="strong">{title}</Text>
+              </Column>
+              <Text kind="small">{format.stamp(entry.at)}</Text>
+            </Row>
+            <EventDetails remark={detail} />
           </Well>
         );
       })}
+      {children}
+    </Card>
+  );
+}
+
+function HeldCard({ chain }: { chain: HeldChain }) {
+  const { reason, mustChoose, retry, handBack, skip, discard } =
+    useHeldChain(chain);
+  const wayOn = useAssetWayOn(chain);
+  const [choosing, setChoosing] = useState(false);
+  return (
+    <ChainCard chain={chain} reason={reason}>
       <ButtonRow
         actions={[
           { label: t('sync.discard.action'), icon: 'remove', onPress: discard },
@@ -73,13 +88,11 @@ function HeldCard({ chain }: { chain: HeldChain }) {
       {choosing && (
         <HeldConflict chain={chain} onClose={() => setChoosing(false)} />
       )}
-    </Card>
+    </ChainCard>
   );
 }
 
 export function OutboxScreen() {
-  const format = useFormat();
-  const wordsOf = useChangeWords();
   const { waiting, held, empty, sendNow } = useOutbox();
   return (
     <Screen title={t('sync.title')} width="form">
@@ -99,19 +112,9 @@ export function OutboxScreen() {
             title={t('sync.waitingTitle')}
             action={sendNow && { label: t('sync.sendNow'), onPress: sendNow }}
           />
-          <Card rows>
-            {waiting.map(entry => {
-              const { title, detail } = wordsOf(entry);
-              return (
-                <ListRow
-                  key={entry.id}
-                  icon="waiting"
-                  title={dotted(title, entry.about)}
-                  detail={dotted(format.stamp(entry.at), detail)}
-                />
-              );
-            })}
-          </Card>
+          {waiting.map(chain => (
+            <ChainCard key={chain[0].id} chain={chain} />
+          ))}
         </>
       )}
       <UnsentFiles />
