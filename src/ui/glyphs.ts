@@ -29,7 +29,6 @@ export const glyphs = {
   dismiss: 'close',
   overflow: 'dots-vertical',
   openOutside: 'open-in-new',
-  drag: 'drag',
   child: 'subdirectory-arrow-right',
   // Actions
   add: 'plus',
@@ -46,7 +45,6 @@ export const glyphs = {
   undo: 'undo',
   skip: 'skip-next-outline',
   copy: 'content-copy',
-  share: 'share-variant-outline',
   download: 'tray-arrow-down',
   upload: 'tray-arrow-up',
   print: 'printer-outline',
@@ -120,8 +118,6 @@ export const glyphs = {
   // Figures
   money: 'cash',
   chart: 'chart-bar',
-  ranking: 'podium',
-  formula: 'function-variant',
   rising: 'menu-up',
   falling: 'menu-down',
   gauge: 'speedometer',

@@ -14,7 +14,6 @@ export const commonText = {
   save: 'Save',
   done: 'Done',
   edit: 'Edit',
-  add: 'Add',
   remove: 'Remove',
   retry: 'Retry',
   clear: 'Clear',

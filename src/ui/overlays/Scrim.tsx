@@ -1,4 +1,11 @@
-import { createContext, useContext, useState, type ReactNode } from 'react';
+import { pull } from 'es-toolkit';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type ReactNode,
+} from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useFocusReturn } from '../focus/focus';
 import { BannerHeight } from '../frame';
@@ -6,6 +13,23 @@ import { palette, space } from '../tokens';
 
 /** Until a dialog is shown, the one that it was opened from may still take the focus back. */
 export const DialogShown = createContext(false);
+
+const open: ((covered: boolean) => void)[] = [];
+const restack = () => open.forEach(tell => tell(tell !== open.at(-1)));
+
+/** Whether a later dialog lies over this one. */
+function useCovered() {
+  const [covered, setCovered] = useState(false);
+  useEffect(() => {
+    open.push(setCovered);
+    restack();
+    return () => {
+      pull(open, [setCovered]);
+      restack();
+    };
+  }, []);
+  return covered;
+}
 
 interface Props {
   label: string;
@@ -17,12 +41,14 @@ interface Props {
 export function Scrim({ label, anchor, onRequestClose, children }: Props) {
   const marginTop = useContext(BannerHeight);
   const [shown, setShown] = useState(false);
+  const covered = useCovered();
   useFocusReturn();
   return (
     <Modal
       transparent
       statusBarTranslucent
       aria-label={label}
+      aria-hidden={covered}
       onShow={() => setShown(true)}
       onRequestClose={onRequestClose}
     >

@@ -56,7 +56,7 @@ export function HomeScreen() {
       heading={<Greeting {...home} />}
       header={<Counters {...home} />}
       tools={
-        desk ? [shortcuts.scan, shortcuts.assistant, shortcuts.report] : [bell]
+        desk ? [shortcuts.lead, shortcuts.assistant, shortcuts.report] : [bell]
       }
     >
       <Row wrap gap="xl" align="flex-start">
@@ -65,7 +65,7 @@ export function HomeScreen() {
           {!desk && (
             <Shortcuts
               shortcuts={[
-                shortcuts.scan,
+                shortcuts.lead,
                 shortcuts.report,
                 shortcuts.assistant,
               ]}
