@@ -56,7 +56,6 @@ export function appendEntry(
     toLocationName: toNames.location,
     deptIds: [...new Set([(before ?? to).departmentId, to.departmentId])],
     followsSeq: before?.standing.seq ?? null,
-    follows: before?.standing ?? null,
     voidsSeq: voidsSeq ?? null,
     at: at ?? Math.max(scene.at, before?.standing.at ?? 0),
     recordedAt: scene.now,

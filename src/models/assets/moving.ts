@@ -126,9 +126,12 @@ export const movingCommands = {
     input: onSeenAsset.extend({ reason: requiredText() }),
     decide(asset, input, scene) {
       checkSeen(scene, asset, input);
-      const entry = (seq: number) =>
-        scene.get('transfers', entryId(asset.id, seq));
-      const undone = entry(asset.standing.seq);
+      const undone = scene.get(
+        'transfers',
+        entryId(asset.id, asset.standing.seq),
+      );
+      const seq = undone.followsSeq ?? 1;
+      const restored = scene.find('transfers', entryId(asset.id, seq));
       saveWithOpenWork(scene, {
         ...asset,
         ...appendEntry(scene, asset, asset, {
@@ -140,7 +143,10 @@ export const movingCommands = {
           voidsSeq: undone.seq,
           note: input.reason,
         }),
-        standing: undone.follows ?? standingOf(entry(undone.followsSeq ?? 1)),
+        // A device that lacks the earlier entry shows this undo, and offers no further one.
+        standing: restored
+          ? standingOf(restored)
+          : { seq, kind: 'registered', at: asset.createdAt },
       });
     },
   }),

@@ -77,8 +77,6 @@ export interface Transfer extends Stored {
   deptIds: string[];
   /** The entry that stood before this one, which an undo returns to. */
   followsSeq: number | null;
-  /** Enough of that entry for a device that lacks it to undo this one. */
-  follows?: Asset['standing'] | null;
   /** On a void: the entry that it undoes. */
   voidsSeq: number | null;
   at: number;

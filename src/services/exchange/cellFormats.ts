@@ -42,4 +42,9 @@ export function formatsIn(stylesXml: string) {
 }
 
 export const shownAs = (code: string, value: unknown) =>
-  format(code, value, { ignoreTimezone: true, bigintErrorNumber: true });
+  format(code, value, {
+    ignoreTimezone: true,
+    bigintErrorNumber: true,
+    // Room for every digit where General is part of a longer format, such as "P-"General.
+    generalWidth: 16,
+  });

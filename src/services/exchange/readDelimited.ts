@@ -13,6 +13,8 @@ const DELIMITERS = [',', ';', '\t', '|', ', ', '; '];
 const SAMPLE_CHARACTERS = 100_000;
 /** Some exports pad their cells with zero bytes, but none has one in its first line. */
 const NOT_TEXT = /^.*\0/;
+/** What a code page gives for a byte that it has no letter for. */
+const NO_LETTER = /[\x80-\x9f]/g;
 
 /** The parser's own guess is misled by title rows and decimal commas, so the header decides. */
 function fitOf(kind: ImportKind, sample: string, delimiter: string) {
@@ -33,7 +35,9 @@ export function readDelimited(
   bytes: Uint8Array,
   encoding?: Encoding,
 ) {
-  const text = legacyHookDecode(bytes, encoding).replace(/\r\n?/g, '\n');
+  const text = legacyHookDecode(bytes, encoding)
+    .replace(/\r\n?/g, '\n')
+    .replace(NO_LETTER, '\ufffd');
   if (NOT_TEXT.test(text)) refuse('exchange.unreadable');
   const sample = text.slice(0, SAMPLE_CHARACTERS);
   const { rows, add } = rowCollector();

@@ -10,8 +10,9 @@ import { encodings, type Spelling } from '@models/exchange/encodings';
 
 /** Cut only at spaces and punctuation, which are no part of a letter in any of the encodings. */
 const WORD = /[0-9@-\xff]+/g;
-const NO_LETTER = /[\ufffd\x80-\x9f]/;
 const EASY_LENGTH = 8;
+
+const isUtf8 = (bytes: Uint8Array) => !attempt(() => utf8toString(bytes))[0];
 
 /** For each byte outside ASCII, the first word that holds it. Those easiest to read come first. */
 function tellingWords(bytes: Uint8Array) {
@@ -29,33 +30,25 @@ function tellingWords(bytes: Uint8Array) {
  * the same few words: enough of them to tell every reading from the others.
  */
 export function spellingsOf(bytes: Uint8Array): Spelling[] {
-  const [notUtf8] = attempt(() => utf8toString(bytes));
-  if (!notUtf8 || getBOMEncoding(bytes)) return [];
+  if (getBOMEncoding(bytes) || isUtf8(bytes)) return [];
 
-  const telling = tellingWords(bytes);
-  const readings = encodings
-    .map(encoding => ({
-      encoding,
-      words: telling.map(word => legacyHookDecode(word, encoding)),
-    }))
-    .filter(
-      ({ encoding, words }) =>
-        encoding === 'utf-8' || !NO_LETTER.test(words.join('')),
-    );
-  const toldBy = (positions: number[]) =>
+  const readingsOf = (words: Uint8Array[]) =>
     uniqBy(
-      readings.map(({ encoding, words }) => ({
+      encodings.map(encoding => ({
         encoding,
-        sample: positions.map(at => words[at]).join(', '),
+        sample: words.map(word => legacyHookDecode(word, encoding)).join(', '),
       })),
       ({ sample }) => sample,
     );
-
-  const every = [...telling.keys()];
-  let shown: number[] = [];
-  do {
-    const longer = every.map(at => [...shown, at]);
-    shown = maxBy(longer, positions => toldBy(positions).length) ?? every;
-  } while (toldBy(shown).length < toldBy(every).length);
-  return toldBy(shown);
+  const telling = tellingWords(bytes);
+  let shown: Uint8Array[] = [];
+  // A word pasted in as UTF-8 is garbled in every code page, so it is the last resort.
+  for (const pool of [telling.filter(word => !isUtf8(word)), telling]) {
+    const distinct = readingsOf(pool).length;
+    while (readingsOf(shown).length < distinct) {
+      const longer = pool.map(word => [...shown, word]);
+      shown = maxBy(longer, words => readingsOf(words).length) ?? pool;
+    }
+  }
+  return readingsOf(shown);
 }

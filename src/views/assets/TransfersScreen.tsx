@@ -22,7 +22,7 @@ import {
 } from '@ui';
 import { useCompanyLog } from '@viewmodels/assets/useCompanyLog';
 import { useNavigate } from '@viewmodels/core/useNavigate';
-import { CachedOnlyNote } from './CachedOnlyNote';
+import { CachedOnlyNote, StillLoading } from './CachedOnlyNote';
 import { LogFilterSheet } from './FilterSheets';
 
 export function TransfersScreen() {
@@ -100,7 +100,12 @@ export function TransfersScreen() {
         gap={asTable ? 0 : space.sm}
         onEndReached={log.loadMore}
         header={header}
-        footer={<ShowMore {...log} />}
+        footer={
+          <>
+            <StillLoading load={log.load} />
+            <ShowMore {...log} />
+          </>
+        }
         renderItem={(row, index) => (
           <Entry
             {...row}

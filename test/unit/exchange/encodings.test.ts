@@ -56,6 +56,22 @@ test('the one word that tells two encodings apart is found at the end of a long 
   );
 });
 
+test('a stray piece of UTF-8 spoils its own row, and hides no spelling', async () => {
+  const file = Buffer.concat([
+    encoded('windows-1252', stockOf(['Válvula señal', 'Tubo 2'])),
+    Buffer.from('\r\nA-2;Codo 2”;4'),
+  ]);
+  const [first] = await spellingsIn(file);
+  expect(first).toEqual({
+    encoding: 'windows-1252',
+    sample: expect.stringContaining('señal'),
+  });
+  expect(await reviewOf('stock', file, first)).toMatchObject({
+    values: [{ name: 'Válvula señal' }, { name: 'Tubo 2' }],
+    problems: [expect.stringMatching(/^Row 4, Name: .* is damaged/)],
+  });
+});
+
 test('currency signs in a code page are read once it is chosen', async () => {
   const file = encoded('windows-1252', 'SKU;Name;Cost (€)\nA;Seal;1.250,50 €');
   expect(
