@@ -171,6 +171,8 @@ test('a return goes back on the shelf and comes off the consumption chart', asyn
   expect(await store.item()).toMatchObject({ onHand: 2000 });
 
   await page.goto('/consumption');
+  await choice(page, '7 days').click();
+  await expect(page).toHaveURL(/range=week/);
   await expect(button(page, /Seal kit.*3 pcs.*\$30\.00/)).toBeVisible();
   await expect(button(page, /^\w+ \d+ \w+: \$30\.00$/)).toBeVisible();
 });

@@ -65,5 +65,5 @@ const ICON_WIDTH = 42;
 
 const styles = StyleSheet.create({
   remark: { marginLeft: ICON_WIDTH + space.md, marginBottom: space.sm },
-  figures: { marginLeft: space.sm },
+  figures: { marginLeft: space.sm, paddingVertical: space.xs },
 });

@@ -6,5 +6,5 @@ export interface StockParams {
   PartRequests: object;
   PartRequest: { partRequestId: string };
   OrderParts: { orderId: string };
-  Consumption: object;
+  Consumption: { range?: string };
 }

@@ -1,3 +1,4 @@
+import { orderBy } from 'es-toolkit';
 import { useState } from 'react';
 import { t } from '@i18n/translate';
 import { readsAll } from '@models/access/reads';
@@ -50,13 +51,15 @@ export function useItem({
         partRequestId !== null &&
         (() => navigate.to('PartRequest', { partRequestId })),
     },
-    requests: requests.records
-      .filter(
+    requests: orderBy(
+      requests.records.filter(
         request =>
           request.itemId === itemId &&
           (isWaiting(request) || keptQty(request) > 0),
-      )
-      .sort((a, b) => b.requestedAt - a.requestedAt),
+      ),
+      [isWaiting, 'requestedAt'],
+      ['desc', 'desc'],
+    ),
     /** The user's own orders, which the item can be requested for. */
     ownOrders:
       may('part.request') &&

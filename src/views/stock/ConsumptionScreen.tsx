@@ -11,10 +11,10 @@ import { Halves } from '@ui/Halves';
 import { useNavigate } from '@viewmodels/core/useNavigate';
 import { useConsumption } from '@viewmodels/stock/useConsumption';
 
-export function ConsumptionScreen() {
+export function ConsumptionScreen({ range }: { range?: string }) {
   const format = useFormat();
   const { to, mayOpen } = useNavigate();
-  const { opened, openOrder, ...usage } = useConsumption();
+  const { opened, openOrder, ...usage } = useConsumption(range);
   const ranges = (
     <Chips
       scroll
