@@ -6,6 +6,7 @@ import { orderAudience } from '../notifications/audience';
 import { saveOrder } from '../orders/saveOrder';
 import type { PartLine } from '../orders/terms';
 import type { StockRefusal } from './codes';
+import { spareBeforeCount } from './hindsight';
 import { lineCost, quantityField, UNIT } from './quantities';
 import type { PartRequest } from './records';
 import { announce, byStore, onPartRequest, whileWaiting } from './requesting';
@@ -64,16 +65,21 @@ export const issuingCommands = {
     ...byStore,
     guard: whileWaiting,
     input: handoverInput,
-    decide({ partRequestId, qty, seenSeq }, scene) {
+    decide({ partRequestId, qty, seenSeq }, dated) {
       // These checks come before the order is read, so that the store's device can make them.
-      const { request, lineAt, atMost } = handover(scene, partRequestId, qty);
+      const { request, lineAt, atMost } = handover(dated, partRequestId, qty);
       atMost(request.qty, 'overRequested');
-      const item = scene.get('stockItems', request.itemId);
+      const item = dated.get('stockItems', request.itemId);
       if (item.unit !== request.unit)
         refuse('stock.unitChanged', { values: { unit: item.unit } });
-      // What a later count found is what this issue left.
-      if (!countedSince(scene, item, seenSeq))
-        atMost(item.onHand, 'overOnHand');
+      // An issue that the books could not have met before a later count takes place now.
+      const late = countedSince(dated, item, seenSeq);
+      const counted = late && qty <= spareBeforeCount(dated, item);
+      if (!counted) atMost(item.onHand, 'overOnHand');
+      const scene =
+        late && !counted
+          ? { ...dated, at: Math.max(dated.now, item.countedAt) }
+          : dated;
 
       const line = lineAt(lineCost(qty, item.unitCost));
       const freed = orderFreedOf(scene, request);

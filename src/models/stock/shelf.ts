@@ -1,15 +1,12 @@
 // On hand is the latest count plus what has moved since, in whatever order the changes arrive.
-import { range } from 'es-toolkit';
 import { z } from 'zod';
 import type { Scene } from '../changes/command';
 import { refuse } from '../changes/refusal';
 import { sumOf } from '../core/numbers';
-import { moveId, post, type Entry } from './ledger';
+import { costHadItArrived, entriesAfter, MOST_ENTRIES_READ } from './hindsight';
+import { post, type Entry } from './ledger';
 import { averageCost } from './quantities';
 import type { StockItem } from './records';
-
-/** How much of a ledger a late count reads in its transaction. */
-export const MOST_UNSEEN_ENTRIES = 500;
 
 /** The latest ledger entry that the device had from the server. Those came first, whatever the clocks say. */
 export const seenSeqField = z.number().int().min(0).default(0);
@@ -31,12 +28,10 @@ export function moveStock(
   { seenSeq, ...move }: Entry & { seenSeq: number },
 ) {
   const { qty, unitCost = item.unitCost } = move;
-  const averagedWith = (onHand: number) =>
-    qty > 0
-      ? { ...item, unitCost: averageCost({ ...item, onHand }, qty, unitCost) }
-      : item;
-  if (!countedSince(scene, item, seenSeq))
-    return post(scene, averagedWith(item.onHand), move);
+  if (!countedSince(scene, item, seenSeq)) {
+    const average = qty > 0 ? averageCost(item, qty, unitCost) : item.unitCost;
+    return post(scene, { ...item, unitCost: average }, move);
+  }
 
   const correction: Entry = {
     kind: 'correction',
@@ -45,18 +40,20 @@ export function moveStock(
     laterCountAt: item.countedAt,
   };
   // The entry that adds goes first, so that no balance is negative.
-  const pair = qty > 0 ? [move, correction] : [correction, move];
-  post(scene, averagedWith(Math.max(0, item.onHand - qty)), ...pair);
+  if (qty < 0) return post(scene, item, correction, move);
+  const average = costHadItArrived(scene, item, {
+    ...move,
+    unitCost,
+    at: scene.at,
+  });
+  post(scene, { ...item, unitCost: average }, move, correction);
 }
 
 /** What has come in, less what has gone out, since this change happened. */
 function movedSince(scene: Scene, item: StockItem, seenSeq: number) {
   if (item.movedAt <= scene.at) return 0;
-  if (item.moveSeq - seenSeq > MOST_UNSEEN_ENTRIES) refuse('stock.countTooOld');
-  const unseen = scene.getAll(
-    'stockMoves',
-    range(seenSeq + 1, item.moveSeq + 1).map(seq => moveId(item.id, seq)),
-  );
+  if (item.moveSeq - seenSeq > MOST_ENTRIES_READ) refuse('stock.countTooOld');
+  const unseen = entriesAfter(scene, item, seenSeq);
   return sumOf(
     unseen.filter(({ kind, at }) => kind !== 'count' && at > scene.at),
     move => move.qty,
