@@ -63,7 +63,8 @@ export async function openWorkspace(
           storage.removeItem(key),
         ),
       );
-      await Promise.all(areas.map(area => area.forget?.(workspace)));
+      // A failing disk must not keep anyone signed in.
+      await Promise.allSettled(areas.map(area => area.forget?.(workspace)));
     },
   };
   const stops = [

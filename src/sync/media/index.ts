@@ -32,10 +32,6 @@ export const mediaSync: AreaSync = {
       stopErasing();
     };
   },
-  // A full or failing disk must not keep anyone signed in.
   forget: workspace =>
-    Promise.allSettled([
-      uploadsOf(workspace)?.dropNeverQueued(),
-      clearScratchFiles(),
-    ]),
+    Promise.all([uploadsOf(workspace)?.dropNeverQueued(), clearScratchFiles()]),
 };
