@@ -10,7 +10,7 @@ import {
 } from '@models/kpi/register';
 import { openWork, tally, type Share } from '@models/kpi/tally';
 import type { Digest } from './digest';
-import { endedIn } from './ended';
+import { endedByBook, endedIn } from './ended';
 import type { Store } from './store';
 import { summariesIn, type SummaryGrain } from './summaries';
 
@@ -40,8 +40,7 @@ export async function accountsIn(
   ): Promise<unknown> {
     if (booksOver(span).flatMap(digest.pagesOf).length === 0) return;
     const [grain, ...finer] = grains;
-    if (!grain)
-      return enter(count([...(await endedIn(digest, span))].flat(), span));
+    if (!grain) return enter(count(await endedIn(digest, span), span));
     const parts = cut(span, grain, timeZone);
     if (parts.length !== 1)
       return Promise.all(parts.map(part => enterEnded(part, grains, enter)));
@@ -60,12 +59,12 @@ export async function accountsIn(
     },
     async enterLines(span, enter) {
       enter(count(live, span));
-      for (const facts of await endedIn(digest, span))
+      for await (const facts of endedByBook(digest, span))
         enter(count(facts, span));
     },
     async backlogAt(to) {
       const ended = await endedIn(digest, { from: to, to: to + 1 });
-      return openWork(count([...ended, open].flat(), { from: -Infinity, to }));
+      return openWork(count([...ended, ...open], { from: -Infinity, to }));
     },
   };
 }

@@ -36,6 +36,8 @@ export async function openDigest(store: Store) {
       return () => (packed ? unpack<Item[]>(packed) : []);
     },
 
+    forget: (name: string) => void fetchBook.cache.delete(name),
+
     rewrite: (name: string, items: unknown[]) =>
       void rewritten.set(name, pack(items)),
 

@@ -1,20 +1,33 @@
-import { booksOf, booksOver } from '@models/kpi/books';
+import { bookAt, booksOf, booksOver } from '@models/kpi/books';
 import type { Fact } from '@models/kpi/facts';
 import type { Span } from '@models/kpi/periods';
 import { touching } from '@models/kpi/tally';
 import type { Digest } from './digest';
 
-/** The ended facts that touch a span, each once. A book is unpacked only when its turn comes. */
+/** A book's facts that touch a span, less those that an earlier book of the span holds too. */
+function firstIn(book: string, facts: Fact[], span: Span) {
+  const earliest = bookAt(span.from);
+  return touching(facts, span).filter(
+    fact => !booksOf(fact).some(other => earliest <= other && other < book),
+  );
+}
+
+/** The ended facts that touch a span of up to a month, each once. */
 export async function endedIn(digest: Digest, span: Span) {
-  const names = booksOver(span);
-  const books = await Promise.all(names.map(digest.fetch<Fact>));
-  function* bookByBook() {
-    for (const [index, unpacked] of books.entries()) {
-      const passed = new Set(names.slice(0, index));
-      yield touching(unpacked(), span).filter(
-        fact => !booksOf(fact).some(name => passed.has(name)),
-      );
-    }
+  const books = await Promise.all(
+    booksOver(span).map(async name => ({
+      name,
+      unpacked: await digest.fetch<Fact>(name),
+    })),
+  );
+  return books.flatMap(({ name, unpacked }) => firstIn(name, unpacked(), span));
+}
+
+/** The same for a span of years, with one book in memory at a time. */
+export async function* endedByBook(digest: Digest, span: Span) {
+  for (const name of booksOver(span)) {
+    const unpacked = await digest.fetch<Fact>(name);
+    digest.forget(name);
+    yield firstIn(name, unpacked(), span);
   }
-  return bookByBook();
 }

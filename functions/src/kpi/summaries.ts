@@ -80,8 +80,8 @@ export function summariesIn(
       if (stored && stored.basis === basisOf(month, unpack(stored.packed)))
         return stored.packed;
 
-      const fields = await endedIn(digest, month).then(books =>
-        make(month, grain, [...books].flat()),
+      const fields = await endedIn(digest, month).then(facts =>
+        make(month, grain, facts),
       );
       if (fields.packed.length <= PAGE_CHARACTERS)
         await write(store, [{ ...ref, kind: 'patch', fields }]);
