@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { claimsHold, type Claims } from '@models/access/membership';
+import { call } from '@services/firebase/call';
 import {
   leaveAccount,
   refreshToken,
@@ -100,10 +101,17 @@ export function startSession(device: Device, areas: AreaSync[]) {
     const last = await storage.getItem(LAST_ACCOUNT);
     if (last) await become(JSON.parse(last) as Account);
   });
-  const stopWatching = watchAccount(
-    backend,
-    account => void inTurn(() => become(account)),
+  // Firebase does not tell our server of a new password, so each new token makes it look.
+  const passwordCheck = startPump(async () =>
+    !backend.auth.currentUser ||
+    (await call(backend, 'account.endOldSignIns', {})).ok
+      ? 'empty'
+      : 'stalled',
   );
+  const stopWatching = watchAccount(backend, account => {
+    void inTurn(() => become(account));
+    if (account && account.claims !== null) void passwordCheck.nudge();
+  });
 
   return {
     device,
@@ -111,6 +119,7 @@ export function startSession(device: Device, areas: AreaSync[]) {
     signOut: () => leaveAccount(backend),
     stop() {
       stopWatching();
+      passwordCheck.stop();
       return inTurn(async () => {
         const current = state.get();
         stopFollowing();

@@ -210,6 +210,8 @@ describe('a token from before a new password', () => {
     expect(await reachOf(lost)).toEqual(everything);
 
     const owner = await throughTheLink(email);
+    await lost.call('account.endOldSignIns');
+    expect(await lost.readsCompany()).toBe(true);
     await owner.call('account.endOldSignIns');
     expect(await reachOf(lost)).toEqual(nothing);
     expect(await outcome(lost.call('account.leave'))).toBe(

@@ -8,6 +8,7 @@ import {
   claimsHold,
   claimsIn,
   memberOf,
+  signInStands,
   type Claims,
   type Member,
 } from '@models/access/membership';
@@ -65,6 +66,7 @@ async function liveMember(claims: Claims | null) {
 async function admit({ permission }: Call, caller: Caller) {
   if (permission === 'signedIn') return caller;
   const member = await liveMember(caller.claims);
+  if (!signInStands(caller, member.user)) refuse('common.notMember');
   if (!meets(member.actor, permission)) refuse('common.notAllowed');
   return { ...caller, ...member };
 }
@@ -78,14 +80,13 @@ export function serve(
 ) {
   return onCall(options, async ({ auth, data }): Promise<Result<unknown>> => {
     if (!auth) throw new HttpsError('unauthenticated', 'Sign in first.');
-    const signedInAt = auth.token.auth_time * 1000;
-    const claims = claimsIn(auth.uid, auth.token);
+
     const caller: Caller = {
       userId: auth.uid,
       email: auth.token.email ?? '',
       emailVerified: auth.token.email_verified ?? false,
-      signedInAt,
-      claims: claims && { ...claims, signedInAt },
+      signedInAt: auth.token.auth_time * 1000,
+      claims: claimsIn(auth.uid, auth.token),
       now: Date.now(),
     };
     try {

@@ -1,4 +1,9 @@
-import { claimsHold, memberOf, type Claims } from '@models/access/membership';
+import {
+  claimsHold,
+  memberOf,
+  signInStands,
+  type Claims,
+} from '@models/access/membership';
 import type { Actor } from '@models/access/permissions';
 import { mayRead } from '@models/access/reads';
 import { commandNamed } from '@models/changes/catalogue';
@@ -13,6 +18,7 @@ import { decideOn, type Transact } from '../data/decideOn';
 export interface Arrival {
   transact: Transact;
   claims: Claims;
+  signedInAt?: number;
   now: number;
 }
 
@@ -63,7 +69,7 @@ function markApplied(draft: Draft, subject: Ref | null, changeId: string) {
 
 /** One change in one transaction: the decision, its writes and its receipt. */
 export async function applyChange(
-  { transact, claims, now }: Arrival,
+  { transact, claims, signedInAt, now }: Arrival,
   change: Change,
 ): Promise<Outcome> {
   const { id, name } = change;
@@ -75,6 +81,7 @@ export async function applyChange(
     draft.prefetch(firstRound(claims, change, subject));
     const user = draft.find('users', claims.userId);
     if (!user || !claimsHold(claims, user)) refuse('common.notMember');
+    if (!signInStands({ signedInAt }, user)) refuse('common.notMember');
     const { actor, company } = memberOf(
       user,
       draft.get('profiles', claims.profileId),

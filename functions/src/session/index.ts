@@ -11,6 +11,7 @@ export const account = serve({
   'account.accept': accept,
   'account.decline': decline,
   'account.choosePassword': choosePassword,
-  'account.endOldSignIns': (_input, { userId }) => endOldSignIns(userId),
+  'account.endOldSignIns': (_input, { userId, signedInAt }) =>
+    endOldSignIns(userId, signedInAt),
   'account.leave': leave,
 });

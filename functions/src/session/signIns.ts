@@ -11,12 +11,16 @@ export async function ownUser(caller: Caller) {
   return user;
 }
 
-/** Copies the time of the account's latest new password to its user, where the rules can see it. */
-export async function endOldSignIns(userId: string) {
+/**
+ * Copies the time of the account's latest new password to its user, where the rules can see it.
+ * A device that asks gives the time of its own sign-in, so that it never shuts itself out.
+ */
+export async function endOldSignIns(userId: string, sparing = Infinity) {
   const account = await accounts.getUser(userId).catch(ifUnknown);
   if (!account?.tokensValidAfterTime) return null;
   const signInsFrom = Date.parse(account.tokensValidAfterTime);
-  if (signInsFrom <= Date.parse(account.metadata.creationTime)) return null;
+  const createdAt = Date.parse(account.metadata.creationTime);
+  if (signInsFrom <= createdAt || signInsFrom > sparing) return null;
 
   const user = await readUser(userId);
   if (user && user.signInsFrom !== signInsFrom)

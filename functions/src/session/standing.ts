@@ -1,4 +1,4 @@
-import { isEqual, omit } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import type { User } from '@models/admin/records';
 import { claimsDueTo } from '@models/admin/users';
 import type { Standing } from '@models/session/calls';
@@ -19,7 +19,7 @@ function statusOf(
 /** Also mends the claims, which stay behind if a function dies between saving a user and setting them. */
 export const standing: Handler<'account.standing'> = async (_input, caller) => {
   const [user, offers] = await Promise.all([ownUser(caller), offersTo(caller)]);
-  const claimed = caller.claims && omit(caller.claims, ['signedInAt']);
-  if (!isEqual(claimsDueTo(user), claimed)) await alignClaims(caller.userId);
+  if (!isEqual(claimsDueTo(user), caller.claims))
+    await alignClaims(caller.userId);
   return { status: statusOf(user, caller), offers };
 };

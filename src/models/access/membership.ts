@@ -6,8 +6,6 @@ export interface Claims {
   userId: string;
   companyId: string;
   profileId: string;
-  /** Only the server adds it. To a device, signing in again makes no other member. */
-  signedInAt?: number;
 }
 
 export interface Member {
@@ -25,15 +23,15 @@ export const claimsIn = (
     ? { userId, companyId, profileId }
     : null;
 
+/** A token outlives a new password by up to an hour. One of unknown age counts as old. */
 export const signInStands = (
-  { signedInAt = Infinity }: Pick<Claims, 'signedInAt'>,
+  { signedInAt = 0 }: { signedInAt?: number },
   { signInsFrom = 0 }: User,
 ) => signedInAt >= signInsFrom;
 
-/** A token outlives a dismissal or a new password by up to an hour, so the live user must agree with it. */
+/** Claims outlive a dismissal by up to an hour, so the live records must agree with them. */
 export const claimsHold = (claims: Claims, user: User) =>
   user.active &&
-  signInStands(claims, user) &&
   user.companyId === claims.companyId &&
   user.profileId === claims.profileId;
 

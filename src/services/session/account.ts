@@ -8,7 +8,7 @@ import {
 import { claimsIn, type Claims } from '@models/access/membership';
 import { accepted } from '@models/changes/refusal';
 import type { Backend } from '../firebase/backend';
-import { call, reach } from '../firebase/call';
+import { reach } from '../firebase/call';
 
 export interface Account {
   userId: string;
@@ -23,18 +23,8 @@ export const askAuth = (work: () => Promise<unknown> | undefined) =>
     return accepted(null);
   });
 
-export async function signIn(
-  backend: Backend,
-  email: string,
-  password: string,
-) {
-  const result = await askAuth(() =>
-    signInWithEmailAndPassword(backend.auth, email, password),
-  );
-  // Firebase does not tell our server of a new password, so each sign-in makes it look.
-  if (result.ok) void call(backend, 'account.endOldSignIns', {});
-  return result;
-}
+export const signIn = ({ auth }: Backend, email: string, password: string) =>
+  askAuth(() => signInWithEmailAndPassword(auth, email, password));
 
 export const signUp = ({ auth }: Backend, email: string, password: string) =>
   askAuth(() => createUserWithEmailAndPassword(auth, email, password));
