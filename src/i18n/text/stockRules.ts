@@ -46,6 +46,8 @@ export const stockRuleText = {
     overLimit: 'This makes the item’s quantity or value too large to keep.',
     movedSinceCount:
       'More has been issued since this count than it found. Retry once every receipt is in, or discard it and count again.',
+    shortBeforeCount:
+      'There was too little on hand at the time, and the item has been counted since. Retry once every receipt is in. If the parts are still on the shelf, discard this and issue them again.',
     countTooOld:
       'This item has moved too often since this count. Discard it and count again.',
     tooManyRequests: 'An order can have {{limit}} part requests at most.',

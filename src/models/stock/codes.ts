@@ -10,6 +10,7 @@ export type StockRefusal =
   | 'stillOnHand'
   | 'overLimit'
   | 'movedSinceCount'
+  | 'shortBeforeCount'
   | 'countTooOld'
   | 'tooManyRequests'
   | 'notAuthor'

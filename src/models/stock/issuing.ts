@@ -65,21 +65,18 @@ export const issuingCommands = {
     ...byStore,
     guard: whileWaiting,
     input: handoverInput,
-    decide({ partRequestId, qty, seenSeq }, dated) {
+    decide({ partRequestId, qty, seenSeq }, scene) {
       // These checks come before the order is read, so that the store's device can make them.
-      const { request, lineAt, atMost } = handover(dated, partRequestId, qty);
+      const { request, lineAt, atMost } = handover(scene, partRequestId, qty);
       atMost(request.qty, 'overRequested');
-      const item = dated.get('stockItems', request.itemId);
+      const item = scene.get('stockItems', request.itemId);
       if (item.unit !== request.unit)
         refuse('stock.unitChanged', { values: { unit: item.unit } });
-      // An issue that the books could not have met before a later count takes place now.
-      const late = countedSince(dated, item, seenSeq);
-      const counted = late && qty <= spareBeforeCount(dated, item);
-      if (!counted) atMost(item.onHand, 'overOnHand');
-      const scene =
-        late && !counted
-          ? { ...dated, at: Math.max(dated.now, item.countedAt) }
-          : dated;
+      if (!countedSince(scene, item, seenSeq))
+        atMost(item.onHand, 'overOnHand');
+      // Only the storekeeper knows whether the count saw these parts on the shelf.
+      else if (qty > spareBeforeCount(scene, item))
+        refuse('stock.shortBeforeCount');
 
       const line = lineAt(lineCost(qty, item.unitCost));
       const freed = orderFreedOf(scene, request);

@@ -59,23 +59,35 @@ describe('what happened before a count and arrives after it', () => {
   test('an issue cannot take more than the books held, however many counts follow', async () => {
     await store.count(0, madeAt('11:00'));
     await store.count(0, madeAt('12:00'));
-    expect(await issue(500, madeAt('10:00'))).toBe('stock.overOnHand');
+    expect(await issue(500, madeAt('10:00'))).toBe('stock.shortBeforeCount');
     expect(await issue(2, madeAt('10:30'))).toBe('applied');
-    expect(await issue(2, madeAt('10:00'))).toBe('stock.overOnHand');
+    expect(await issue(2, madeAt('10:00'))).toBe('stock.shortBeforeCount');
     await store.receive(1, 1000, madeAt('09:00'));
     expect(await issue(2, madeAt('10:00'))).toBe('applied');
     expect(await store.item()).toMatchObject({ onHand: 0 });
   });
 
-  test('a refused issue that is retried once a count has found the parts takes them off the shelf', async () => {
+  test('a refused issue must be made again once a count has found the parts', async () => {
     const request = await store.request(orderId, 5);
     const send = () => store.issue(request, 5, madeAt('10:00'));
     expect(await send()).toBe('stock.overOnHand');
     await store.count(5, madeAt('11:00'));
-    expect(await send()).toBe('applied');
+    expect(await send()).toBe('stock.shortBeforeCount');
+    expect(await store.issue(request, 5)).toBe('applied');
     expect((await store.ledger()).slice(2)).toMatchObject([
       { kind: 'issue', balance: 0, at: june(1, '18:00') },
     ]);
+  });
+
+  test('an issue that overtakes the receipt which covers it is not taken off twice', async () => {
+    await issue(2, madeAt('09:30'));
+    await store.count(9, madeAt('11:00'));
+    const request = await store.request(orderId, 2);
+    const send = () => store.issue(request, 2, madeAt('10:00'));
+    expect(await send()).toBe('stock.shortBeforeCount');
+    await store.receive(10, 1000, madeAt('09:00'));
+    expect(await send()).toBe('applied');
+    expect(await store.item()).toMatchObject({ onHand: 9000 });
   });
 
   test('a receipt whose goods are used up leaves the cost of newer stock alone', async () => {

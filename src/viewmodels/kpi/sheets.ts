@@ -1,6 +1,7 @@
 import { round } from 'es-toolkit';
 import { dotted, type Format } from '@i18n/format';
 import { kpiWords, unitOf, type Quantity } from '@i18n/kpiWords';
+import { taggedName } from '@i18n/transferWords';
 import { t } from '@i18n/translate';
 import type { Dashboard } from '@models/kpi/dashboard';
 import type { Evidence } from '@models/kpi/evidence';
@@ -86,7 +87,7 @@ export function sheetsFor(format: Format, filters: Named) {
       ...(['cost', 'downtime'] as const).flatMap(by =>
         worst[by].map(one =>
           row(t(`kpi.worst.${by}`), one.totals, {
-            asset: `${one.tag} ${one.name}`,
+            asset: taggedName(one),
           }),
         ),
       ),

@@ -1,4 +1,5 @@
 import { kpiWords } from '@i18n/kpiWords';
+import { taggedName } from '@i18n/transferWords';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import { sumOf } from '@models/core/numbers';
@@ -49,7 +50,7 @@ export function useDashboard(params: ScopeParams) {
       full: (amount: number) => words.exact(quantity, amount),
       entries: assets.map(({ assetId, tag, name, totals: sums }) => ({
         id: assetId,
-        title: `${tag} ${name}`,
+        title: taggedName({ tag, name }),
         amount: size(sums),
         onPress: () => navigate.to('Dashboards', { ...params, assetId }),
       })),

@@ -1,6 +1,7 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { kpiWords } from '@i18n/kpiWords';
+import { taggedName } from '@i18n/transferWords';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import { accepted } from '@models/changes/refusal';
@@ -66,7 +67,7 @@ export function useScope(params: ScopeParams) {
       ...Object.values(assets)
         .map(({ id, tag, name, lifecycle }) => ({
           value: id,
-          label: `${tag} ${name}`,
+          label: taggedName({ tag, name }),
           hint: lifecycle === 'retired' ? t('kpi.scope.retired') : undefined,
         }))
         .sort(byLabel),

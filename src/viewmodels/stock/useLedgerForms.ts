@@ -16,13 +16,8 @@ export interface ItemTask {
 export function useReceipt({ item, onClose }: ItemTask) {
   const format = useFormat();
   const form = useCommandForm('stock.receive', {
-    initial: {
-      itemId: item.id,
-      qty: null,
-      unitCost: item.unitCost,
-      note: '',
-      seenSeq: useSeenSeq(item.id),
-    },
+    initial: { itemId: item.id, qty: null, unitCost: item.unitCost, note: '' },
+    latest: { seenSeq: useSeenSeq(item.id) },
     onDone: finishing('stock.done.received', onClose),
   });
   const { data: typed } = receiptInput.safeParse(form.values);
@@ -40,12 +35,8 @@ export function useReceipt({ item, onClose }: ItemTask) {
 export function useCount({ item, onClose }: ItemTask) {
   const format = useFormat();
   const form = useCommandForm('stock.count', {
-    initial: {
-      itemId: item.id,
-      counted: null,
-      note: '',
-      seenSeq: useSeenSeq(item.id),
-    },
+    initial: { itemId: item.id, counted: null, note: '' },
+    latest: { seenSeq: useSeenSeq(item.id) },
     onDone: finishing('stock.done.counted', onClose),
   });
   const { data: typed } = countInput.safeParse(form.values);

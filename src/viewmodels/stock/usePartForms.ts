@@ -54,22 +54,15 @@ export function useNewPartRequest(
 
 export const useIssue = ({ request, onClose }: PartTask) =>
   useCommandForm('part.issue', {
-    initial: {
-      partRequestId: request.id,
-      qty: request.qty,
-      seenSeq: useSeenSeq(request.itemId),
-    },
+    initial: { partRequestId: request.id, qty: request.qty },
+    latest: { seenSeq: useSeenSeq(request.itemId) },
     onDone: finishing('stock.done.issued', onClose),
   });
 
 export const useReturn = ({ request, onClose }: PartTask) =>
   useCommandForm('part.return', {
-    initial: {
-      partRequestId: request.id,
-      qty: keptQty(request),
-      note: '',
-      seenSeq: useSeenSeq(request.itemId),
-    },
+    initial: { partRequestId: request.id, qty: keptQty(request), note: '' },
+    latest: { seenSeq: useSeenSeq(request.itemId) },
     onDone: finishing('stock.done.returned', onClose),
   });
 

@@ -27,12 +27,14 @@ export function ReceiptSheet({ item, onClose }: ItemTask) {
         autoFocus
         label={t('stock.fields.qty')}
         unit={item.unit}
+        onSubmit={form.submit}
         {...form.field('qty')}
       />
       <MoneyField
         required
         label={t('stock.fields.unitCost')}
         hint={result}
+        onSubmit={form.submit}
         {...form.field('unitCost')}
       />
       <TextField
@@ -62,6 +64,7 @@ export function CountSheet({ item, onClose }: ItemTask) {
         label={t('stock.count.counted')}
         unit={item.unit}
         hint={result}
+        onSubmit={form.submit}
         {...form.field('counted')}
       />
       <TextField

@@ -38,6 +38,7 @@ function IssueSheet(task: Task) {
         label={t('stock.fields.qty')}
         unit={task.request.unit}
         hint={t('stock.issue.hint')}
+        onSubmit={form.submit}
         {...form.field('qty')}
       />
     </Sheet>
