@@ -1,10 +1,5 @@
-import { useRef } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  type LayoutChangeEvent,
-} from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
 import type { Glyph } from './glyphs';
 import { Icon } from './Icon';
 import { Row, useWide } from './layout';
@@ -77,9 +72,14 @@ export function Chips<Value>({
 }: ChoosingProps<Value> & { scroll?: boolean }) {
   const scrolls = !useWide() && scroll;
   const scroller = useRef<ScrollView>(null);
-  const room = useWindowDimensions().width - size.target;
+  const [room, setRoom] = useState(0);
+  const [reach, setReach] = useState(0);
+  useEffect(() => {
+    if (room > 0 && reach > room)
+      scroller.current?.scrollTo({ x: reach - room });
+  }, [reach, room]);
   const bringIntoView = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
-    scroller.current?.scrollTo({ x: layout.x + layout.width - room });
+    setReach(layout.x + layout.width + size.target);
   const row = (
     <Row role="radiogroup" aria-label={label} wrap={!scrolls}>
       {choices.map(choice => (
@@ -99,6 +99,7 @@ export function Chips<Value>({
   return (
     <ScrollView
       ref={scroller}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,6 @@
-import { createContext } from 'react';
+import { createContext, useContext } from 'react';
 import { offered, type Action, type Offered } from './Button';
+import { hasKeyboard } from './focus/focus';
 
 /** The buttons at the foot of a screen or a sheet. */
 export interface Foot {
@@ -17,5 +18,12 @@ export const submitAction = ({ form, submit }: Foot): Action | undefined =>
 export const footActions = (foot: Foot) =>
   offered([...(foot.actions ?? []), submitAction(foot)]);
 
-/** What Enter does in a one-line field at a desk. */
 export const SubmitAction = createContext<Action | undefined>(undefined);
+
+/** What Enter does in a one-line field, in a browser with a keyboard. */
+export function useFormEnter() {
+  const action = useContext(SubmitAction);
+  return action && !action.disabled && hasKeyboard()
+    ? action.onPress
+    : undefined;
+}

@@ -1,4 +1,5 @@
 import {
+  Dimensions,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -7,8 +8,14 @@ import {
 } from 'react-native';
 import { palette, size, space } from './tokens';
 
-/** A tablet or larger: a rail, and a list beside its detail. */
-export const useDesk = () => useWindowDimensions().width >= size.desk;
+/** A tablet or larger: a rail, and a list beside its detail. A phone on its side stays a phone. */
+export function useDesk() {
+  const { width, height } = Dimensions.get('screen');
+  return (
+    useWindowDimensions().width >= size.desk &&
+    Math.min(width, height) > size.largePhone
+  );
+}
 
 /** A laptop or larger: the rail and the buttons have room to spell themselves out. */
 export const useWide = () => useWindowDimensions().width >= size.wide;

@@ -103,6 +103,7 @@ export const size = {
   rail: 224,
   slimRail: 88,
   smallPhone: 320,
+  largePhone: 500,
   listPane: 430,
   form: 680,
   page: 1120,

@@ -72,7 +72,7 @@ test('a planner signs in, approves, schedules and comments with the keyboard alo
     choice(page.getByRole('dialog', { name: 'Assignee' }), plant.t2.name),
   );
   await expect(button(page, 'Someone else')).toBeFocused();
-  await use(page, button(dialog(page), 'Schedule'));
+  await use(page, field(page, 'Start'));
   await expect
     .poll(() => plant.all('orders'))
     .toMatchObject([

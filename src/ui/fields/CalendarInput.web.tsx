@@ -1,5 +1,6 @@
 import { useState, type CSSProperties } from 'react';
 import { View } from 'react-native';
+import { useFormEnter } from '../foot';
 import { palette, size, space, typeface } from '../tokens';
 import type { CalendarInputProps } from './calendarTypes';
 import { controlLook } from './Field';
@@ -13,6 +14,7 @@ export function CalendarInput({
 }: CalendarInputProps) {
   // While a year is being typed the value passes through dates that the form will not keep.
   const [typing, setTyping] = useState<string | null>(null);
+  const submit = useFormEnter();
   return (
     <View
       style={[
@@ -31,6 +33,11 @@ export function CalendarInput({
         onChange={({ target }) => {
           setTyping(target.value);
           onChange(target.value);
+        }}
+        onKeyDown={event => {
+          if (event.key !== 'Enter' || !submit) return;
+          event.preventDefault();
+          void submit();
         }}
         style={look}
       />

@@ -7,10 +7,9 @@ import {
 } from 'react-native';
 import { t } from '@i18n/translate';
 import { IconButton } from '../Button';
-import { SubmitAction } from '../foot';
+import { useFormEnter } from '../foot';
 import type { Glyph } from '../glyphs';
 import { Icon } from '../Icon';
-import { useDesk } from '../layout';
 import { DialogShown } from '../overlays/Scrim';
 import { Text } from '../Text';
 import { elevation, palette, size, space } from '../tokens';
@@ -37,19 +36,12 @@ export interface TextFieldProps
   unit?: string;
   onChange(value: string): void;
   onBlur?(): void;
-  /** The keyboard's Enter. Left out, it submits the form at a desk. */
+  /** The keyboard's Enter. Left out, only a real keyboard's submits the form. */
   onSubmit?(): unknown;
 }
 
-function useFormEnter(multiline: boolean | undefined) {
-  const action = useContext(SubmitAction);
-  return useDesk() && !multiline && !action?.disabled
-    ? action?.onPress
-    : undefined;
-}
-
 export function TextField(props: TextFieldProps) {
-  const submitForm = useFormEnter(props.multiline);
+  const submitForm = useFormEnter();
   const {
     label,
     required,
@@ -62,7 +54,7 @@ export function TextField(props: TextFieldProps) {
     unit,
     onChange,
     onBlur,
-    onSubmit = submitForm,
+    onSubmit = props.multiline ? undefined : submitForm,
     ...input
   } = props;
   const Input = useContext(InputKind);

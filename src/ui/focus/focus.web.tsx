@@ -2,6 +2,9 @@ import { useEffect, useState } from 'react';
 import { t } from '@i18n/translate';
 import type { FocusScopeProps } from './types';
 
+/** A touch screen's keyboard does not count: its Return is pressed to put it away. */
+export const hasKeyboard = () => !matchMedia('(pointer: coarse)').matches;
+
 const focused = () => document.activeElement as HTMLElement;
 const focusIsLost = () => focused() === document.body;
 
