@@ -5,7 +5,7 @@ import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import type { OrderSummary } from '@models/orders/records';
 import { isOpen, isOverdue } from '@models/orders/states';
-import { Card, Fact, FactGrid, Icon, palette, Row, Spacer, Text } from '@ui';
+import { Card, Fact, Icon, palette, Row, Spacer, Text } from '@ui';
 import { SyncBadge } from '../sync/SyncBadge';
 import { PriorityBadge, StatusBadge } from './badges';
 import { SiteFacts, type SiteFactsProps } from './site';
@@ -46,8 +46,7 @@ export function OrderFacts({
       <Text role="heading" aria-level={2} kind="heading">
         {order.title}
       </Text>
-      <FactGrid>
-        <SiteFacts site={order} onAsset={onAsset} />
+      <SiteFacts site={order} onAsset={onAsset}>
         <Fact
           icon="person"
           label={t('orders.fields.assignee')}
@@ -63,7 +62,7 @@ export function OrderFacts({
           color={overdue ? palette.danger : undefined}
           onPress={onDeadline}
         />
-      </FactGrid>
+      </SiteFacts>
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { assetName } from '@i18n/orderWords';
 import { t } from '@i18n/translate';
 import type { WorkSite } from '@models/orders/terms';
@@ -27,13 +28,14 @@ export function SiteBoxes({ site }: { site: WorkSite }) {
 export interface SiteFactsProps {
   site: WorkSite;
   onAsset: ((assetId: string) => void) | false;
+  children: ReactNode;
 }
 
-/** Where the work is, among the facts of a summary card. */
-export function SiteFacts({ site, onAsset }: SiteFactsProps) {
+/** The facts of a summary card, led by where the work is. */
+export function SiteFacts({ site, onAsset, children }: SiteFactsProps) {
   const { assetId } = site;
   return (
-    <>
+    <FactGrid>
       <Fact
         icon="tool"
         label={t('orders.fields.asset')}
@@ -45,6 +47,7 @@ export function SiteFacts({ site, onAsset }: SiteFactsProps) {
         label={t('orders.fields.location')}
         value={site.locationName ?? t('requests.noSite')}
       />
-    </>
+      {children}
+    </FactGrid>
   );
 }

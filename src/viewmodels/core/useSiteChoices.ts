@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { dotted } from '@i18n/format';
+import { taggedName } from '@i18n/transferWords';
 import { assetCatalogue } from '@models/assets/catalogue';
 import type { AssetCard } from '@models/assets/records';
 import { useTable } from './useRecords';
@@ -27,7 +28,7 @@ export function useAssetChoices() {
         .filter(asset => asset.lifecycle !== 'retired')
         .map(asset => ({
           value: asset.id,
-          label: `${asset.tag} ${asset.name}`,
+          label: taggedName(asset),
           hint: dotted(locations[asset.locationId]?.name, asset.category),
         }))
         .sort(byLabel),

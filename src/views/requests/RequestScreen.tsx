@@ -7,7 +7,7 @@ import { capitalised } from '@i18n/format';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import type { ServiceRequest } from '@models/requests/records';
-import { Card, Column, Fact, FactGrid, ListRow, Note, Screen, Text } from '@ui';
+import { Card, Column, Fact, ListRow, Note, Screen, Text } from '@ui';
 import { Halves } from '@ui/Halves';
 import { useNavigate } from '@viewmodels/core/useNavigate';
 import { useRequest } from '@viewmodels/requests/useRequest';
@@ -19,11 +19,10 @@ function RequestFacts({ request }: { request: ServiceRequest }) {
   const format = useFormat();
   const { to, mayOpen } = useNavigate();
   return (
-    <FactGrid>
-      <SiteFacts
-        site={request}
-        onAsset={mayOpen('Asset') && (assetId => to('Asset', { assetId }))}
-      />
+    <SiteFacts
+      site={request}
+      onAsset={mayOpen('Asset') && (assetId => to('Asset', { assetId }))}
+    >
       <Fact
         icon="person"
         label={t('requests.detail.by')}
@@ -34,7 +33,7 @@ function RequestFacts({ request }: { request: ServiceRequest }) {
         label={t('requests.detail.when')}
         value={capitalised(format.dateTime(request.createdAt))}
       />
-    </FactGrid>
+    </SiteFacts>
   );
 }
 
