@@ -1,18 +1,22 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Column, Row } from './layout';
 
-/** Its children side by side where there is room, and otherwise one under the other. */
-export const Halves = ({ children }: { children: ReactNode }) => (
-  <Row wrap gap="md" align="stretch">
-    {Children.map(
-      children,
-      child =>
-        isValidElement(child) && <Column style={styles.half}>{child}</Column>,
-    )}
-  </Row>
-);
+/** Children side by side where each has its room, and otherwise one under the other. */
+const sideBySide = (room: number, gap: 'md' | 'lg') =>
+  function SideBySide({ children }: { children: ReactNode }) {
+    const share = { flexGrow: 1, flexShrink: 1, flexBasis: room };
+    return (
+      <Row wrap gap={gap} align="stretch">
+        {Children.map(
+          children,
+          child =>
+            isValidElement(child) && <Column style={share}>{child}</Column>,
+        )}
+      </Row>
+    );
+  };
 
-const styles = StyleSheet.create({
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
-});
+export const Halves = sideBySide(320, 'md');
+
+/** For short fields. */
+export const FieldRow = sideBySide(200, 'lg');

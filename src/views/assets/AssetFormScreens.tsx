@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { FieldRow } from '@components/assets/FieldRow';
+import { FieldRow } from '@ui/Halves';
 import { SuggestedField } from '@components/assets/fields';
 import { DayField, MoneyField, SelectField } from '@components/fields';
 import { taggedName } from '@i18n/transferWords';

@@ -1,4 +1,4 @@
-import { FieldRow } from '@components/assets/FieldRow';
+import { FieldRow } from '@ui/Halves';
 import { DayField, SelectField } from '@components/fields';
 import { t } from '@i18n/translate';
 import type { AssetView } from '@models/assets/listing';

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { FieldRow } from '@components/assets/FieldRow';
+import { FieldRow } from '@ui/Halves';
 import { DayField } from '@components/fields';
 import { t } from '@i18n/translate';
 import type { ImportKind } from '@models/exchange/calls';

@@ -1,4 +1,4 @@
-import { FieldRow } from '@components/assets/FieldRow';
+import { FieldRow } from '@ui/Halves';
 import { LikelyChips } from '@components/assets/LikelyChips';
 import { SelectField } from '@components/fields';
 import { Tallies } from '@components/exchange/Tallies';

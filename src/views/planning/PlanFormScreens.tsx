@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { FieldRow } from '@components/assets/FieldRow';
+import { FieldRow } from '@ui/Halves';
 import { DayField, NumberField, SelectField } from '@components/fields';
 import { PriorityField } from '@components/orders/PriorityField';
 import { StepsField } from '@components/orders/StepsField';
