@@ -1,4 +1,3 @@
-import { FieldRow } from '@ui/Halves';
 import { LikelyChips } from '@components/assets/LikelyChips';
 import { SelectField } from '@components/fields';
 import { Tallies } from '@components/exchange/Tallies';
@@ -16,7 +15,7 @@ import {
   Text,
   TextField,
 } from '@ui';
-import { Halves } from '@ui/Halves';
+import { FieldRow, Halves } from '@ui/Halves';
 import type {
   ImportJob,
   PickedSpreadsheet,
