@@ -1,16 +1,22 @@
 import path from 'node:path';
-import { build, context, type BuildOptions } from 'esbuild';
+import { build, context, type BuildOptions, type Plugin } from 'esbuild';
 import project from '../package.json';
 import { root } from './deployment';
 import { writeJson } from './shell';
 
 const INSTALLED_BY_FIREBASE = ['firebase-admin', 'firebase-functions'] as const;
 
+interface Options {
+  entry?: string;
+  /** With this, each edit is bundled again and then reported. */
+  onEdit?(): unknown;
+}
+
 /** Writes a folder that Firebase can run or deploy. */
 export async function bundleFunctions(
   folder: string,
   region: string,
-  { watch = false, entry = 'functions/src/index.ts' } = {},
+  { entry = 'functions/src/index.ts', onEdit }: Options = {},
 ) {
   writeJson(path.join(folder, 'package.json'), {
     name: 'wrenchwell-functions',
@@ -31,5 +37,11 @@ export async function bundleFunctions(
     define: { FUNCTIONS_REGION: JSON.stringify(region) },
   };
   await build(options);
-  if (watch) await (await context(options)).watch();
+  if (!onEdit) return;
+  let builds = 0;
+  const reporter: Plugin = {
+    name: 'report-edits',
+    setup: ({ onEnd }) => onEnd(() => void (builds++ > 0 && onEdit())),
+  };
+  await (await context({ ...options, plugins: [reporter] })).watch();
 }

@@ -14,7 +14,7 @@ import { bundleFunctions } from '../../scripts/bundleFunctions';
 import { root } from '../../scripts/deployment';
 import { outPath, writeJson } from '../../scripts/shell';
 import { addresses, HOST, localSettings, PROJECT, REGION } from './addresses';
-import { askEmulator } from './control';
+import { askEmulator, withoutTriggers } from './control';
 import { requireFreePort, startService } from './service';
 
 const PINNED_CLI = 'firebase-tools@14.27.0';
@@ -35,14 +35,18 @@ export const emulatorLog = (name: string) => outPath(name, 'emulators.log');
 export const writeLocalSettings = (name: string) =>
   writeJson(outPath('settings', `${name}.json`), localSettings());
 
+/** The emulator watches nothing under a dot folder, but loads the code again when triggers are turned on. */
+const reloadFunctions = () =>
+  withoutTriggers(async () => {}).catch(console.error);
+
 /** The CLI refuses rules outside the folder of its firebase.json, so everything is laid out in one. */
 async function layOut(folder: string, { watch, functions }: Options) {
   const { web, preview, media, websocket, ...ports } = addresses().ports;
   for (const port of [websocket, ...Object.values(ports)])
     await requireFreePort(port);
   await bundleFunctions(path.join(folder, 'functions'), REGION, {
-    watch,
     entry: functions,
+    onEdit: watch ? reloadFunctions : undefined,
   });
   const modules = path.join(folder, 'functions/node_modules');
   if (!existsSync(modules))
