@@ -19,9 +19,6 @@ export type JoinTabs = <Message>(
   onMessage: (message: Message) => void,
 ) => Tabs<Message>;
 
-/** Makes a browser ask before the tab is closed or reloaded, until the returned function is called. */
-export type AskBeforeClosing = () => () => void;
-
 export type WatchConnection = (
   probeUrl: string,
   onChange: (online: boolean) => void,

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import type { AskBeforeClosing, JoinTabs } from './ports';
+import type { JoinTabs } from './ports';
 
 export const joinTabs: JoinTabs = () => {
   const turn = new Mutex();
@@ -9,5 +9,3 @@ export const joinTabs: JoinTabs = () => {
     close() {},
   };
 };
-
-export const askBeforeClosing: AskBeforeClosing = () => () => {};

@@ -1,4 +1,4 @@
-import type { AskBeforeClosing, JoinTabs } from './ports';
+import type { JoinTabs } from './ports';
 
 export const joinTabs: JoinTabs = <Message>(
   name: string,
@@ -14,10 +14,4 @@ export const joinTabs: JoinTabs = <Message>(
       channel = null;
     },
   };
-};
-
-export const askBeforeClosing: AskBeforeClosing = () => {
-  const ask = (event: Event) => event.preventDefault();
-  window.addEventListener('beforeunload', ask);
-  return () => window.removeEventListener('beforeunload', ask);
 };

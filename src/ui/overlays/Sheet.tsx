@@ -9,6 +9,7 @@ import { Note } from '../Note';
 import { Text } from '../Text';
 import { space } from '../tokens';
 import { confirmDiscard } from './confirm';
+import { LeaveGuard, type Typing } from './confirmLeaving';
 import { SheetFrame } from './SheetFrame';
 
 interface Props extends Foot {
@@ -16,8 +17,8 @@ interface Props extends Foot {
   subtitle?: string;
   /** Under the title, and not scrolled away: a search box. */
   controls?: ReactNode;
-  /** Closing asks first while it holds typed text. */
-  form?: Foot['form'] & { dirty: boolean };
+  /** Closing or leaving asks first while it holds typed text. */
+  form?: Foot['form'] & Typing;
   onClose(): void;
   children?: ReactNode;
 }
@@ -66,6 +67,7 @@ export function Sheet({
   );
   return (
     <SubmitAction value={submitAction(foot)}>
+      {foot.form && <LeaveGuard form={foot.form} />}
       <SheetFrame
         label={title}
         top={top}

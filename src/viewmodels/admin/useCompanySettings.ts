@@ -1,9 +1,9 @@
 import { t } from '@i18n/translate';
 import { companySchema } from '@models/admin/calls';
+import { useLeaveGuard } from '@ui/overlays/confirmLeaving';
 import { toast } from '@ui/overlays/toast';
 import { useCall } from '../core/useActions';
 import { useEntryForm } from '../core/useEntryForm';
-import { useLeaveGuard } from '../core/useLeaveGuard';
 import { useMember } from '../core/useWorkspace';
 
 export function useCompanySettings() {

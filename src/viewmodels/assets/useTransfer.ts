@@ -12,9 +12,9 @@ import { idField } from '@models/core/fields';
 import type { Scanned } from '@models/scan/lookUp';
 import type { Routes } from '@navigation/params';
 import type { Entry } from '@store/outbox';
+import { useLeaveGuard } from '@ui/overlays/confirmLeaving';
 import { toast } from '@ui/overlays/toast';
 import { useEntryForm } from '../core/useEntryForm';
-import { useLeaveGuard } from '../core/useLeaveGuard';
 import { useNavigate } from '../core/useNavigate';
 import { useCatalogue, useTable } from '../core/useRecords';
 import {

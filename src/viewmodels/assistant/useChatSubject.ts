@@ -1,4 +1,5 @@
 import { orderNumber } from '@i18n/orderWords';
+import { taggedName } from '@i18n/transferWords';
 import { t } from '@i18n/translate';
 import { holds } from '@models/access/permissions';
 import { readsAll } from '@models/access/reads';
@@ -37,7 +38,7 @@ export function useChatSubject({ orderId, assetId }: Routes['Assistant']) {
         }
       : asset && {
           icon: 'asset' as const,
-          label: `${asset.tag} ${asset.name}`,
+          label: taggedName(asset),
         },
     starters: starters.flatMap(([key, offered]) =>
       offered ? t(`assistant.starters.${key}`) : [],

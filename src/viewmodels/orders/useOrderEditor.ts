@@ -4,10 +4,10 @@ import { t } from '@i18n/translate';
 import { commands } from '@models/changes/catalogue';
 import type { ServiceOrder } from '@models/orders/records';
 import { newId } from '@services/device/ids';
+import { useLeaveGuard } from '@ui/overlays/confirmLeaving';
 import { toast } from '@ui/overlays/toast';
 import { useVersionedSubmit } from '../core/useCommandForm';
 import { useEntryForm } from '../core/useEntryForm';
-import { useLeaveGuard } from '../core/useLeaveGuard';
 import { useNavigate } from '../core/useNavigate';
 
 export function useOrderEditor(order: ServiceOrder) {

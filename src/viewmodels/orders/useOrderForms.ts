@@ -5,7 +5,6 @@ import type { ServiceOrder } from '@models/orders/records';
 import { toast } from '@ui/overlays/toast';
 import { useCommandForm } from '../core/useCommandForm';
 import type { Unfinished } from '../core/useEntryForm';
-import { useLeaveGuard } from '../core/useLeaveGuard';
 
 export interface TaskProps {
   order: ServiceOrder;
@@ -27,7 +26,7 @@ export function useOrderForm<Name extends keyof typeof outcomes>(
   { order, onClose }: TaskProps,
   initial: Unfinished<InputOf<Name>>,
 ) {
-  const form = useCommandForm(name, {
+  return useCommandForm(name, {
     initial: { ...initial, orderId: order.id },
     onGiveWay: onClose,
     onDone() {
@@ -39,8 +38,6 @@ export function useOrderForm<Name extends keyof typeof outcomes>(
       );
     },
   });
-  useLeaveGuard(form);
-  return form;
 }
 
 export const thisMinute = () => Math.floor(Date.now() / MINUTE) * MINUTE;

@@ -10,11 +10,11 @@ import {
   planningCommands,
 } from '@models/planning/commands';
 import type { PreventivePlan } from '@models/planning/records';
+import { useLeaveGuard } from '@ui/overlays/confirmLeaving';
 import { toast } from '@ui/overlays/toast';
 import { useAssetsByPlace } from '../assets/usePlaceNames';
 import { useCommandForm, useVersionedSubmit } from '../core/useCommandForm';
 import { useEntryForm } from '../core/useEntryForm';
-import { useLeaveGuard } from '../core/useLeaveGuard';
 import { useNavigate } from '../core/useNavigate';
 import { useNewId } from '../core/useNewId';
 import { useTable } from '../core/useRecords';

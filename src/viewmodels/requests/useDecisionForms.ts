@@ -4,11 +4,11 @@ import { t } from '@i18n/translate';
 import { usualDeadline } from '@models/orders/states';
 import type { Priority } from '@models/orders/terms';
 import type { ServiceRequest } from '@models/requests/records';
+import { useLeaveGuard } from '@ui/overlays/confirmLeaving';
 import { toast } from '@ui/overlays/toast';
 import { useActions } from '../core/useActions';
 import { useCommandForm } from '../core/useCommandForm';
 import type { Bound } from '../core/useEntryForm';
-import { useLeaveGuard } from '../core/useLeaveGuard';
 import { useNavigate } from '../core/useNavigate';
 import { useNewId } from '../core/useNewId';
 import { useAssetCards } from '../core/useSiteChoices';
@@ -78,7 +78,6 @@ export function useApproval({ request, onClose }: DecisionProps) {
       toast(t('requests.done.approved'));
     },
   });
-  useLeaveGuard(form);
   return {
     form,
     priority: linked(form.field('priority'), form.field('deadline')),
@@ -122,7 +121,6 @@ export function useRejection({ request, onClose }: DecisionProps) {
       toast(t('requests.done.rejected'));
     },
   });
-  useLeaveGuard(form);
   const nearness = (order: {
     assetId: string | null;
     locationId: string | null;

@@ -5,10 +5,10 @@ import { emailField, newPasswordField } from '@models/admin/fields';
 import { newCompanySchema } from '@models/session/calls';
 import type { Backend } from '@services/firebase/backend';
 import { refreshToken, signIn, signUp } from '@services/session/account';
+import { useLeaveGuard } from '@ui/overlays/confirmLeaving';
 import { announce } from '../core/announce';
 import { useCall } from '../core/useActions';
 import { useEntryForm } from '../core/useEntryForm';
-import { useLeaveGuard } from '../core/useLeaveGuard';
 import { useSession } from '../core/useWorkspace';
 import { useSignedIn } from './useStanding';
 

@@ -1,0 +1,41 @@
+import {
+  NavigationRouteContext,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
+import { askBeforeClosing } from './askBeforeClosing';
+import { confirmDiscard } from './confirm';
+
+export interface Typing {
+  dirty: boolean;
+  isSaved(): boolean;
+}
+
+const useClosingGuard = ({ dirty }: Typing) =>
+  useEffect(() => (dirty ? askBeforeClosing() : undefined), [dirty]);
+
+function useRouteGuard(form: Typing) {
+  const navigation = useNavigation();
+  usePreventRemove(form.dirty, async ({ data }) => {
+    if (form.isSaved() || (await confirmDiscard()))
+      navigation.dispatch(data.action);
+  });
+}
+
+/** Asks before a screen with unsaved typing is left. */
+export function useLeaveGuard(form: Typing) {
+  useClosingGuard(form);
+  useRouteGuard(form);
+}
+
+function RouteGuard({ form }: { form: Typing }) {
+  useRouteGuard(form);
+  return null;
+}
+
+/** The same for a sheet, which may belong to a list that stands beside the navigator. */
+export function LeaveGuard({ form }: { form: Typing }) {
+  useClosingGuard(form);
+  return useContext(NavigationRouteContext) && <RouteGuard form={form} />;
+}
