@@ -13,5 +13,3 @@ export function dice(seed: number) {
       items[between(0, items.length - 1)] as Item,
   };
 }
-
-export type Dice = ReturnType<typeof dice>;
