@@ -1,5 +1,5 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import type { Cursor } from '@models/queries/query';
+import type { Cursor } from '@models/core/stored';
 import type {
   AnyRecord,
   Collection,

@@ -7,8 +7,9 @@ import {
   type Query as StoreQuery,
 } from 'firebase-admin/firestore';
 import { Refused } from '@models/changes/refusal';
+import type { Cursor } from '@models/core/stored';
 import { inStoredTerms, microsecondsOf } from '@models/queries/commitTime';
-import { pathOf, type Cursor, type Query } from '@models/queries/query';
+import { pathOf, type Query } from '@models/queries/query';
 import {
   refKey,
   type AnyRecord,

@@ -9,3 +9,9 @@ export interface Stored {
   /** The latest changes applied, so a device never replays one over its own result. */
   changeIds?: string[];
 }
+
+/** The last record read from a catalogue, in commit order. */
+export interface Cursor {
+  syncedAt: number;
+  id: string;
+}

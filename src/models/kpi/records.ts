@@ -1,6 +1,5 @@
-import type { Stored } from '../core/stored';
+import type { Cursor, Stored } from '../core/stored';
 import type { Bookmark } from '../queries/bookmark';
-import type { Cursor } from '../queries/query';
 
 /** The collections that figures are made from. None of them ever loses a record. */
 export type Source =

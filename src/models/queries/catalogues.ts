@@ -1,5 +1,6 @@
+import type { Cursor } from '../core/stored';
 import { MINUTE } from '../core/time';
-import type { Cursor, Query } from './query';
+import type { Query } from './query';
 
 /** The collections that a device keeps whole. Their records are never deleted, so a cursor misses nothing. */
 export const catalogues = [

@@ -22,12 +22,6 @@ export interface Query<C extends Collection = Collection> {
   fields?: readonly Field<C>[];
 }
 
-/** The last record read from a catalogue, in commit order. */
-export interface Cursor {
-  syncedAt: number;
-  id: string;
-}
-
 export const query = <C extends Collection>(
   collection: C,
   rest: Omit<Query<C>, 'collection'>,

@@ -16,9 +16,10 @@ import {
   type QueryConstraint,
 } from 'firebase/firestore';
 import { accepted } from '@models/changes/refusal';
+import type { Cursor } from '@models/core/stored';
 import { catalogueChanges, type Catalogue } from '@models/queries/catalogues';
 import { inStoredTerms, microsecondsOf } from '@models/queries/commitTime';
-import { pathOf, type Cursor, type Query } from '@models/queries/query';
+import { pathOf, type Query } from '@models/queries/query';
 import {
   refKey,
   type AnyRecord,

@@ -1,5 +1,5 @@
+import type { Cursor } from '@models/core/stored';
 import { CATALOGUE_PAGE, settledCursor } from '@models/queries/catalogues';
-import type { Cursor } from '@models/queries/query';
 import type { AnyRecord, Filed } from '@models/records';
 import type { Listener, Target } from '@services/firebase/listen';
 import { feedsChanged, type FeedStatuses } from '@store/link';
