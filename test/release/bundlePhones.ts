@@ -22,35 +22,36 @@ const compilers = {
   win32: 'win64-bin/hermesc.exe',
 };
 
-/** Makes both phones' release bundles and compiles them as the phones' own builds would. */
-export async function bundlePhones() {
-  for (const platform of ['android', 'ios']) {
-    const bundle = outPath('phones', platform, 'index.bundle');
-    mkdirSync(outPath('phones', platform), { recursive: true });
-    await run(
-      'react-native',
-      [
-        'bundle',
-        '--platform',
-        platform,
-        '--dev',
-        'false',
-        '--minify',
-        'false',
-        '--entry-file',
-        'index.js',
-        '--bundle-output',
-        bundle,
-        '--sourcemap-output',
-        `${bundle}.map`,
-        '--assets-dest',
-        outPath('phones', platform),
-      ],
-      RELEASE_SETTINGS,
-    );
-    await run(
-      `node_modules/hermes-compiler/hermesc/${compilers[process.platform]}`,
-      ['-emit-binary', '-O', '-w', '-out', `${bundle}.hbc`, bundle],
-    );
-  }
+/** Makes a phone's release bundle and compiles it as the phone's own build would. */
+async function bundlePhone(platform) {
+  const bundle = outPath('phones', platform, 'index.bundle');
+  mkdirSync(outPath('phones', platform), { recursive: true });
+  await run(
+    'react-native',
+    [
+      'bundle',
+      '--platform',
+      platform,
+      '--dev',
+      'false',
+      '--minify',
+      'false',
+      '--entry-file',
+      'index.js',
+      '--bundle-output',
+      bundle,
+      '--sourcemap-output',
+      `${bundle}.map`,
+      '--assets-dest',
+      outPath('phones', platform),
+    ],
+    RELEASE_SETTINGS,
+  );
+  await run(
+    `node_modules/hermes-compiler/hermesc/${compilers[process.platform]}`,
+    ['-emit-binary', '-O', '-w', '-out', `${bundle}.hbc`, bundle],
+  );
 }
+
+export const bundlePhones = () =>
+  Promise.all(['android', 'ios'].map(bundlePhone));
