@@ -3,6 +3,7 @@ import { CATALOGUE_PAGE } from '@models/queries/catalogues';
 import { recordsChanged, tableOf } from '@store/records';
 import { openStore } from '@store/store';
 import { memoryStorage } from '../../../test/kit/memoryDevice';
+import { LISTENER_LAG_MS } from './absences';
 import { openFeeds } from './feeds';
 
 const SERVER_TIME = 3_600_000;
@@ -54,6 +55,34 @@ test("an order that the server's answer no longer has leaves the cache, and othe
   listeners[0].answer([order('kept', 1)], []);
   await delivered();
   expect(Object.keys(cached())).toEqual(['kept', 'old']);
+});
+
+describe('a record that a reply brought ahead of the listener', () => {
+  const answers = (...orders) => {
+    listeners[0].answer(orders, orders);
+    jest.advanceTimersByTime(1);
+  };
+  beforeEach(() => {
+    jest.useFakeTimers({ doNotFake: ['setInterval', 'clearInterval'] });
+    feeds.keep({ query: orderQueries.open() });
+    cache(order('new', 1, { rev: 2 }));
+    answers();
+  });
+  afterEach(() => jest.useRealTimers());
+
+  test('outlasts older answers, and leaves as soon as the listener drops it', () => {
+    answers(order('new', 1));
+    jest.advanceTimersByTime(2 * LISTENER_LAG_MS);
+    expect(cached().new.rev).toBe(2);
+    answers();
+    expect(cached()).toEqual({});
+  });
+
+  test('leaves in the end if the listener never has it', () => {
+    expect(Object.keys(cached())).toEqual(['new']);
+    jest.advanceTimersByTime(2 * LISTENER_LAG_MS);
+    expect(cached()).toEqual({});
+  });
 });
 
 test('a full page says nothing of what sorts after it', async () => {

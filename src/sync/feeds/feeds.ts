@@ -6,19 +6,21 @@ import { feedsChanged, type FeedStatuses } from '@store/link';
 import { recordsChanged, type News } from '@store/records';
 import type { AppStore } from '@store/store';
 import { pauseAfter } from '../pump';
-import { collectionOf, feedKey, outdated, type Feed } from './feed';
+import { watchAbsences, type Absences } from './absences';
+import { collectionOf, feedKey, type Feed } from './feed';
 
 interface Running {
   feed: Feed;
   users: number;
   setbacks: number;
+  absences: Absences;
   detach(): void;
 }
 
 const emptyDelivery = () => ({
   records: [] as Filed[],
   cursors: {} as NonNullable<News['cursors']>,
-  answers: new Map<Feed, AnyRecord[]>(),
+  answers: new Map<Running, AnyRecord[]>(),
   statuses: {} as FeedStatuses,
 });
 
@@ -50,11 +52,16 @@ export function openFeeds(
     delivery = emptyDelivery();
     timer = undefined;
     store.dispatch(recordsChanged({ records, cursors }));
-    const gone = [...answers].flatMap(([feed, answer]) =>
-      outdated(store.getState().records, feed, answer),
+    const gone = [...answers].flatMap(([{ absences }, answer]) =>
+      absences.goneFrom(store.getState().records, answer),
     );
     if (gone.length > 0) store.dispatch(recordsChanged({ gone }));
     store.dispatch(feedsChanged(statuses));
+  }
+
+  function heard(entry: Running, answer: AnyRecord[]) {
+    delivery.answers.set(entry, answer);
+    timer ??= setTimeout(deliver, 0);
   }
 
   /** `page` carries on a catalogue from the end of a full page, which may not have settled. */
@@ -72,7 +79,7 @@ export function openFeeds(
         entry.setbacks = 0;
         for (const record of fresh)
           delivery.records.push({ collection, record });
-        delivery.answers.set(feed, all);
+        heard(entry, all);
         const cursor = 'catalogue' in feed && cursorAfter(all);
         const safe =
           cursor &&
@@ -83,7 +90,6 @@ export function openFeeds(
         if (cursor && all.length >= CATALOGUE_PAGE)
           attach(entry, { after: cursor, settled: safe === cursor });
         else delivery.statuses[feedKey(feed)] = 'live';
-        timer ??= setTimeout(deliver, 0);
       },
       fail(reason) {
         // Firestore never revives a failed listener, and a denial may only be a record not yet created.
@@ -92,8 +98,7 @@ export function openFeeds(
           pauseAfter(entry.setbacks++),
         );
         entry.detach = () => clearTimeout(again);
-        if (reason === 'denied' && 'ref' in feed)
-          delivery.answers.set(feed, []);
+        if (reason === 'denied' && 'ref' in feed) heard(entry, []);
         delivery.statuses[feedKey(feed)] = reason;
         timer ??= setTimeout(deliver, 0);
       },
@@ -109,10 +114,13 @@ export function openFeeds(
     /** Keeps a feed live until the returned function is called. */
     keep(feed: Feed) {
       const key = feedKey(feed);
-      const entry = running.get(key) ?? {
+      const entry: Running = running.get(key) ?? {
         feed,
         users: 0,
         setbacks: 0,
+        absences: watchAbsences(feed, store.getState().records, answer =>
+          heard(entry, delivery.answers.get(entry) ?? answer),
+        ),
         detach() {},
       };
       running.set(key, entry);
@@ -120,6 +128,8 @@ export function openFeeds(
       return () => {
         if (--entry.users > 0) return;
         entry.detach();
+        entry.absences.stop();
+        delivery.answers.delete(entry);
         running.delete(key);
         forget(key);
       };
@@ -137,7 +147,10 @@ export function openFeeds(
     close() {
       closed = true;
       clearTimeout(timer);
-      running.forEach(entry => entry.detach());
+      for (const entry of running.values()) {
+        entry.detach();
+        entry.absences.stop();
+      }
     },
   };
 }
