@@ -1,5 +1,5 @@
 // A ledger is in the order of arrival. These read it in the order that things happened.
-import { range, sortBy } from 'es-toolkit';
+import { dropWhile, range, sortBy } from 'es-toolkit';
 import type { Scene } from '../changes/command';
 import { moveId } from './ledger';
 import { averageCost } from './quantities';
@@ -29,12 +29,21 @@ function booked(books: Books, move: Happening): Books {
   };
 }
 
+/** Goods that join others state their own price, and not the average that they met. */
+const hidesAverage = ({ kind, qty, balance }: StockMove) =>
+  kind === 'correction'
+    ? qty < 0
+    : (kind === 'receipt' || kind === 'return') && balance > qty;
+
 function recentHistory(scene: Scene, item: StockItem, ...added: Happening[]) {
   const from = Math.max(0, item.moveSeq - MOST_ENTRIES_READ);
-  const entries = entriesAfter(scene, item, from);
-  const first = scene.get('stockMoves', moveId(item.id, from + 1));
+  const entries = dropWhile(entriesAfter(scene, item, from), hidesAverage);
+  const [first] = entries;
+  const start: Books = first
+    ? { onHand: first.balance - first.qty, unitCost: first.unitCost }
+    : item;
   return {
-    start: { onHand: first.balance - first.qty, unitCost: first.unitCost },
+    start,
     happenings: sortBy<Happening>(
       [...entries.filter(({ kind }) => kind !== 'correction'), ...added],
       ['at'],

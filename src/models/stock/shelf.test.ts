@@ -98,6 +98,15 @@ describe('what happened before a count and arrives after it', () => {
     expect(await store.item()).toMatchObject({ onHand: 5000, unitCost: 5000 });
   });
 
+  test('a receipt in a long ledger is averaged with the stock, not with the price of one delivery', async () => {
+    await openStore({ onHand: 9900_000, unitCost: 100 });
+    await store.receive(100, 200, madeAt('09:00'));
+    for (let made = 1; made < MOST_ENTRIES_READ; made++)
+      await store.count(10_000, madeAt('11:00'));
+    await store.receive(1, 100, madeAt('10:00'));
+    expect(await store.item()).toMatchObject({ unitCost: 101 });
+  });
+
   test.each([8, 2])(
     'a receipt of 5 at 12.00 adds nothing to a count of %d, and its price enters the average',
     async counted => {
