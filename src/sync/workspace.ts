@@ -58,12 +58,9 @@ export async function openWorkspace(
       cache.pause();
       await cache.flush();
       if (fate === 'keep') return;
-      await Promise.all(
-        (await storage.keys(cachePrefix(claims))).map(key =>
-          storage.removeItem(key),
-        ),
-      );
       // A failing disk must not keep anyone signed in.
+      const cached = await storage.keys(cachePrefix(claims)).catch(() => []);
+      await Promise.allSettled(cached.map(key => storage.removeItem(key)));
       await Promise.allSettled(areas.map(area => area.forget?.(workspace)));
     },
   };
