@@ -56,6 +56,11 @@ export interface News {
 }
 
 export const recordsChanged = createAction<News>('records/changed');
+export const recordsArrived = <C extends Collection>(
+  collection: C,
+  records: Records[C][],
+) =>
+  recordsChanged({ records: records.map(record => ({ collection, record })) });
 export const tablesCleared =
   createAction<readonly Collection[]>('records/cleared');
 

@@ -16,7 +16,7 @@ export function startPump(step: () => Promise<'empty' | 'sent' | 'stalled'>) {
     while (!stopped) {
       nudged = false;
       const result = await step().catch(() => 'stalled');
-      if (result === 'stalled' && !nudged) {
+      if (result === 'stalled' && !nudged && !stopped) {
         timer = setTimeout(nudge, pauseAfter(setbacks++));
         break;
       }

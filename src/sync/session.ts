@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { claimsHold, type Claims } from '@models/access/membership';
+import { noop } from 'es-toolkit';
 import { call } from '@services/firebase/call';
 import {
   leaveAccount,
@@ -7,10 +7,8 @@ import {
   watchAccount,
   type Account,
 } from '@services/session/account';
-import { recordAt } from '@store/records';
 import type { AreaSync, Device, Workspace } from './context';
-import { feedKey } from './feeds/feed';
-import { ownUserFeed } from './feeds/standing';
+import { selectOutOfStep } from './feeds/standing';
 import { startPump } from './pump';
 import { signal } from './signal';
 import { openWorkspace } from './workspace';
@@ -25,15 +23,8 @@ export type SessionState =
 const LAST_ACCOUNT = 'account';
 
 /** Renews the token for as long as the live user disagrees with its claims. */
-function followMembership({ store, backend }: Workspace, claims: Claims) {
-  const outOfStep = () => {
-    const { records, feeds } = store.getState();
-    const user = recordAt(records, { collection: 'users', id: claims.userId });
-    return (
-      feeds[feedKey(ownUserFeed(claims))] === 'denied' ||
-      (user !== undefined && !claimsHold(claims, user))
-    );
-  };
+function followMembership({ store, backend }: Workspace) {
+  const outOfStep = () => selectOutOfStep(store.getState());
   // The server sets claims a moment after it saves the user, so one renewal may be too early.
   const renewal = startPump(async () => {
     if (!outOfStep()) return 'empty';
@@ -80,14 +71,14 @@ export function startSession(device: Device, areas: AreaSync[]) {
       await current.workspace.close('wipe');
     }
     if (!account) {
-      await storage.removeItem(LAST_ACCOUNT);
+      await storage.removeItem(LAST_ACCOUNT).catch(noop);
       return state.set({ phase: 'signedOut' });
     }
     await storage.setItem(LAST_ACCOUNT, JSON.stringify(account));
     if (!account.claims) return state.set({ phase: 'outside', account });
 
     const workspace = await openWorkspace(device, account.claims, areas);
-    stopFollowing = followMembership(workspace, account.claims);
+    stopFollowing = followMembership(workspace);
     state.set({ phase: 'inside', account, workspace });
   }
 

@@ -1,7 +1,5 @@
 import { act } from '@testing-library/react-native';
 import { call } from '@services/firebase/call';
-import { recordsChanged } from '@store/records';
-import { outdated } from '@sync/feeds/feed';
 import { useChat } from '@viewmodels/assistant/useChat';
 import { memoryDevice } from '../kit/memoryDevice';
 import { memoryPlant } from '../kit/staffedPlant';
@@ -14,7 +12,7 @@ jest.mock('@viewmodels/core/useNavigate', () => ({
   useNavigate: () => ({ mayOpen: () => true }),
 }));
 
-test('a reply stays when the listener answers late, with the thread as it was before', async () => {
+test('a reply shows before the listener has heard of it', async () => {
   const plant = await memoryPlant();
   const device = await memoryDevice(plant, plant.requester);
   const { companyId, userId } = plant.requester.claims;
@@ -35,11 +33,9 @@ test('a reply stays when the listener answers late, with the thread as it was be
       },
     };
   });
-  const { result, wanted } = renderViewModel(plant, device, () => useChat({}));
+  const { result } = renderViewModel(plant, device, () => useChat({}));
 
   await act(() => result.current.say('Pump leaking'));
-  const gone = outdated(device.store.getState().records, wanted[0], []);
-  await act(async () => device.store.dispatch(recordsChanged({ gone })));
 
   expect(result.current.sending).toBeNull();
   expect(result.current.messages.map(({ message }) => message.text)).toEqual([

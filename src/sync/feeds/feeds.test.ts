@@ -14,6 +14,7 @@ beforeEach(async () => {
     { userId: 'me', companyId: 'ours', profileId: 'mine' },
     memoryStorage(),
   ));
+  jest.useFakeTimers();
   listeners = [];
   feeds = openFeeds(
     store,
@@ -25,9 +26,12 @@ beforeEach(async () => {
     () => SERVER_TIME,
   );
 });
-afterEach(() => feeds.close());
+afterEach(() => {
+  feeds.close();
+  jest.useRealTimers();
+});
 
-const delivered = () => new Promise(resolve => setTimeout(resolve, 5));
+const delivered = () => jest.advanceTimersByTimeAsync(1);
 const order = (id, deadline, more) => ({
   id,
   deadline,
@@ -57,30 +61,39 @@ test("an order that the server's answer no longer has leaves the cache, and othe
   expect(Object.keys(cached())).toEqual(['kept', 'old']);
 });
 
-describe('a record that a reply brought ahead of the listener', () => {
+describe('a record that a reply brought', () => {
   const answers = (...orders) => {
-    listeners[0].answer(orders, orders);
-    jest.advanceTimersByTime(1);
+    listeners.at(-1).answer(orders, orders);
+    return delivered();
   };
-  beforeEach(() => {
-    jest.useFakeTimers({ doNotFake: ['setInterval', 'clearInterval'] });
-    feeds.keep({ query: orderQueries.open() });
-    cache(order('new', 1, { rev: 2 }));
-    answers();
-  });
-  afterEach(() => jest.useRealTimers());
+  const longAfter = () => jest.advanceTimersByTimeAsync(10 * LISTENER_LAG_MS);
+  beforeEach(() => void feeds.keep({ query: orderQueries.open() }));
 
-  test('outlasts older answers, and leaves as soon as the listener drops it', () => {
-    answers(order('new', 1));
-    jest.advanceTimersByTime(2 * LISTENER_LAG_MS);
+  test('outlasts older answers, and leaves as soon as the listener drops it', async () => {
+    cache(order('new', 1, { rev: 2 }));
+    await answers();
+    await answers(order('new', 1));
+    await longAfter();
     expect(cached().new.rev).toBe(2);
-    answers();
+    expect(listeners).toHaveLength(1);
+    await answers();
     expect(cached()).toEqual({});
   });
 
-  test('leaves in the end if the listener never has it', () => {
+  test('stays if the signal drops before the listener has caught up', async () => {
+    cache(order('new', 1));
+    await answers();
+    await longAfter();
     expect(Object.keys(cached())).toEqual(['new']);
-    jest.advanceTimersByTime(2 * LISTENER_LAG_MS);
+  });
+
+  test('after the listener had dropped it leaves once the server is asked again', async () => {
+    await answers(order('reassigned', 1));
+    await answers();
+    cache(order('reassigned', 1, { rev: 2 }));
+    await longAfter();
+    expect(listeners).toMatchObject([{ live: false }, { live: true }]);
+    await answers();
     expect(cached()).toEqual({});
   });
 });

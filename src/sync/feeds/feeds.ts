@@ -6,14 +6,14 @@ import { feedsChanged, type FeedStatuses } from '@store/link';
 import { recordsChanged, type News } from '@store/records';
 import type { AppStore } from '@store/store';
 import { pauseAfter } from '../pump';
-import { watchAbsences, type Absences } from './absences';
+import { LISTENER_LAG_MS, watchAbsences, type Absences } from './absences';
 import { collectionOf, feedKey, type Feed } from './feed';
 
 interface Running {
   feed: Feed;
   users: number;
   setbacks: number;
-  absences: Absences;
+  absences?: Absences;
   detach(): void;
 }
 
@@ -52,15 +52,16 @@ export function openFeeds(
     delivery = emptyDelivery();
     timer = undefined;
     store.dispatch(recordsChanged({ records, cursors }));
-    const gone = [...answers].flatMap(([{ absences }, answer]) =>
-      absences.goneFrom(store.getState().records, answer),
+    const gone = [...answers].flatMap(
+      ([{ absences }, answer]) =>
+        absences?.goneFrom(store.getState().records, answer) ?? [],
     );
     if (gone.length > 0) store.dispatch(recordsChanged({ gone }));
     store.dispatch(feedsChanged(statuses));
   }
 
-  function heard(entry: Running, answer: AnyRecord[]) {
-    delivery.answers.set(entry, answer);
+  function heard(entry: Running, answer: AnyRecord[] | null) {
+    if (answer) delivery.answers.set(entry, answer);
     timer ??= setTimeout(deliver, 0);
   }
 
@@ -74,6 +75,8 @@ export function openFeeds(
       store.getState().records[collection]?.cursor ??
       null;
     entry.detach();
+    delivery.answers.delete(entry);
+    entry.absences = watchAbsences(feed, store.getState().records);
     entry.detach = listen('catalogue' in feed ? { ...feed, after } : feed, {
       answer(all, fresh) {
         entry.setbacks = 0;
@@ -98,9 +101,8 @@ export function openFeeds(
           pauseAfter(entry.setbacks++),
         );
         entry.detach = () => clearTimeout(again);
-        if (reason === 'denied' && 'ref' in feed) heard(entry, []);
+        heard(entry, reason === 'denied' && 'ref' in feed ? [] : null);
         delivery.statuses[feedKey(feed)] = reason;
-        timer ??= setTimeout(deliver, 0);
       },
     });
   }
@@ -110,6 +112,19 @@ export function openFeeds(
     store.dispatch(feedsChanged({ [key]: undefined }));
   }
 
+  function restart(key: string) {
+    const entry = running.get(key);
+    if (!entry || closed) return;
+    forget(key);
+    attach(entry);
+  }
+
+  // Only a new listener's answer is surely later than the cache. Offline it gives none, and the record stays.
+  const settling = setInterval(() => {
+    for (const entry of running.values())
+      if (entry.absences?.stillInDoubt(store.getState().records)) attach(entry);
+  }, LISTENER_LAG_MS);
+
   return {
     /** Keeps a feed live until the returned function is called. */
     keep(feed: Feed) {
@@ -118,9 +133,6 @@ export function openFeeds(
         feed,
         users: 0,
         setbacks: 0,
-        absences: watchAbsences(feed, store.getState().records, answer =>
-          heard(entry, delivery.answers.get(entry) ?? answer),
-        ),
         detach() {},
       };
       running.set(key, entry);
@@ -128,29 +140,21 @@ export function openFeeds(
       return () => {
         if (--entry.users > 0) return;
         entry.detach();
-        entry.absences.stop();
         delivery.answers.delete(entry);
         running.delete(key);
         forget(key);
       };
     },
 
-    restart(key: string) {
-      const entry = running.get(key);
-      if (!entry || closed) return;
-      forget(key);
-      attach(entry);
-    },
-
+    restart,
+    restartAll: () => [...running.keys()].forEach(restart),
     all: () => [...running.values()].map(({ feed }) => feed),
 
     close() {
       closed = true;
       clearTimeout(timer);
-      for (const entry of running.values()) {
-        entry.detach();
-        entry.absences.stop();
-      }
+      clearInterval(settling);
+      for (const entry of running.values()) entry.detach();
     },
   };
 }

@@ -1,13 +1,14 @@
-import type { Claims } from '@models/access/membership';
+import { claimsHold, type Claims } from '@models/access/membership';
 import type { AnyRecord, Collection } from '@models/records';
 import {
   deviceCollections,
+  recordAt,
   recordsChanged,
   tableOf,
   tablesCleared,
   type Tables,
 } from '@store/records';
-import type { AppStore } from '@store/store';
+import type { AppStore, State } from '@store/store';
 import { selectMember } from '@store/view';
 import type { AreaSync } from '../context';
 import { collectionOf, covers, feedKey, type Feed } from './feed';
@@ -17,9 +18,24 @@ import type { Feeds } from './feeds';
 const SPARE_RECORDS = 1000;
 const MEMBERSHIP: Collection[] = ['users', 'profiles', 'companies'];
 
-export const ownUserFeed = ({ userId }: Claims): Feed => ({
-  ref: { collection: 'users', id: userId },
+const ownUserFeed = ({ userId }: Claims) => ({
+  ref: { collection: 'users' as const, id: userId },
 });
+
+export const selectOwnUser = ({ records, claims }: State) =>
+  recordAt(records, ownUserFeed(claims).ref);
+
+export const selectDismissed = ({ feeds, claims }: State) =>
+  feeds[feedKey(ownUserFeed(claims))] === 'denied';
+
+/** Whether the live user disagrees with the token's claims. */
+export function selectOutOfStep(state: State) {
+  const user = selectOwnUser(state);
+  return (
+    selectDismissed(state) ||
+    (user !== undefined && !claimsHold(state.claims, user))
+  );
+}
 
 function dropSpareRecords(store: AppStore, feeds: Feed[]) {
   const { claims, records } = store.getState();
@@ -84,7 +100,7 @@ export function keepStandingFeeds(
           gone: others.map(id => ({ collection: 'users', id })),
         }),
       );
-      feeds.all().forEach(feed => feeds.restart(feedKey(feed)));
+      feeds.restartAll();
     } else if (state.records !== seenTables) {
       seenTables = state.records;
       const wanted = new Map(

@@ -6,7 +6,7 @@ import { inputsThat } from '@models/media/commands';
 import type { Attachment } from '@models/media/records';
 import type { DeviceStorage } from '@services/device/ports';
 import type { FileAt, FileFolder } from '@services/media/ports';
-import { recordAt, recordsChanged } from '@store/records';
+import { recordAt, recordsArrived } from '@store/records';
 import type { AppStore, State } from '@store/store';
 import { signal } from '../signal';
 
@@ -34,9 +34,7 @@ export const confirmedFile = ({ records }: State, id: string) =>
   recordAt(records, { collection: 'attachments', id });
 
 export const filesChanged = (records: Attachment[]) =>
-  recordsChanged({
-    records: records.map(record => ({ collection: 'attachments', record })),
-  });
+  recordsArrived('attachments', records);
 
 /** The files in the app's own folder, from picking until the store has them. */
 export function openCopies({ store, folder, storage, ...ports }: CopyPorts) {

@@ -1,6 +1,6 @@
 import { orderQueries } from '@models/orders/queries';
 import { fetchPage } from '@services/firebase/listen';
-import { recordsChanged, tableOf, type Tables } from '@store/records';
+import { recordsArrived, tableOf, type Tables } from '@store/records';
 import type { Workspace } from '../context';
 import { startPump } from '../pump';
 
@@ -36,11 +36,7 @@ export function keepHistories({ store, backend, online }: Workspace) {
       ),
     );
     const events = pages.flatMap(page => (page.ok ? page.value : []));
-    store.dispatch(
-      recordsChanged({
-        records: events.map(record => ({ collection: 'events', record })),
-      }),
-    );
+    store.dispatch(recordsArrived('events', events));
     return gaps().length > 0 ? 'stalled' : 'empty';
   });
 

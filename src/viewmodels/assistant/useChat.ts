@@ -1,19 +1,18 @@
-import { unionBy } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { refusalText, t } from '@i18n/translate';
 import { LONGEST_MESSAGE } from '@models/assistant/calls';
 import { assistantQueries } from '@models/assistant/queries';
-import type { ChatMessage, DraftSite, Source } from '@models/assistant/records';
+import type { DraftSite, Source } from '@models/assistant/records';
 import type { Refusal } from '@models/changes/refusal';
 import { limits } from '@models/core/fields';
-import { sortOrder } from '@models/queries/query';
 import type { Routes } from '@navigation/params';
 import { newId } from '@services/device/ids';
+import { recordsArrived } from '@store/records';
 import { useCall } from '../core/useActions';
 import { useNavigate } from '../core/useNavigate';
 import { usePagedQuery } from '../core/usePagedQuery';
 import { useTable } from '../core/useRecords';
-import { useMember, useOnline } from '../core/useWorkspace';
+import { useMember, useOnline, useWorkspace } from '../core/useWorkspace';
 import { useChatSubject } from './useChatSubject';
 
 interface Sending {
@@ -30,18 +29,13 @@ const problemText = (refusal: Refusal) =>
 
 export function useChat({ orderId, assetId }: Routes['Assistant']) {
   const { actor } = useMember();
+  const { store } = useWorkspace();
   const call = useCall();
   const navigate = useNavigate();
   const online = useOnline();
   const requests = useTable('requests');
   const { subject, starters } = useChatSubject({ orderId, assetId });
-  const thread = assistantQueries.chat(actor.id);
-  const { records: heard, ...paging } = usePagedQuery(thread);
-  // Not in the cache, from which a listener's older answer would remove them.
-  const [answered, setAnswered] = useState<ChatMessage[]>([]);
-  const records = unionBy(heard, answered, ({ id }) => id).sort(
-    sortOrder(thread),
-  );
+  const { records, ...paging } = usePagedQuery(assistantQueries.chat(actor.id));
 
   const [typed, setTyped] = useState('');
   const [sent, setSent] = useState<Sending | null>(null);
@@ -88,7 +82,7 @@ export function useChat({ orderId, assetId }: Routes['Assistant']) {
     }
 
     const { said, reply } = result.value;
-    setAnswered(earlier => [...earlier, said, reply]);
+    store.dispatch(recordsArrived('chatMessages', [said, reply]));
   }
 
   const formFor = (text: string) =>

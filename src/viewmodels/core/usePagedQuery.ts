@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { answer, sortOrder, type Query } from '@models/queries/query';
 import type { Collection, Records } from '@models/records';
 import { fetchPage } from '@services/firebase/listen';
-import { recordsChanged, tableOf } from '@store/records';
+import { recordsArrived, tableOf } from '@store/records';
 import { selectView } from '@store/view';
 import { announce } from './announce';
 import { useQuery } from './useRecords';
@@ -50,14 +50,7 @@ export function usePagedQuery<C extends Collection>(query: Query<C> | null) {
     );
     setFetching(false);
     if (!page.ok) return announce(page);
-    store.dispatch(
-      recordsChanged({
-        records: page.value.map(record => ({
-          collection: query.collection,
-          record,
-        })),
-      }),
-    );
+    store.dispatch(recordsArrived(query.collection, page.value));
     setPaging({
       key,
       last: page.value.at(-1) ?? last,

@@ -1,7 +1,7 @@
 import { notificationQueries } from '@models/notifications/queries';
 import type { Notification, Topic } from '@models/notifications/records';
 import { markRead } from '@services/notifications/markRead';
-import { recordsChanged } from '@store/records';
+import { recordsArrived } from '@store/records';
 import { useNavigate } from '../core/useNavigate';
 import { usePagedQuery } from '../core/usePagedQuery';
 import { useQuery } from '../core/useRecords';
@@ -18,12 +18,10 @@ export function useNotifications() {
 
   function read(notifications: Notification[]) {
     store.dispatch(
-      recordsChanged({
-        records: notifications.map(record => ({
-          collection: 'notifications',
-          record: { ...record, read: true },
-        })),
-      }),
+      recordsArrived(
+        'notifications',
+        notifications.map(record => ({ ...record, read: true })),
+      ),
     );
     // If this never arrives, the listener shows them as unread again, which loses nothing.
     void Promise.allSettled(

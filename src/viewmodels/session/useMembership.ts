@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
-import { claimsHold } from '@models/access/membership';
-import { recordAt } from '@store/records';
 import { selectMember } from '@store/view';
-import { feedKey } from '@sync/feeds/feed';
-import { ownUserFeed } from '@sync/feeds/standing';
+import {
+  selectDismissed,
+  selectOutOfStep,
+  selectOwnUser,
+} from '@sync/feeds/standing';
 import { useSession, useStored, useWorkspace } from '../core/useWorkspace';
 import { useStanding } from './useStanding';
 
@@ -13,13 +14,8 @@ const PATIENCE_MS = 10_000;
 export function useMembership() {
   const { signOut } = useSession();
   const { feeds } = useWorkspace();
-  const claims = useStored(state => state.claims);
-  const user = useStored(({ records }) =>
-    recordAt(records, { collection: 'users', id: claims.userId }),
-  );
-  const dismissed = useStored(
-    state => state.feeds[feedKey(ownUserFeed(claims))] === 'denied',
-  );
+  const user = useStored(selectOwnUser);
+  const dismissed = useStored(selectDismissed);
   const loaded = useStored(state => selectMember(state) !== null);
 
   const [overdue, setOverdue] = useState(false);
@@ -30,9 +26,7 @@ export function useMembership() {
   }, [loaded, overdue]);
 
   // Asking makes the server mend the claims, which the session is waiting for.
-  const outOfStep =
-    dismissed || (user !== undefined && !claimsHold(claims, user));
-  useStanding(outOfStep ? 'repeatedly' : 'never');
+  useStanding(useStored(selectOutOfStep) ? 'repeatedly' : 'never');
 
   const passwordReplaced = Boolean(user?.passwordIssuedAt);
   useEffect(() => {
@@ -44,7 +38,7 @@ export function useMembership() {
     stuck: overdue && !loaded,
     retry() {
       setOverdue(false);
-      feeds.all().forEach(feed => feeds.restart(feedKey(feed)));
+      feeds.restartAll();
     },
   };
 }
