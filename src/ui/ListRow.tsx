@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconPlate } from './Badge';
+import { Captioned } from './Captioned';
 import type { Glyph } from './glyphs';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
@@ -35,16 +36,7 @@ export function ListRow({
   const content = (
     <>
       {lead ?? (icon && <IconPlate icon={icon} tone={tone} />)}
-      <Column gap="none" grow>
-        <Text kind="strong" lines={2}>
-          {title}
-        </Text>
-        {detail ? (
-          <Text kind="caption" lines={2}>
-            {detail}
-          </Text>
-        ) : null}
-      </Column>
+      <Captioned title={title} detail={detail} />
       {aside}
     </>
   );

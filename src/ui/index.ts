@@ -2,6 +2,7 @@ export * from './Badge';
 export * from './Blend';
 export * from './BrandMark';
 export * from './Button';
+export * from './Captioned';
 export * from './Card';
 export * from './Chips';
 export * from './Facts';

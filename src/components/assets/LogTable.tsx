@@ -5,6 +5,7 @@ import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import { isMove } from '@models/assets/moving';
 import {
+  Captioned,
   Column,
   corner,
   IconPlate,
@@ -38,23 +39,6 @@ export const LogHead = () => (
   </Row>
 );
 
-function TwoLines(props: {
-  top: string | null;
-  under: string | null;
-  color?: string;
-}) {
-  return (
-    <Column gap="none" grow>
-      <Text kind="strong" color={props.color} lines={2}>
-        {props.top}
-      </Text>
-      <Text kind="caption" lines={2}>
-        {props.under}
-      </Text>
-    </Column>
-  );
-}
-
 export function LogRow(props: EntryProps & { last: boolean; onPress(): void }) {
   const { entry, undone, last, onPress } = props;
   const format = useFormat();
@@ -64,17 +48,17 @@ export function LogRow(props: EntryProps & { last: boolean; onPress(): void }) {
     <Touch onPress={onPress} style={[styles.row, last && styles.last]}>
       <IconPlate {...entryLook(props)} size={PLATE} round />
       <Row style={columns.asset}>
-        <TwoLines
-          top={entry.assetTag}
-          under={entry.assetName}
+        <Captioned
+          title={entry.assetTag}
+          detail={entry.assetName}
           color={palette.accent}
         />
       </Row>
       <Row style={columns.from}>
         {travelled && (
-          <TwoLines
-            top={entry.fromDeptName}
-            under={entry.fromLocationName}
+          <Captioned
+            title={entry.fromDeptName}
+            detail={entry.fromLocationName}
             color={faded}
           />
         )}
@@ -83,9 +67,9 @@ export function LogRow(props: EntryProps & { last: boolean; onPress(): void }) {
         <Text kind="note" style={styles.arrow}>
           {travelled && '→'}
         </Text>
-        <TwoLines
-          top={entry.toDeptName}
-          under={entry.toLocationName}
+        <Captioned
+          title={entry.toDeptName}
+          detail={entry.toLocationName}
           color={faded}
         />
       </Row>

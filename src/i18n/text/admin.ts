@@ -64,9 +64,9 @@ export const adminText = {
     search: 'Name, e-mail or profile',
     show: 'Show',
     views: {
-      active: 'Active {{count}}',
-      invited: 'Invited {{count}}',
-      inactive: 'Deactivated {{count}}',
+      active: 'Active',
+      invited: 'Invited',
+      inactive: 'Deactivated',
     },
     empty: {
       active: {

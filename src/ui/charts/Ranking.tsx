@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { Captioned } from '../Captioned';
 import { Column, Row } from '../layout';
 import { Text } from '../Text';
 import { corner, palette, size, space } from '../tokens';
@@ -27,16 +28,7 @@ export function Ranking({ entries, full }: Props) {
         const content = (
           <>
             <Row gap="md" align="flex-end">
-              <Column gap="none" grow>
-                <Text kind="strong" lines={1}>
-                  {title}
-                </Text>
-                {detail ? (
-                  <Text kind="caption" lines={1}>
-                    {detail}
-                  </Text>
-                ) : null}
-              </Column>
+              <Captioned title={title} detail={detail} lines={1} />
               <Text kind="strong">{full(amount)}</Text>
             </Row>
             <View style={styles.track}>

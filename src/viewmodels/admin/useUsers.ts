@@ -72,14 +72,17 @@ export function useUsers() {
     wanted(searchableText(row.label, row.email, row.profileName)),
   );
   const under = (name: string) => found.filter(row => row.view === name);
+  const loadOf = (name: string) =>
+    (name === 'invited' ? invitations : users).load;
 
   return {
     rows: under(view).sort(byLabel),
-    load: (view === 'invited' ? invitations : users).load,
-    views: VIEWS.map(value => ({
-      value,
-      label: t(`admin.users.views.${value}`, { count: under(value).length }),
-    })),
+    load: loadOf(view),
+    views: VIEWS.map(value => {
+      // Until the server answers, the cache may hold only oneself.
+      const count = loadOf(value).live ? ` ${under(value).length}` : '';
+      return { value, label: t(`admin.users.views.${value}`) + count };
+    }),
     view,
     setView,
     text,
