@@ -1,3 +1,4 @@
+import type { Priority } from '../orders/terms';
 import { query } from '../queries/query';
 
 export const requestQueries = {
@@ -6,6 +7,15 @@ export const requestQueries = {
       where: [['status', '==', 'open']],
       orderBy: ['createdAt', 'desc'],
       limit: 1000,
+    }),
+  longestWaiting: (priority: Priority) =>
+    query('requests', {
+      where: [
+        ['status', '==', 'open'],
+        ['priority', '==', priority],
+      ],
+      orderBy: ['createdAt', 'asc'],
+      limit: 1,
     }),
   latest: () =>
     query('requests', { where: [], orderBy: ['createdAt', 'desc'], limit: 30 }),

@@ -1,1 +1,6 @@
-export const samples = { undecided: [[]], latest: [[]], madeBy: [['user']] };
+export const samples = {
+  undecided: [[]],
+  longestWaiting: [['critical']],
+  latest: [[]],
+  madeBy: [['user']],
+};

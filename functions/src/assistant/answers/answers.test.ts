@@ -225,6 +225,25 @@ test('it knows my next order, its next step, and what to bring', async () => {
   );
 });
 
+test('the next decision is the oldest of the most urgent, however many are newer', async () => {
+  const oldest = await site.request({ priority: 'critical' });
+  const request = await site.read('requests', oldest);
+  await site.decide(draft => {
+    for (const number of range(200))
+      draft.save('requests', {
+        ...request,
+        id: `later-${number}`,
+        priority: number % 2 ? 'high' : 'critical',
+        createdAt: request.createdAt + 1 + number,
+      });
+  });
+  const say = site.talkAs(site.planner);
+  await say('hello');
+  site.data.reads = 0;
+  expect(cited(await say('What should I do next?'))).toEqual([oldest]);
+  expect(site.data.reads).toBeLessThan(20);
+});
+
 test('a guide is walked step by step, and can end in a draft', async () => {
   const say = site.talkAs(site.t1);
   expect(await say('why is PU-210 cavitating?')).toMatchObject({

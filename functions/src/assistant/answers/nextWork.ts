@@ -78,15 +78,12 @@ async function nextOwnOrder({ actor, lookUp, format }: Turn) {
 
 async function nextDecision({ actor, lookUp }: Turn) {
   if (!holds(actor, 'request.decide')) return null;
-  const waiting = await lookUp.ask({
-    ...requestQueries.undecided(),
-    limit: WEIGHED,
-  });
-  const [request] = waiting.sort(
-    (a, b) =>
-      priorities.indexOf(b.priority) - priorities.indexOf(a.priority) ||
-      a.createdAt - b.createdAt,
+  const waiting = await Promise.all(
+    priorities.map(priority =>
+      lookUp.ask(requestQueries.longestWaiting(priority)),
+    ),
   );
+  const request = waiting.flat().at(-1);
   if (!request) return null;
   return {
     text: t('assistant.says.next.decide', {
