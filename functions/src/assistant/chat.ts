@@ -1,13 +1,11 @@
-import { readsAll } from '@models/access/reads';
 import type { ChatMessage } from '@models/assistant/records';
 import { datedFormat } from './datedFormat';
-import { likeliest } from './intake/present';
+import { likeliest, warningOf } from './intake/present';
 import { lookUpFor } from './lookUp';
 import { recall, withPick } from './recall';
-import { emptySummary } from './register/entries';
-import { registerOf } from './register/register';
-import { heard, respond } from './respond';
-import { talkId, type Saying, type Visit } from './visit';
+import { respond } from './respond';
+import { heard } from './turn';
+import { registerFor, talkId, type Saying, type Visit } from './visit';
 
 /** Answers a message and stores both sides. Its ids come from the message's, so a resend stores nothing twice. */
 export async function say(input: Saying, visit: Visit) {
@@ -18,11 +16,11 @@ export async function say(input: Saying, visit: Visit) {
   const [recalled, order, register] = await Promise.all([
     recall(input, visit),
     input.orderId ? lookUp.order(input.orderId) : null,
-    readsAll(actor, 'assetCards')
-      ? registers(data, ['assets', 'locations', 'departments'], now)
-      : registerOf(emptySummary().entries),
+    registerFor(visit),
   ]);
   const memory = withPick(recalled, input, register);
+  // A danger that only this pick shows has had no warning yet.
+  const unwarned = !recalled.intake?.hazard && memory.intake?.hazard;
   const message = heard(input.text, register);
   const outcome = await respond({
     ...message,
@@ -65,7 +63,7 @@ export async function say(input: Saying, visit: Visit) {
       text: outcome.text,
       at: at + 1,
       intent: outcome.intent ?? 'other',
-      warning: outcome.warning ?? null,
+      warning: outcome.warning ?? (unwarned ? warningOf(unwarned) : null),
       draftRequest: outcome.draftRequest ?? null,
       followUp: outcome.followUp ?? null,
       sources: outcome.sources ?? [],

@@ -2,14 +2,17 @@ import { mayRead } from '@models/access/reads';
 import type { CheckedCallInput } from '@models/calls/catalogue';
 import { refuse } from '@models/changes/refusal';
 import { siteFor } from '@models/orders/site';
-import { talkId, type Visit } from './visit';
+import { holding, movedTo } from './intake/pick';
+import { warningOf } from './intake/present';
+import { registerFor, talkId, type Visit } from './visit';
 
 /** Puts the asset or place that the user picked on a draft, where it stands in the chat. */
-export const choose = (
+export async function choose(
   { messageId, ...picked }: CheckedCallInput<'assistant.choose'>,
   visit: Visit,
-) =>
-  visit.data.commit(draft => {
+) {
+  const register = await registerFor(visit);
+  return visit.data.commit(draft => {
     const { actor } = visit;
     const message = draft.find('chatMessages', messageId);
     if (message?.userId !== actor.id || !message.draftRequest)
@@ -20,19 +23,31 @@ export const choose = (
       refuse('common.notAllowed');
 
     const { departmentId, departmentName, ...site } = siteFor(draft, picked);
-    const draftRequest = { ...message.draftRequest, ...site };
     const talk = draft.get('assistantTalks', talkId(visit));
-    const { intake } = talk.memory;
-    if (intake?.cardId === messageId) {
+    const open = talk.memory.intake?.cardId === messageId && talk.memory.intake;
+    // An earlier card can still be confirmed, so it is weighed too.
+    const before = open || {
+      draft: message.draftRequest,
+      cardId: messageId,
+      hazard: null,
+      unknown: null,
+      ruledOutIds: [],
+    };
+    const intake = movedTo(site, before, register);
+    if (open)
       draft.save('assistantTalks', {
         ...talk,
-        memory: {
-          ...talk.memory,
-          assetId: site.assetId,
-          intake: { ...intake, draft: draftRequest },
-        },
+        memory: holding(talk.memory, intake),
       });
-    }
-    draft.save('chatMessages', { ...message, draftRequest });
+    draft.save('chatMessages', {
+      ...message,
+      draftRequest: intake.draft,
+      ...(intake.hazard && {
+        warning: warningOf(intake.hazard),
+        followUp: null,
+        replies: [],
+      }),
+    });
     return null;
   });
+}

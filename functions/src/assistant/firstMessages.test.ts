@@ -185,6 +185,7 @@ test.each([
   'no hurry, but a rung of the ladder is cracked',
   'the cutting disc has a piece missing',
   'substation gate is unlocked',
+  'socket is cracked and chipped, no sparks',
   'a shackle is bent, what should I do',
 ])('“%s” only hints at danger, so it is high, and asks', async text => {
   expect(await first(text)).toMatchObject({

@@ -1,5 +1,6 @@
 import type { Memory } from '@models/assistant/records';
 import { HOUR } from '@models/core/time';
+import { holding, movedTo } from './intake/pick';
 import type { Register } from './register/register';
 import { talkId, type Saying, type Visit } from './visit';
 
@@ -20,12 +21,14 @@ export async function recall(input: Saying, visit: Visit): Promise<Memory> {
   if (input.fresh) return blank;
   const [talk] = await data.read('assistantTalks', [talkId(visit)]);
   if (!talk || now - talk.at > MEMORY_LASTS) return blank;
-  const requestId = talk.memory.intake?.draft.requestId;
+  if (!talk.memory.intake) return talk.memory;
+  const { requestId, symptom } = talk.memory.intake.draft;
   const sent =
-    requestId &&
-    (requestId === input.confirmedId ||
-      (await data.read('requests', [requestId]))[0]);
-  return sent ? { ...talk.memory, intake: null } : talk.memory;
+    requestId === input.confirmedId ||
+    (await data.read('requests', [requestId]))[0];
+  return sent
+    ? { ...talk.memory, intake: null, sentSymptom: symptom }
+    : talk.memory;
 }
 
 export function withPick(
@@ -39,9 +42,5 @@ export function withPick(
     register.byId.get(picked.assetId ?? ''),
     picked.locationId,
   );
-  return {
-    ...memory,
-    assetId: site.assetId,
-    intake: { ...intake, draft: { ...intake.draft, ...site } },
-  };
+  return holding(memory, movedTo(site, intake, register));
 }

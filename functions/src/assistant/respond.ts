@@ -2,20 +2,18 @@ import { union } from 'es-toolkit';
 import { t } from '@i18n/translate';
 import { answer } from './answers/answer';
 import { topicOf } from './answers/topics';
-import { hazardIn } from './danger/hazards';
 import { isOminous, isUnsettling } from './danger/hints';
 import { guideInHand, openGuide, walk } from './guides/walk';
 import { amendIntake } from './intake/amend';
 import { beginIntake } from './intake/begin';
-import { present } from './intake/present';
+import { present, warningOf } from './intake/present';
+import { hazardTold } from './intake/subject';
 import { describesFault } from './intake/symptom';
 import { anyOf } from './language/lists';
-import { plain } from './language/terms';
 import { findAssets } from './matching/findAssets';
 import { intentOf, tellsOfFault } from './reading/intent';
 import { opensWithQuestion } from './reading/questions';
-import type { Register } from './register/register';
-import type { Outcome, Turn } from './turn';
+import { heard, type Outcome, type Turn } from './turn';
 
 const SENTENCE_WORDS = 5;
 const REPORT_IT = /^(?:please )?(?:report|log|raise) (?:it|this|that)$/;
@@ -23,12 +21,6 @@ const GREETS = anyOf(
   '^(?:hi|hiya|hello|hey|good (?:morning|afternoon|evening))(?: there)?$',
 );
 const THANKS = anyOf('thank~, thx, cheers, grateful, appreciate~');
-
-export const heard = (said: string, register: Register) => ({
-  said,
-  text: plain(said),
-  finding: findAssets(said, register),
-});
 
 function smallTalk({ text }: Turn): Outcome {
   if (THANKS.test(text)) return { text: t('assistant.says.welcome') };
@@ -43,11 +35,23 @@ function smallTalk({ text }: Turn): Outcome {
 /** Turns the fault that was being discussed into a draft. */
 function reportIt(turn: Turn) {
   const { memory, register } = turn;
-  if (memory.intake && memory.intake.draft.symptom === memory.symptom)
-    return present(turn, memory.intake);
-  const fault = memory.symptom ?? guideInHand(turn)?.title ?? '';
-  const assetId = memory.assetId ?? turn.assetId;
-  return beginIntake({ ...turn, ...heard(fault, register), assetId });
+  const { intake, symptom } = memory;
+  const guide = guideInHand(turn);
+  const unsent = symptom === memory.sentSymptom ? null : symptom;
+  const fault = unsent ?? guide?.title ?? '';
+  if (intake && (!fault || intake.draft.symptom === symptom))
+    return present(turn, intake);
+
+  const inView = memory.assetId ?? turn.assetId;
+  const kind = register.byId.get(inView ?? '')?.naming.kind;
+  const unsuited =
+    !unsent && kind && guide?.kinds.length && !guide.kinds.includes(kind.id);
+  return beginIntake({
+    ...turn,
+    ...heard(fault, register),
+    memory: { ...memory, intake: null, assetId: null },
+    assetId: unsuited ? null : inView,
+  });
 }
 
 /** "It is noisy, any ideas" is answered, but its fault must stay one tap from a request. */
@@ -80,7 +84,7 @@ export async function respond(turn: Turn): Promise<Outcome> {
   if (opened) return opened;
 
   const { said, text, finding, memory } = turn;
-  const hazard = hazardIn(text);
+  const hazard = hazardTold(turn);
   const inView = memory.intake ?? memory.assetId ?? turn.order ?? turn.assetId;
   const read = intentOf(said, text, finding, inView !== null);
 
@@ -89,7 +93,7 @@ export async function respond(turn: Turn): Promise<Outcome> {
     return {
       ...outcome,
       text: outcome.sources ? outcome.text : t('assistant.says.ifNow'),
-      warning: t(`assistant.says.warnings.${hazard}`),
+      warning: warningOf(hazard),
       replies: [t('assistant.says.replies.report')],
       memory: { ...outcome.memory, symptom: said },
     };

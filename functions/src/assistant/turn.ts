@@ -3,8 +3,9 @@ import type { Format } from '@i18n/format';
 import type { Actor } from '@models/access/permissions';
 import type { AgentReply, Memory } from '@models/assistant/records';
 import type { OrderSummary, ServiceOrder } from '@models/orders/records';
+import { plain } from './language/terms';
 import type { LookUp } from './lookUp';
-import type { Finding } from './matching/findAssets';
+import { findAssets, type Finding } from './matching/findAssets';
 import type { Register } from './register/register';
 
 /** All that the agent knows when it answers one message. */
@@ -26,6 +27,12 @@ export interface Turn {
   replyId: string;
   requestId: string;
 }
+
+export const heard = (said: string, register: Register) => ({
+  said,
+  text: plain(said),
+  finding: findAssets(said, register),
+});
 
 /** A reply, with what it changes in the memory. */
 export interface Outcome extends Partial<AgentReply> {

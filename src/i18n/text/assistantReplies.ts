@@ -35,6 +35,8 @@ export const agentText = {
     openWork: 'It already has open work, so this may be known.',
     staysCritical:
       'What you described can be dangerous, so it stays critical. Edit lets you change that.',
+    staysHigh:
+      'This could hurt someone, so it stays high unless nobody is at risk.',
     pressConfirm: 'Press Confirm on the draft to send it.',
     discarded: 'I have dropped that draft. Nothing was sent.',
     risk: 'Is anyone at risk?',

@@ -84,6 +84,8 @@ export interface Memory {
   question: string | null;
   /** The fault last spoken of. */
   symptom: string | null;
+  /** The fault last sent, which can still be asked about but is not drafted again. */
+  sentSymptom?: string;
   walk: { guideId: string; step: number } | null;
 }
 

@@ -1,8 +1,8 @@
 import { t } from '@i18n/translate';
 import { guideFor, guides, guidesOn } from '../guides/library';
 import { guideReply, stepOfGuide } from '../guides/walk';
-import { assetInView } from '../intake/begin';
 import { likeliest } from '../intake/present';
+import { assetInView } from '../intake/subject';
 import { termsOf } from '../language/terms';
 import type { Profile } from '../register/register';
 import { sentences, type Outcome, type Turn } from '../turn';
@@ -82,6 +82,8 @@ async function answerOn(
       return {
         text: t('assistant.says.guides.list'),
         replies: guides.map(guideReply),
+        // A guide from the whole list is about its own fault.
+        memory: { symptom: null },
       };
     case 'stock':
       return stockLevel(turn);

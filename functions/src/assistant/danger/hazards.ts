@@ -17,9 +17,9 @@ const hazards = Object.keys(scenes) as Hazard[];
 
 /** The kind of danger that a plain text describes, if any. */
 export function hazardIn(text: string, kindId?: string): Hazard | null {
-  const claimed = claimsIn(text);
   // The kind stands in for a make or a tag: "the Transit" is a van.
-  const told = kindId ? `${kindId} | ${claimed}` : claimed;
+  const told = claimsIn(kindId ? `${kindId} | ${text}` : text);
+  const claimed = kindId ? told.replace(/^.*? \| /, '') : told;
   return (
     signs.find(([, cues]) => cues.test(claimed))?.[0] ??
     hazards.find(hazard => showsAny(scenes[hazard], told)) ??

@@ -19,3 +19,13 @@ export const befalls = (thing: RegExp, state: RegExp) =>
 
 export const unless = ({ source }: RegExp) =>
   new RegExp(`^(?!.*(?:${source}))`);
+
+const BREAK =
+  '(?:\\||\\b(?:and (?:the|its?|now)|because|due to|after|since|while)\\b)';
+const SAME_CLAUSE = `(?:(?!${BREAK}).)*`;
+
+/** The cue, in a clause that does not speak of `other`. */
+export const apartFrom = (other: RegExp, cue: RegExp) =>
+  new RegExp(
+    `(?:^|${BREAK})(?!${SAME_CLAUSE}(?:${other.source}))${SAME_CLAUSE}(?:${cue.source})`,
+  );

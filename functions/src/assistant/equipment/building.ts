@@ -6,7 +6,7 @@ export const buildingMachines: Record<string, KindNotes> = {
     called: 'climate control',
     signs: `regas, refrigerant, condenser, evaporator, thermostat, stuffy, too hot, too cold,
       freezing, sweltering, roasting, boiling in, hot in, cold in, heater, heating, blowing warm, blowing hot, not cold, vents, drier`,
-    has: 'compressor, cabin',
+    has: 'pump, compressor, cabin',
   },
   elevator: {
     names: 'elevator, lift',
@@ -24,7 +24,7 @@ export const buildingMachines: Record<string, KindNotes> = {
     called: 'restroom, washroom, bathroom, gents, ladies, bog',
     signs: 'flush, cistern, sewage, cubicle',
   },
-  shower: { names: 'shower' },
+  shower: { names: 'shower', has: 'pump' },
   heater: { names: 'space heater, fan heater, storage heater, unit heater' },
   vending: { names: 'vending' },
   camera: { names: 'cctv', called: 'security camera', signs: 'footage' },
@@ -42,8 +42,13 @@ export const buildingMachines: Record<string, KindNotes> = {
   dishwasher: {
     names: 'dishwasher',
     signs: 'dishes, plates, rinse, spray arm, detergent, cutlery',
+    has: 'pump',
   },
-  washer: { names: 'washer, dryer', signs: 'laundry, spin cycle, lint' },
+  washer: {
+    names: 'washer, dryer',
+    signs: 'laundry, spin cycle, lint',
+    has: 'pump',
+  },
   microwave: { names: 'microwave', signs: 'turntable, magnetron' },
   vacuum: {
     names: 'vacuum',
@@ -70,7 +75,7 @@ export const buildingMachines: Record<string, KindNotes> = {
       moccamaster, expresso, coffeemaker`,
     signs: `capsule, pod, brew, frother, steam wand, grinder, descale, delonghi, portafilter,
       beans, cup, water tank, krups, cappuccino, latte, carafe, group head`,
-    has: 'boiler',
+    has: 'pump, boiler',
   },
   printer: {
     names: 'printer, copier, scanner',

@@ -21,12 +21,12 @@ export const clinicalMachines: Record<string, KindNotes> = {
     called: 'crash cart, crash trolley, lifepak, zoll',
     signs: 'paddles, self test, joules',
   },
-  dialysis: { names: 'dialysis', signs: 'dialysate, dialyser' },
+  dialysis: { names: 'dialysis', signs: 'dialysate, dialyser', has: 'pump' },
   incubator: { names: 'infant incubator, infant warmer', called: 'isolette' },
   steriliser: {
     names: 'autoclave, steriliser',
     signs: 'sterilise, sterilize, bowie dick, wet packs, instruments, cycle',
-    has: 'vacuum, printer',
+    has: 'pump, vacuum, printer',
   },
   bed: {
     names: 'bed, stretcher, gurney',

@@ -3,7 +3,7 @@ import type { KindNotes } from './kind';
 const VEHICLE_PARTS = `engine, brake, park, tyre, wheel, mirror, horn, steering, transmission, gearbox,
   clutch, radiator, exhaust, fuel, wiper, beacon, axle, differential, turbocharger, cabin, aircon,
   alternator, starter, windscreen, window, headlight, radio, hydraulic, cylinder, lift, tilt, mast,
-  joystick, step, coolant, puncture, heater, hoist, pto, handrail`;
+  joystick, step, coolant, puncture, heater, hoist, pto, handrail, pump`;
 const ROAD_SIGNS =
   'warninglight, dashboard, bumper, nearside, offside, mileage, number plate';
 
@@ -48,12 +48,14 @@ export const vehicleParts: Record<string, KindNotes> = {
       idle, stall, misfire, rpm, revs, derate, blowby, dipstick, flywheel, tappet, fan belt,
       oil pressure, ecm, ecu, throttle, low power, black smoke, blue smoke, white smoke, sump, timing,
       liner, conrod, glow plug, governor, overspeed, valve cover, valve set, dusted, aftercooler`,
+    has: 'pump',
   },
   lubrication: {
     names: 'lube, greaser',
     called: 'grease, autogreaser',
     signs: `grease line, grease injector, grease nipple, grease hose, injector, injector bank, lincoln,
       divider block, vent valve`,
+    has: 'pump',
   },
   bucket: {
     names: 'bucket, dipper',
@@ -80,6 +82,7 @@ export const vehicleParts: Record<string, KindNotes> = {
     names: 'fire suppression, sprinkler, fire alarm, fire protection',
     called: 'fire system, extinguisher, ansul, fire supp, fire bottle, afff',
     signs: 'foam, smoke detector, call point, sounder, detection tube, pyro',
+    has: 'pump',
   },
   exhaust: {
     names: 'exhaust, induction, intake',
@@ -91,6 +94,7 @@ export const vehicleParts: Record<string, KindNotes> = {
     names: 'fuel',
     called: 'diesel',
     signs: 'refuel, injector, tank, fast fill, wiggins, water separator',
+    has: 'pump',
   },
   radiator: {
     names: 'radiator',
@@ -129,7 +133,11 @@ export const vehicleParts: Record<string, KindNotes> = {
     names: 'charging, alternator',
     signs: 'overcharge, undercharge, voltage, regulator',
   },
-  steering: { names: 'steering', signs: 'tie rod, ball joint, drag link' },
+  steering: {
+    names: 'steering',
+    signs: 'tie rod, ball joint, drag link',
+    has: 'pump',
+  },
   tyre: { names: 'tyre', signs: 'wheel, rim, puncture, tread, sidewall, flat' },
   waterPump: {
     names: 'jacket water pump, coolant pump',
@@ -139,6 +147,7 @@ export const vehicleParts: Record<string, KindNotes> = {
   transmission: {
     names: 'transmission',
     signs: 'gear, shift, clutch, reverse, neutral',
+    has: 'pump',
   },
   brake: { names: 'brake', signs: 'caliper, retarder, pads, abs, disc' },
   differential: { names: 'differential', signs: 'crown wheel, pinion' },

@@ -14,12 +14,16 @@ export interface Kind {
   names: Set<string>;
   called: Set<string>;
   signs: Set<string>;
+  /** What may be its part when both are named together. */
   has: Set<string>;
+  /** What is taken for its part even when named alone. */
+  parts: Set<string>;
 }
 
-const ANY_MACHINE_HAS = `light, battery, motor, door, screen, switch, start, charge, pump, hose, filter,
+const ANY_MACHINE_HAS = `light, battery, motor, door, screen, switch, start, charge, hose, filter,
   blade, fan, belt, seat, panel, water, air, gas, electric, valve, drive, power, oil, line, arm, box,
   stick, bulb, led, glass, latch, gear, wheel, cool, tank, element, lid, steam, paper, lever`;
+const SOME_MACHINES_HAVE = 'pump';
 
 const phraseSet = (...lists: (string | undefined)[]) =>
   new Set(
@@ -49,7 +53,8 @@ export const kinds: Kind[] = Object.entries(notes).map(
     names: phraseSet(names),
     called: phraseSet(names, called),
     signs: phraseSet(signs),
-    has: phraseSet(has, signs, ANY_MACHINE_HAS),
+    has: phraseSet(has, signs, ANY_MACHINE_HAS, SOME_MACHINES_HAVE),
+    parts: phraseSet(has, signs, ANY_MACHINE_HAS),
   }),
 );
 

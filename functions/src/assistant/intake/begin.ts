@@ -1,14 +1,12 @@
 import type { Intake } from '@models/assistant/records';
 import { hazardIn } from '../danger/hazards';
-import { anyOf } from '../language/lists';
 import type { Finding } from '../matching/findAssets';
 import type { Profile, Register } from '../register/register';
 import type { Turn } from '../turn';
 import { likeliest, present } from './present';
+import { subjectOf } from './subject';
 import { describesFault, symptomIn } from './symptom';
 import { weigh } from './weigh';
-
-const POINTS_BACK = anyOf('^(?:it|its|this|that|now it|and it), again');
 
 /** A draft's asset, place and other candidates. */
 export const siteFrom = (
@@ -22,37 +20,13 @@ export const siteFrom = (
     .map(candidate => register.siteOf(candidate)),
 });
 
-/** The asset already in view, unless the message is about other equipment. */
-export function assetInView(
-  { finding, register }: Turn,
-  assetId: string | null,
-) {
-  const asset = register.byId.get(assetId ?? '');
-  const [first] = finding.matches;
-  const own = finding.matches.find(match => match.asset === asset);
-  const fitsAsWell =
-    first && own && [...first.explains].every(at => own.explains.has(at));
-  const another =
-    finding.byTag ||
-    finding.unknownTag ||
-    finding.locationId ||
-    finding.kind?.whole ||
-    (finding.clear && (first?.explains.size ?? 0) > 1);
-  return fitsAsWell || !another ? asset : undefined;
-}
-
 /** Starts a draft from a first description. */
 export function beginIntake(turn: Turn) {
-  const { said, text, finding, register, memory } = turn;
-  const inView = (POINTS_BACK.test(text) && memory.assetId) || turn.assetId;
-  const asset = assetInView(turn, inView) ?? finding.clear;
-  const kindId = (asset?.naming.kind ?? finding.kind)?.id;
+  const { said, text, finding, register } = turn;
+  const { asset, kindId } = subjectOf(turn);
   const described =
     describesFault(text, finding, register) || hazardIn(text) !== null;
-  const hazard = described ? hazardIn(text, kindId) : null;
-  const { priority, unknown } = hazard
-    ? { priority: 'critical' as const, unknown: null }
-    : weigh(text, kindId);
+  const { hazard, priority, unknown } = weigh(text, { kindId, described });
 
   const intake: Intake = {
     cardId: turn.replyId,

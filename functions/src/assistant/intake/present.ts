@@ -1,10 +1,13 @@
 import { t, textsUnder } from '@i18n/translate';
-import type { Intake } from '@models/assistant/records';
+import type { Hazard, Intake } from '@models/assistant/records';
 import { hazardIn } from '../danger/hazards';
 import type { Finding } from '../matching/findAssets';
 import { sentences, type Outcome, type Turn } from '../turn';
 
 const OFFERED = 3;
+
+export const warningOf = (hazard: Hazard) =>
+  t(`assistant.says.warnings.${hazard}`);
 
 /** The best matches, without any that trail far behind. */
 export const likeliest = ({ matches }: Finding) =>
@@ -55,7 +58,7 @@ export async function present(
     intent: 'report' as const,
     warning:
       hazard && (hazard !== before?.hazard || hazardIn(turn.text))
-        ? t(`assistant.says.warnings.${hazard}`)
+        ? warningOf(hazard)
         : null,
     memory: {
       intake: { ...intake, cardId: turn.replyId },

@@ -17,7 +17,7 @@ import type { Register } from '../register/register';
 const TITLE_LENGTH = 80;
 
 const LEAD_IN =
-  /^(?:(?:hi|hey|hello|actually|sorry|please|urgent|also|and|the|our|there(?: is|['’]?s)(?: an?)?|i think|i (?:want|need|would like) to report(?: that| an?)?)[\s,:!-]+)+/i;
+  /^(?:(?:no(?=,)|hi|hey|hello|actually|sorry|please|urgent|also|and|the|our|there(?: is|['’]?s)(?: an?)?|i think|i (?:want|need|would like) to report(?: that| an?)?)[\s,:!-]+)+/i;
 const SIGN_OFF = /(?:[\s,]+(?:asap|please|thanks))*[\s.,;:!-]*$/i;
 const ABOUT_THE_CHAT = anyOf(
   `(?:report|raise|log|open|create|new) (?:a |an )?(?:new )?(?:fault|problem|issue|request|ticket|job), hi, hello, hey, sorry, actually, mean, meant, wrong (?=\\w+$)\\w+,

@@ -57,6 +57,17 @@ export function statedPriority(text: string): Priority | null {
   return claimed === text ? null : 'medium';
 }
 
+const OUTRIGHT = either(
+  NOT_CRITICAL,
+  NOT_URGENT,
+  anyOf(
+    'can wait, prio~, (?:make it|set it to) (?:low|medium|normal|high), when(?:ever)? .. (?:can|chance|time|moment|minute|passing|free|convenient|suits), take your time, leave it',
+  ),
+);
+
+/** Whether its urgency is asked for, and is not a word in passing: "a minor drip", "for a few days". */
+export const setsPriority = (text: string) => OUTRIGHT.test(text);
+
 /** The priority that its consequences suggest. */
 export function impliedPriority(text: string): Priority | null {
   const claimed = text.replace(/\b(?:not|isnt|no) (?:flood|overflow)\w*/g, '');
