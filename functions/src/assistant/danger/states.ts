@@ -85,7 +85,7 @@ export const smell = anyOf(
 
 /** Not doing its job, in any way. */
 export const failing =
-  anyOf(`fail~, ${NOT}(?! urgent| an? ), no (?!rush|hurry)\\w+, nothing, none of, lost, alarming, alarms, error~, fault~, dead, died, broken, cut~, off, down,
+  anyOf(`fail~, ${NOT}(?! urgent| an? ), no (?!rush|hurry|problem|worries|thanks)\\w+, nothing, none of, lost, alarming, alarms, error~, fault~, dead, died, broken, cut~, off, down,
   stop~, battery, leak~, low, drop~, reboot~, restart~, froze~, freez~, blank, black, beep~, stuck, overheat~, (?:too|is|getting|going) (?:hot|cold), weak, intermittent~`);
 
 /** Of no use at the moment when it is needed. */

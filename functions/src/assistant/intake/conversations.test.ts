@@ -192,3 +192,10 @@ test('yesterday’s draft is not added to', async () => {
     assetId: null,
   });
 });
+
+test('“no problem” is not a ventilator failing', async () => {
+  const { draftRequest } = await say('RV-2 is squeaking');
+  const reply = await say('no problem');
+  expect(reply.warning).toBeNull();
+  expect((reply.draftRequest ?? draftRequest).priority).toBe('high');
+});
