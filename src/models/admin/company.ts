@@ -1,6 +1,8 @@
 import type { z } from 'zod';
 import type { Scene } from '../changes/command';
 import { refuse } from '../changes/refusal';
+import { withFormerCost } from '../core/formerCosts';
+import { dayOf } from '../core/time';
 import type { companySchema } from './calls';
 
 interface Books {
@@ -16,14 +18,23 @@ export function saveCompany(
   { holdAmounts, decimalsOf }: Books,
 ) {
   const { company } = scene;
-  if (
-    holdAmounts &&
-    decimalsOf(settings.currency) !== decimalsOf(company.currency)
-  ) {
+  const otherUnits =
+    decimalsOf(settings.currency) !== decimalsOf(company.currency);
+  if (holdAmounts && otherUnits) {
     refuse('admin.currencyFixed', {
       field: 'currency',
       values: { from: company.currency, to: settings.currency },
     });
   }
-  scene.save('companies', { ...company, ...settings });
+  const changed = { ...company, ...settings };
+  if (otherUnits) changed.formerRates = [];
+  else if (settings.laborRate !== company.laborRate) {
+    const until = dayOf(scene.now, settings.timeZone);
+    changed.formerRates = withFormerCost(
+      { until, costPerHour: company.laborRate },
+      company.formerRates,
+      dayOf(company.createdAt, settings.timeZone),
+    );
+  }
+  scene.save('companies', changed);
 }

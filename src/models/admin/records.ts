@@ -1,4 +1,5 @@
 import type { Permission } from '../access/permissions';
+import type { FormerCost } from '../core/formerCosts';
 import type { Stored } from '../core/stored';
 
 export interface Company extends Stored {
@@ -8,6 +9,7 @@ export interface Company extends Stored {
   currency: string;
   /** The hourly costing rate of anyone without their own. */
   laborRate: number;
+  formerRates?: FormerCost[];
   formatVersion: number;
 }
 
@@ -28,6 +30,7 @@ export interface Colleague extends Stored {
 export interface User extends Colleague {
   email: string;
   laborRate: number | null;
+  formerRates?: FormerCost<number | null>[];
   /** Set while a one-time password stands. The account has no claims until it is replaced. */
   passwordIssuedAt?: number | null;
   /** Sign-ins from before this were made with an earlier password, and no longer count. */

@@ -1,6 +1,8 @@
 import { uniq } from 'es-toolkit';
 import type { Claims } from '../access/membership';
 import { refuse } from '../changes/refusal';
+import { withFormerCost } from '../core/formerCosts';
+import { dayOf } from '../core/time';
 import { covers, isRoot, type AdminScene } from './authority';
 import { isGeneratedLogin } from './logins';
 import { markInUse } from './profiles';
@@ -49,6 +51,13 @@ export function editUser(
     refuse('admin.ownAccess');
   if (user.active && user.left) refuse('admin.hasLeft');
   checkPost(scene, changes);
+  if (user.laborRate !== before.laborRate) {
+    const until = dayOf(scene.now, scene.company.timeZone);
+    user.formerRates = withFormerCost(
+      { until, costPerHour: before.laborRate },
+      before.formerRates,
+    );
+  }
   saveUser(scene, user);
 }
 

@@ -1,5 +1,6 @@
 import type { Scene } from '../changes/command';
 import { refuse, type Refusal } from '../changes/refusal';
+import { costOn, withFormerCost } from '../core/formerCosts';
 import { dayOf } from '../core/time';
 import type { Asset, Downtime, DowntimeBook, Span } from './records';
 import { saveAsset } from './saveAsset';
@@ -39,26 +40,25 @@ export const lengthOf = ({ start, end }: Span, now: number) =>
 
 export const OVERLAP: Refusal = { code: 'assets.overlaps', field: 'start' };
 
-export function costOnDayOf(scene: Scene, asset: Asset, at: number) {
-  const day = dayOf(at, scene.company.timeZone);
-  const former = bookOf(scene, asset.id).formerCosts.find(
-    ({ until }) => day < until,
+export const costOnDayOf = (scene: Scene, asset: Asset, at: number) =>
+  costOn(
+    dayOf(at, scene.company.timeZone),
+    asset.downtimeCostPerHour,
+    bookOf(scene, asset.id).formerCosts,
   );
-  return former?.costPerHour ?? asset.downtimeCostPerHour;
-}
 
-/** Remembers a cost that is being replaced. One that was blank, or was set today, never applied. */
+/** Remembers a cost that is being replaced. */
 export function keepFormerCost(scene: Scene, asset: Asset) {
   const { timeZone } = scene.company;
   const { downtimeCostPerHour: costPerHour, createdAt } = asset;
   const book = bookOf(scene, asset.id);
-  const until = dayOf(scene.at, timeZone);
-  const since = book.formerCosts.at(-1)?.until ?? dayOf(createdAt, timeZone);
-  if (costPerHour === 0 || until <= since) return;
-  scene.save('downtimeBooks', {
-    ...book,
-    formerCosts: [...book.formerCosts, { until, costPerHour }],
-  });
+  const formerCosts = withFormerCost(
+    { until: dayOf(scene.at, timeZone), costPerHour },
+    book.formerCosts,
+    dayOf(createdAt, timeZone),
+  );
+  if (formerCosts !== book.formerCosts)
+    scene.save('downtimeBooks', { ...book, formerCosts });
 }
 
 /** Books a downtime's interval, and keeps its asset down for as long as that is open. */

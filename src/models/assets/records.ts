@@ -1,3 +1,4 @@
+import type { FormerCost } from '../core/formerCosts';
 import type { Stored } from '../core/stored';
 import type { Day } from '../core/time';
 
@@ -119,7 +120,7 @@ export type Span = Pick<Downtime, 'id' | 'start' | 'end'>;
 export interface DowntimeBook extends Stored {
   spans: Span[];
   /** Oldest first: each cost held on the days before `until`. */
-  formerCosts: { until: Day; costPerHour: number }[];
+  formerCosts: FormerCost[];
 }
 
 export interface AssetRecords {

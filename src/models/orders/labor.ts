@@ -1,9 +1,11 @@
+import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Scene } from '../changes/command';
 import { refuse } from '../changes/refusal';
 import { idField, instantField, limits } from '../core/fields';
+import { costOn } from '../core/formerCosts';
 import { costOfTime, sumOf } from '../core/numbers';
-import { HOUR } from '../core/time';
+import { dayOf, HOUR } from '../core/time';
 import type { Happening } from './events';
 import type { LaborEntry } from './terms';
 
@@ -17,24 +19,59 @@ export function laborTotals(labor: readonly LaborEntry[], now?: number) {
   };
 }
 
-/** A new entry at the person's rate, else the company's. */
+/** A new entry at the person's rate on its day, else the company's. */
 export function laborEntry(
   scene: Scene,
   span: Pick<LaborEntry, 'id' | 'userId' | 'start' | 'end'>,
 ): LaborEntry {
   const user = scene.find('users', span.userId);
   const { name } = user ?? scene.get('colleagues', span.userId);
+  const { timeZone, laborRate, formerRates } = scene.company;
+  const day = dayOf(span.start, timeZone);
   return {
     ...span,
     userName: name,
-    rate: user?.laborRate ?? scene.company.laborRate,
+    rate:
+      costOn(day, user?.laborRate, user?.formerRates) ??
+      costOn(day, laborRate, formerRates),
   };
 }
 
-export const stopClock = (labor: readonly LaborEntry[], at: number) =>
-  labor.map(entry =>
-    entry.end === null ? { ...entry, end: Math.max(at, entry.start) } : entry,
+const overlap = (a: LaborEntry, b: LaborEntry) =>
+  a.id !== b.id &&
+  a.userId === b.userId &&
+  Math.max(a.start, b.start) < Math.min(a.end ?? Infinity, b.end ?? Infinity);
+
+/** The parts of someone's time that none of these entries counts. */
+export function uncounted(
+  labor: readonly LaborEntry[],
+  { userId, start, end }: { userId: string; start: number; end: number },
+) {
+  const parts = [];
+  let from = start;
+  for (const entry of sortBy(labor, ['start'])) {
+    if (entry.userId !== userId || entry.start >= end) continue;
+    parts.push({ userId, start: from, end: entry.start });
+    from = Math.max(from, entry.end ?? end);
+  }
+  return [...parts, { userId, start: from, end }].filter(
+    part => part.end > part.start,
   );
+}
+
+/** A clock that ran offline gives way to hours that were meanwhile entered for the same person. */
+export const stopClock = (labor: readonly LaborEntry[], at: number) =>
+  labor.flatMap(entry => {
+    if (entry.end !== null) return entry;
+    const stopped = { ...entry, end: Math.max(at, entry.start) };
+    const entered = labor.filter(other => overlap(stopped, other));
+    if (entered.length === 0) return stopped;
+    return uncounted(entered, stopped).map((part, index) => ({
+      ...entry,
+      ...part,
+      id: index === 0 ? entry.id : `${entry.id}-${index}`,
+    }));
+  });
 
 /** Adds an entry under a new id, or corrects or removes the one that has this id. */
 export const laborEditsField = z
@@ -70,11 +107,6 @@ function editedEntry(
     ? { ...from, ...span }
     : laborEntry(scene, span);
 }
-
-const overlap = (a: LaborEntry, b: LaborEntry) =>
-  a.id !== b.id &&
-  a.userId === b.userId &&
-  Math.max(a.start, b.start) < Math.min(a.end ?? Infinity, b.end ?? Infinity);
 
 export function editLabor(
   scene: Scene,
