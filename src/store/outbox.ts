@@ -10,6 +10,8 @@ export interface Entry extends Change {
   subject: Ref;
   /** The subject's name, kept in case the user can no longer read it. */
   about: string;
+  /** The user's labor entry that was running on the subject, kept for the same reason. */
+  clockId?: string;
   /** Server errors in a row. */
   failures: number;
   /** Why and since when it is not synced, and the version that the server had then. */

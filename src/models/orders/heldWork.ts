@@ -8,16 +8,19 @@ type Held = Pick<Change, 'name' | 'input'>;
 const laborEditsIn = ({ input }: Held) =>
   laborEditsField.safeParse(input.labor).data ?? [];
 
-/** The hours and ticks in a chain of changes that the server would not take. */
+type HeldWork = Held & Pick<Change, 'id' | 'at'> & { clockId?: string };
+
+/** The hours, ticks and ended stop in a chain of changes that the server would not take. */
 export function workIn(
-  chain: readonly Pick<Change, 'id' | 'name' | 'input' | 'at'>[],
+  chain: readonly HeldWork[],
   userId: string,
   now: number,
 ) {
-  const spans = new Map<string, HeldSpan>();
+  const spans = new Map<HeldSpan['id'], HeldSpan>();
+  const book = (span: HeldSpan) => spans.set(span.id, span);
   const ticked = new Set<string>();
-  let clock: { id: string; start: number | null } | null = {
-    id: '',
+  let clock: Pick<HeldSpan, 'id' | 'start'> | null = {
+    id: chain[0]?.clockId,
     start: null,
   };
 
@@ -26,32 +29,23 @@ export function workIn(
     if (name === 'order.start' || name === 'order.resume')
       clock = { id, start: at };
     if (clock && (name === 'order.pause' || name === 'order.close')) {
-      spans.set(clock.id, { userId, start: clock.start, end: at });
+      book({ ...clock, userId, end: at });
       clock = null;
     }
     if (name === 'order.tick')
       ticked[input.done ? 'add' : 'delete'](String(input.stepId));
-    for (const { id: entryId, removed, ...edit } of laborEditsIn(change)) {
-      if (removed) spans.delete(entryId);
-      else if (clock && edit.end === null)
-        clock = { id: entryId, start: edit.start };
-      else {
-        // A correction of the entry that the server started stands in for its held ending.
-        const carriedOn = spans.get('');
-        if (
-          carriedOn &&
-          edit.userId === userId &&
-          edit.start < carriedOn.end &&
-          !spans.has(entryId)
-        )
-          spans.delete('');
-        spans.set(entryId, { ...edit, end: edit.end ?? at });
-      }
+    for (const { removed, ...edit } of laborEditsIn(change)) {
+      if (removed) spans.delete(edit.id);
+      else if (clock && edit.end === null) clock = edit;
+      else book({ ...edit, end: edit.end ?? at });
     }
   }
-  if (clock?.start)
-    spans.set(clock.id, { userId, start: clock.start, end: now });
-  return { labor: [...spans.values()], tickedStepIds: [...ticked] };
+  if (clock?.id) book({ ...clock, userId, end: now });
+  return {
+    labor: [...spans.values()],
+    tickedStepIds: [...ticked],
+    runningAgainAt: chain.find(({ input }) => input.runningAgain)?.at,
+  };
 }
 
 function fieldsSetBy(change: Held) {

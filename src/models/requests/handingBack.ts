@@ -1,12 +1,14 @@
 import { z } from 'zod';
 import { holds } from '../access/permissions';
+import { endOrderDowntime } from '../assets/orderDowntime';
 import { defineCommand, type Scene } from '../changes/command';
 import { refuse } from '../changes/refusal';
 import { idField, instantField, limits, requiredText } from '../core/fields';
-import { laborEntry } from '../orders/labor';
+import { laborEntry, uncounted } from '../orders/labor';
 import type { ServiceOrder } from '../orders/records';
-import { saveOrder } from '../orders/saveOrder';
+import { saveOrder, type NewEvent } from '../orders/saveOrder';
 import { siteOf } from '../orders/site';
+import type { LaborEntry } from '../orders/terms';
 import { onRequest, openRequest, tellApprovers } from './reporting';
 
 /** Room for the notes, reasons and comments of a long chain. */
@@ -14,47 +16,51 @@ const HELD_TEXT_LIMIT = 20 * limits.text;
 
 /** A null start carries on from a clock that the server had already started. */
 const heldSpan = z.object({
+  id: idField.optional(),
   userId: idField,
   start: instantField.nullable(),
   end: instantField,
 });
 export type HeldSpan = z.infer<typeof heldSpan>;
 
-/** The server's clock ran on until someone else stopped it. The held pause says when work really stopped. */
+/** The server's clock ran on until someone else stopped it. The held work says how long it really took. */
 function stopClockInTime(scene: Scene, order: ServiceOrder, held: HeldSpan[]) {
-  const end = held.find(span => span.start === null)?.end ?? 0;
-  const from = order.labor.find(
-    entry =>
-      entry.userId === scene.actor.id &&
-      entry.start < end &&
-      end < (entry.end ?? 0),
-  );
-  if (!from) return order;
-  const to = { ...from, end };
-  return saveOrder(
-    scene,
-    {
-      ...order,
-      labor: order.labor.map(entry => (entry === from ? to : entry)),
-    },
-    { kind: 'labor', data: { from, to } },
-  );
+  const events: NewEvent[] = [];
+  const labor = order.labor.map(from => {
+    const told = held.find(({ id, start }) =>
+      id ? id === from.id : start === null,
+    );
+    if (!told || from.userId !== scene.actor.id || from.end === null)
+      return from;
+    const start = Math.max(from.start, told.start ?? 0);
+    const end = Math.min(from.end, told.end);
+    if (end <= start || end - start === from.end - from.start) return from;
+    const to = { ...from, start, end };
+    events.push({ kind: 'labor', data: { from, to } });
+    return to;
+  });
+  if (events.length > 0) saveOrder(scene, { ...order, labor }, ...events);
+  return labor;
 }
 
-/** The parts of a span that the old order does not already count. */
-function unbooked(order: ServiceOrder, { userId, start, end }: HeldSpan) {
-  const booked = order.labor.filter(
-    entry => entry.userId === userId && entry.start < end,
-  );
-  const parts = [];
-  let from = start ?? booked.at(-1)?.start ?? end;
-  for (const entry of booked) {
-    parts.push({ userId, start: from, end: entry.start });
-    from = Math.max(from, entry.end ?? end);
+/** The held hours that the old order does not already count. */
+function unbooked(scene: Scene, booked: LaborEntry[], held: HeldSpan[]) {
+  const entries: LaborEntry[] = [];
+  for (const span of held) {
+    const { id, userId } = span;
+    const end = Math.min(span.end, scene.now);
+    const carriedOn = booked.filter(entry =>
+      id ? entry.id === id : entry.userId === userId && entry.start < end,
+    );
+    const start = span.start ?? carriedOn.at(-1)?.start ?? end;
+    for (const part of uncounted([...booked, ...entries], {
+      userId,
+      start,
+      end,
+    }))
+      entries.push(laborEntry(scene, { ...part, id: scene.nextId() }));
   }
-  return [...parts, { userId, start: from, end }].filter(
-    part => part.end > part.start,
-  );
+  return entries;
 }
 
 export const handBackCommands = {
@@ -69,8 +75,10 @@ export const handBackCommands = {
       description: requiredText(HELD_TEXT_LIMIT),
       labor: z.array(heldSpan).max(limits.laborEntries),
       tickedStepIds: z.array(idField).max(limits.steps),
+      runningAgainAt: instantField.optional(),
     }),
-    decide({ requestId, orderId, description, labor, tickedStepIds }, scene) {
+    decide({ requestId, orderId, description, ...work }, scene) {
+      const { labor, tickedStepIds, runningAgainAt } = work;
       const order = scene.get('orders', orderId);
       const wasAssigned = [
         order.assigneeId,
@@ -79,12 +87,10 @@ export const handBackCommands = {
       if (!wasAssigned && !holds(scene.actor, 'order.workAny'))
         refuse('requests.neverAssigned');
 
-      const corrected = stopClockInTime(scene, order, labor);
-      const heldLabor = labor
-        .flatMap(span =>
-          unbooked(corrected, { ...span, end: Math.min(span.end, scene.now) }),
-        )
-        .map(span => laborEntry(scene, { ...span, id: scene.nextId() }));
+      const booked = stopClockInTime(scene, order, labor);
+      const heldLabor = unbooked(scene, booked, labor);
+      if (runningAgainAt)
+        endOrderDowntime(scene, order, Math.min(runningAgainAt, scene.now));
       const heldSteps = order.checklist
         .filter(step => tickedStepIds.includes(step.id))
         .map(step => step.text);

@@ -6,7 +6,7 @@ import type { Change } from '@models/changes/protocol';
 import { accepted, refused, type Result } from '@models/changes/refusal';
 import { FORMAT_VERSION, refKey, type Ref } from '@models/records';
 import type { Entry } from '@store/outbox';
-import { recordAt } from '@store/records';
+import { recordAt, tableOf } from '@store/records';
 import type { State } from '@store/store';
 import {
   decideOnDevice,
@@ -108,6 +108,9 @@ export function prepareEntry(
     position: Math.max(change.at, (state.outbox.at(-1)?.position ?? 0) + 1),
     subject,
     about: nameOf(lookup(subject) ?? change.input),
+    clockId: tableOf(tables, 'orders')[subject.id]?.labor.find(
+      ({ userId, end }) => userId === member.actor.id && end === null,
+    )?.id,
     failures: 0,
     held: null,
   });
