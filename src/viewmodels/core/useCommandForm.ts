@@ -49,8 +49,8 @@ export function useCommandForm<Name extends CommandName>(
   name: Name,
   options: {
     initial: Unfinished<InputOf<Name>>;
-    /** Values that nobody types, taken as they are when the form is sent. */
-    latest?: Partial<InputOf<Name>>;
+    /** Values that nobody types, worked out when the form is sent. */
+    latest?(typed: InputOf<Name>): Partial<InputOf<Name>>;
     onDone(input: InputOf<Name>): unknown;
     /** The user met a conflict and chose to keep the other person's change. */
     onGiveWay?(): unknown;
@@ -63,7 +63,7 @@ export function useCommandForm<Name extends CommandName>(
       InputOf<Name>
     >,
     initial: options.initial,
-    send: input => submit(name, { ...input, ...options.latest }),
+    send: input => submit(name, { ...input, ...options.latest?.(input) }),
     onDone: (_entry, input) => options.onDone(input),
   });
 }

@@ -65,6 +65,7 @@ export function useApproval({ request, onClose }: DecisionProps) {
   const { initial, linked } = usePlanDefaults(request.priority);
   const retired =
     useAssetCards()[request.assetId ?? '']?.lifecycle === 'retired';
+  const [opened] = useState(request);
   const form = useCommandForm('request.approve', {
     initial: {
       ...initial,
@@ -72,6 +73,11 @@ export function useApproval({ request, onClose }: DecisionProps) {
       assetId: retired ? null : request.assetId,
       locationId: request.locationId,
     },
+    // Left alone, the site is the request's, which its author may yet correct.
+    latest: ({ assetId, locationId }) =>
+      assetId === opened.assetId && locationId === opened.locationId
+        ? { assetId: null, locationId: null }
+        : {},
     onGiveWay: onClose,
     onDone() {
       onClose();

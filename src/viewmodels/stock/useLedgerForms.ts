@@ -17,7 +17,7 @@ export function useReceipt({ item, onClose }: ItemTask) {
   const format = useFormat();
   const form = useCommandForm('stock.receive', {
     initial: { itemId: item.id, qty: null, unitCost: item.unitCost, note: '' },
-    latest: { seenSeq: useSeenSeq(item.id) },
+    latest: useSeenSeq(item.id),
     onDone: finishing('stock.done.received', onClose),
   });
   const { data: typed } = receiptInput.safeParse(form.values);
@@ -36,7 +36,7 @@ export function useCount({ item, onClose }: ItemTask) {
   const format = useFormat();
   const form = useCommandForm('stock.count', {
     initial: { itemId: item.id, counted: null, note: '' },
-    latest: { seenSeq: useSeenSeq(item.id) },
+    latest: useSeenSeq(item.id),
     onDone: finishing('stock.done.counted', onClose),
   });
   const { data: typed } = countInput.safeParse(form.values);

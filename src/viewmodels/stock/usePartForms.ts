@@ -55,14 +55,14 @@ export function useNewPartRequest(
 export const useIssue = ({ request, onClose }: PartTask) =>
   useCommandForm('part.issue', {
     initial: { partRequestId: request.id, qty: request.qty },
-    latest: { seenSeq: useSeenSeq(request.itemId) },
+    latest: useSeenSeq(request.itemId),
     onDone: finishing('stock.done.issued', onClose),
   });
 
 export const useReturn = ({ request, onClose }: PartTask) =>
   useCommandForm('part.return', {
     initial: { partRequestId: request.id, qty: keptQty(request), note: '' },
-    latest: { seenSeq: useSeenSeq(request.itemId) },
+    latest: useSeenSeq(request.itemId),
     onDone: finishing('stock.done.returned', onClose),
   });
 

@@ -25,11 +25,13 @@ const shelved = weakMapMemoize((byId: ById<'stockItems'>) => {
 export const useItemLists = () => shelved(useTable('stockItems'));
 
 /** An item's latest confirmed ledger entry. Counting this device's waiting entries would hide as many of others'. */
-export const useSeenSeq = (id: string) =>
-  useStored(
+export function useSeenSeq(id: string) {
+  const seenSeq = useStored(
     ({ records }) =>
       recordAt(records, { collection: 'stockItems', id })?.moveSeq ?? 0,
   );
+  return () => ({ seenSeq });
+}
 
 /** The part requests that wait for the store, for those who may answer them. */
 export const usePartQueue = () =>
