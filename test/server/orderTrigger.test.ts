@@ -38,6 +38,16 @@ test('a pause whose trigger fires twice makes one event and one notification eac
   });
 });
 
+test('a planner who no longer plans is not told, and the approvers are', async () => {
+  const orderId = await plant.order('paused');
+  const order = await plant.read('orders', orderId);
+  await fileStamp({ ...order, plannerId: plant.storekeeper.id });
+
+  const rows = await byUser(orderId, 'paused');
+  expect(rows[plant.storekeeper.id]).toBeUndefined();
+  expect(rows[plant.planner2.id]).toMatchObject({ read: false });
+});
+
 test('ticks share one silent row, which an earlier tick arriving late does not overwrite', async () => {
   const orderId = await plant.order('inProgress', {
     steps: ['Drain', 'Refill'],

@@ -1,4 +1,5 @@
 import { orderNews } from '@i18n/orderNews';
+import { meets } from '@models/access/permissions';
 import { orderAudience } from '@models/notifications/audience';
 import type { Notification } from '@models/notifications/records';
 import type { ServiceOrder } from '@models/orders/records';
@@ -6,16 +7,23 @@ import { commit } from '../data/commit';
 import { createOnce, readRecords } from '../data/database';
 import { holdersOf } from '../notifications/holders';
 
-async function plannersOf(order: ServiceOrder) {
-  if (order.plannerId) {
-    const [planner] = await readRecords([
-      { collection: 'users', id: order.plannerId },
-    ]);
-    if (planner?.active && planner.companyId === order.companyId)
-      return [planner.id];
-  }
-  return holdersOf(order.companyId, 'request.decide', order.departmentId);
+async function stillPlans(id: string, companyId: string) {
+  const [user] = await readRecords([{ collection: 'users', id }]);
+  if (!user?.active || user.companyId !== companyId) return false;
+  const [profile] = await readRecords([
+    { collection: 'profiles', id: user.profileId },
+  ]);
+  return profile && meets(profile, ['request.decide', 'plan.manage']);
 }
+
+const plannersOf = async ({
+  plannerId,
+  companyId,
+  departmentId,
+}: ServiceOrder) =>
+  plannerId && (await stillPlans(plannerId, companyId))
+    ? [plannerId]
+    : holdersOf(companyId, 'request.decide', departmentId);
 
 /** Ticks share one row per person, which only a later tick may overwrite. */
 const renewRows = (companyId: string, rows: Notification[]) =>

@@ -43,9 +43,11 @@ export interface Actor {
   permissions: readonly Permission[];
 }
 
-export const holds = (actor: Actor, permission: Permission) =>
+type Holder = Pick<Actor, 'permissions'>;
+
+export const holds = (actor: Holder, permission: Permission) =>
   actor.permissions.includes(permission);
 
-export const meets = (actor: Actor, requirement: Requirement) =>
+export const meets = (actor: Holder, requirement: Requirement) =>
   requirement === 'member' ||
   requirement.some(permission => holds(actor, permission));
