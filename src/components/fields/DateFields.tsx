@@ -52,11 +52,14 @@ export function InstantField({
     time: '',
     value: null as number | null,
   });
-  const written =
-    value === null
-      ? { day: '', time: '' }
-      : { day: dayOf(value, timeZone), time: timeOfDay(value, timeZone) };
-  const shown = typed.value === value ? typed : written;
+  const shown = typed.value === value ? typed : written();
+
+  function written() {
+    if (value === null) return { day: '', time: '' };
+    const day = dayOf(value, timeZone);
+    const bare = bareDate === 'end' && value === endOfDay(day, timeZone);
+    return { day, time: bare ? '' : timeOfDay(value, timeZone) };
+  }
 
   function change(day: string, time: string) {
     const bare = bareDate === 'end' ? endOfDay : startOfDay;

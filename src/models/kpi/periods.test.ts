@@ -21,6 +21,13 @@ test.each([
   expect(words.span(previousOf(span, ZONE, now))).toBe(previous);
 });
 
+test('on a day that the month before lacks, all of that month counts', () => {
+  const at = startOfDay('2027-07-31', ZONE) + 8 * HOUR;
+  expect(previousOf(presetSpan('thisMonth', ZONE, at), ZONE, at)).toEqual(
+    presetSpan('lastMonth', ZONE, at),
+  );
+});
+
 test('a range with times is compared with as many hours before it', () => {
   const from = june(1);
   expect(previousOf({ from, to: from + 100 * HOUR }, ZONE, now)).toEqual({

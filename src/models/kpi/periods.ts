@@ -68,9 +68,13 @@ export function previousOf(range: Span, zone: string, now: number): Span {
     moment.tz(range.to, zone).diff(moment.tz(range.from, zone), unit, true),
   );
   const before = (at: number) => moment.tz(at, zone).subtract(length, unit);
+  const reached = before(now);
+  // A shorter month has no such day, so all of it counts.
+  if (unit === 'month' && reached.date() < moment.tz(now, zone).date())
+    reached.add(1, 'day').startOf('day');
   return {
     from: before(range.from).startOf(unit).valueOf(),
-    to: now < range.to ? before(now).valueOf() : range.from,
+    to: now < range.to ? reached.valueOf() : range.from,
   };
 }
 

@@ -5,7 +5,7 @@ import { taggedName } from '@i18n/transferWords';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import { accepted } from '@models/changes/refusal';
-import { MINUTE } from '@models/core/time';
+import { dayOf, MINUTE } from '@models/core/time';
 import {
   presets,
   presetSpan,
@@ -110,11 +110,15 @@ export function useScope(params: ScopeParams) {
 export type Filters = ReturnType<typeof useScope>;
 
 export function useRangeForm(filters: Filters, onDone: () => void) {
+  const { timeZone } = useFormat();
+  const { custom } = filters;
+  // A date with no time is the last millisecond of that day, and a range leaves out its end.
+  const asTyped = (to: number) =>
+    dayOf(to - 1, timeZone) < dayOf(to, timeZone) ? to - 1 : to;
   return useEntryForm({
     schema: rangeSchema,
-    initial: filters.custom ?? {},
+    initial: custom ? { ...custom, to: asTyped(custom.to) } : {},
     async send({ from, to }) {
-      // A date with no time comes as the last millisecond of that day, and a range leaves out its end.
       const span = { from, to: Math.ceil(to / MINUTE) * MINUTE };
       const refusal = faultIn(span, Date.now());
       return refusal ? { ok: false, refusal } : accepted(span);
