@@ -74,7 +74,6 @@ export function useUserEditor(user: User) {
     else announce(result);
   }
 
-  const manageable = user.active && !isSelf;
   return {
     form,
     isSelf,
@@ -86,8 +85,8 @@ export function useUserEditor(user: User) {
     withinReach: !profile || covers(rank, profile),
     issued,
     forgetIssued: () => setIssued(null),
-    deactivate: manageable && deactivate,
-    renewPassword: manageable && isGeneratedLogin(user.email) && renewPassword,
+    deactivate: user.active && !isSelf && deactivate,
+    renewPassword: !isSelf && isGeneratedLogin(user.email) && renewPassword,
     restore: !user.active && !user.left && (() => setActive(true)),
   };
 }
