@@ -11,7 +11,7 @@ export interface Entry extends Change {
   /** The subject's name, kept in case the user can no longer read it. */
   about: string;
   /** The user's labor entry that was running on the subject, kept for the same reason. */
-  clockId?: string;
+  clockId?: string | null;
   /** Server errors in a row. */
   failures: number;
   /** Why and since when it is not synced, and the version that the server had then. */

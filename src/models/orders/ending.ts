@@ -23,7 +23,7 @@ function windUp(
   input: z.output<typeof ending>,
 ) {
   const endedAt = timeOn(scene, order);
-  const stopped = stopClock(order.labor, endedAt);
+  const stopped = stopClock(order.labor, endedAt, input.labor);
   const edits = input.labor.map(edit => ({
     ...edit,
     end: edit.end ?? endedAt,

@@ -8,7 +8,14 @@ type Held = Pick<Change, 'name' | 'input'>;
 const laborEditsIn = ({ input }: Held) =>
   laborEditsField.safeParse(input.labor).data ?? [];
 
-type HeldWork = Held & Pick<Change, 'id' | 'at'> & { clockId?: string };
+type HeldWork = Held & Pick<Change, 'id' | 'at'> & { clockId?: string | null };
+
+const STOPS_CLOCK = [
+  'order.pause',
+  'order.close',
+  'order.cancel',
+  'order.schedule',
+];
 
 /** The hours, ticks and ended stop in a chain of changes that the server would not take. */
 export function workIn(
@@ -19,28 +26,27 @@ export function workIn(
   const spans = new Map<HeldSpan['id'], HeldSpan>();
   const book = (span: HeldSpan) => spans.set(span.id, span);
   const ticked = new Set<string>();
-  let clock: Pick<HeldSpan, 'id' | 'start'> | null = {
-    id: chain[0]?.clockId,
-    start: null,
-  };
+  // With no word on the clock, the server looks for one if the chain stops it.
+  const clockId = chain[0]?.clockId;
+  let clock: Pick<HeldSpan, 'id' | 'start'> | null =
+    clockId === null ? null : { id: clockId, start: null };
 
   for (const change of chain) {
     const { id, name, input, at } = change;
     if (name === 'order.start' || name === 'order.resume')
       clock = { id, start: at };
-    if (clock && (name === 'order.pause' || name === 'order.close')) {
+    if (clock && STOPS_CLOCK.includes(name)) {
       book({ ...clock, userId, end: at });
       clock = null;
     }
     if (name === 'order.tick')
       ticked[input.done ? 'add' : 'delete'](String(input.stepId));
-    for (const { removed, ...edit } of laborEditsIn(change)) {
-      if (removed) spans.delete(edit.id);
-      else if (clock && edit.end === null) clock = edit;
+    for (const edit of laborEditsIn(change)) {
+      if (clock && edit.end === null) clock = edit;
       else book({ ...edit, end: edit.end ?? at });
     }
   }
-  if (clock?.id) book({ ...clock, userId, end: now });
+  if (clock?.id) book({ ...clock, userId, end: now, running: true });
   return {
     labor: [...spans.values()],
     tickedStepIds: [...ticked],

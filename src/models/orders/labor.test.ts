@@ -60,3 +60,17 @@ test.each([
     expect((await order()).laborHours - before).toBe(hours);
   },
 );
+
+test('a forgotten clock that is corrected at the close counts only as corrected', async () => {
+  const before = (await order()).laborHours;
+  plant.setClock(june(2, '17:00'));
+  await enter('byRadio', june(2, '10:00'), june(2, '11:00'));
+  await plant.t1.does('order.resume', { orderId }, { at: june(2, '08:00') });
+  const clock = (await order()).labor.find(({ end }) => end === null);
+  await plant.t1.does('order.close', {
+    orderId,
+    notes: 'Done',
+    labor: [{ ...clock, end: june(2, '10:00') }],
+  });
+  expect((await order()).laborHours - before).toBe(3);
+});

@@ -59,13 +59,18 @@ export function uncounted(
   );
 }
 
-/** A clock that ran offline gives way to hours that were meanwhile entered for the same person. */
-export const stopClock = (labor: readonly LaborEntry[], at: number) =>
+/** Unless it is about to be corrected, a clock that ran offline gives way to hours that were meanwhile entered for the same person. */
+export const stopClock = (
+  labor: readonly LaborEntry[],
+  at: number,
+  corrections: readonly { id: string }[] = [],
+) =>
   labor.flatMap(entry => {
     if (entry.end !== null) return entry;
     const stopped = { ...entry, end: Math.max(at, entry.start) };
     const entered = labor.filter(other => overlap(stopped, other));
-    if (entered.length === 0) return stopped;
+    if (entered.length === 0 || corrections.some(({ id }) => id === entry.id))
+      return stopped;
     return uncounted(entered, stopped).map((part, index) => ({
       ...entry,
       ...part,

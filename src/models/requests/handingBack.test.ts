@@ -14,7 +14,7 @@ beforeEach(async () => {
 
 async function offline(time, name, input) {
   plant.setClock(june(1, time));
-  await phone.submit(name, { orderId, notes: 'Done', text: 'On it', ...input });
+  await phone.submit(name, { orderId, notes: 'Done', ...input });
 }
 
 function cancel(time) {
@@ -26,8 +26,9 @@ function cancel(time) {
 async function handBack(time) {
   plant.setClock(june(1, time));
   await phone.sync();
+  const [chain] = phone.queue().held;
   await plant.t1.does('request.handBack', {
-    ...workIn(phone.queue().held[0], plant.t1.id, plant.now()),
+    ...workIn(chain, plant.t1.id, chain[0].held.at),
     requestId: 'back',
     orderId,
     description: 'Fixed',
@@ -51,14 +52,25 @@ test('a clock that is still running counts until the refusal', async () => {
   expect(await handBack('12:00')).toEqual([0.5, 4.5]);
 });
 
-test('a paused order books no clock', async () => {
-  plant.setClock(june(1, '08:15'));
-  await plant.t1.does('order.pause', { orderId, reason: 'Break' });
-  await phone.hear();
-  await cancel('08:30');
+test('a clock that nobody stopped takes nothing from the old order', async () => {
+  await plant.planner.does('order.edit', { orderId, title: 'Renamed' });
   await offline('09:00', 'order.labor', { labor: [earlier()] });
-  expect(await handBack('12:00')).toEqual([0.25, 1]);
+  await phone.sync();
+  await cancel('15:00');
+  expect(await handBack('16:00')).toEqual([7, 1]);
 });
+
+test.each(['order.labor', 'order.close'])(
+  '%s on a paused order books no clock',
+  async name => {
+    plant.setClock(june(1, '08:15'));
+    await plant.t1.does('order.pause', { orderId, reason: 'Break' });
+    await phone.hear();
+    await cancel('08:30');
+    await offline('09:00', name, { labor: [earlier()] });
+    expect(await handBack('12:00')).toEqual([0.25, 1]);
+  },
+);
 
 test('hours added on the close sheet come on top of the clock', async () => {
   await cancel('08:30');
@@ -71,6 +83,13 @@ test('a clock corrected on the close sheet corrects the old order', async () => 
   await offline('12:00', 'order.close', { labor });
   await cancel('15:00');
   expect(await handBack('16:00')).toEqual([1.5, 0]);
+});
+
+test('a clock removed on the close sheet leaves the old order', async () => {
+  const labor = [{ ...clock, removed: true }, earlier()];
+  await offline('12:00', 'order.close', { labor });
+  await cancel('15:00');
+  expect(await handBack('16:00')).toEqual([0, 1]);
 });
 
 test('the yes to “Running again?” ends the stop when it was given', async () => {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { holds } from '../access/permissions';
+import { holds, meets } from '../access/permissions';
 import { endOrderDowntime } from '../assets/orderDowntime';
 import { defineCommand, type Scene } from '../changes/command';
 import { refuse } from '../changes/refusal';
@@ -9,6 +9,7 @@ import type { ServiceOrder } from '../orders/records';
 import { saveOrder, type NewEvent } from '../orders/saveOrder';
 import { siteOf } from '../orders/site';
 import type { LaborEntry } from '../orders/terms';
+import { workerCommand } from '../orders/working';
 import { onRequest, openRequest, tellApprovers } from './reporting';
 
 /** Room for the notes, reasons and comments of a long chain. */
@@ -20,24 +21,32 @@ const heldSpan = z.object({
   userId: idField,
   start: instantField.nullable(),
   end: instantField,
+  /** Nobody stopped it, so the work may have gone on past its end. */
+  running: z.boolean().optional(),
+  removed: z.boolean().optional(),
 });
 export type HeldSpan = z.infer<typeof heldSpan>;
+
+function cutTo(told: HeldSpan, entry: LaborEntry) {
+  if (entry.end === null) return entry;
+  if (told.removed) return null;
+  const start = Math.max(entry.start, told.start ?? 0);
+  const end = told.running ? entry.end : Math.min(entry.end, told.end);
+  const shorter = end > start && end - start < entry.end - entry.start;
+  return shorter ? { ...entry, start, end } : entry;
+}
 
 /** The server's clock ran on until someone else stopped it. The held work says how long it really took. */
 function stopClockInTime(scene: Scene, order: ServiceOrder, held: HeldSpan[]) {
   const events: NewEvent[] = [];
-  const labor = order.labor.map(from => {
+  const labor = order.labor.flatMap(from => {
     const told = held.find(({ id, start }) =>
       id ? id === from.id : start === null,
     );
-    if (!told || from.userId !== scene.actor.id || from.end === null)
-      return from;
-    const start = Math.max(from.start, told.start ?? 0);
-    const end = Math.min(from.end, told.end);
-    if (end <= start || end - start === from.end - from.start) return from;
-    const to = { ...from, start, end };
-    events.push({ kind: 'labor', data: { from, to } });
-    return to;
+    const to =
+      told && from.userId === scene.actor.id ? cutTo(told, from) : from;
+    if (to !== from) events.push({ kind: 'labor', data: { from, to } });
+    return to ?? [];
   });
   if (events.length > 0) saveOrder(scene, { ...order, labor }, ...events);
   return labor;
@@ -46,7 +55,7 @@ function stopClockInTime(scene: Scene, order: ServiceOrder, held: HeldSpan[]) {
 /** The held hours that the old order does not already count. */
 function unbooked(scene: Scene, booked: LaborEntry[], held: HeldSpan[]) {
   const entries: LaborEntry[] = [];
-  for (const span of held) {
+  for (const span of held.filter(({ removed }) => !removed)) {
     const { id, userId } = span;
     const end = Math.min(span.end, scene.now);
     const carriedOn = booked.filter(entry =>
@@ -89,7 +98,7 @@ export const handBackCommands = {
 
       const booked = stopClockInTime(scene, order, labor);
       const heldLabor = unbooked(scene, booked, labor);
-      if (runningAgainAt)
+      if (runningAgainAt && meets(scene.actor, workerCommand.permission))
         endOrderDowntime(scene, order, Math.min(runningAgainAt, scene.now));
       const heldSteps = order.checklist
         .filter(step => tickedStepIds.includes(step.id))

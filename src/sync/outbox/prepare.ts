@@ -108,9 +108,10 @@ export function prepareEntry(
     position: Math.max(change.at, (state.outbox.at(-1)?.position ?? 0) + 1),
     subject,
     about: nameOf(lookup(subject) ?? change.input),
-    clockId: tableOf(tables, 'orders')[subject.id]?.labor.find(
-      ({ userId, end }) => userId === member.actor.id && end === null,
-    )?.id,
+    clockId:
+      tableOf(tables, 'orders')[subject.id]?.labor.find(
+        ({ userId, end }) => userId === member.actor.id && end === null,
+      )?.id ?? null,
     failures: 0,
     held: null,
   });

@@ -71,7 +71,7 @@ export function useEndingLabor(order: ServiceOrder, field: Bound<LaborEdit[]>) {
       draft =>
         editLabor(
           sceneOf(draft, { actor, company, changeId: '', at: now, now }),
-          stopClock(order.labor, now),
+          stopClock(order.labor, now, checked),
           checked,
         ),
     );
