@@ -28,7 +28,7 @@ export function saveCompany(
   }
   const changed = { ...company, ...settings };
   if (otherUnits) changed.formerRates = [];
-  else if (settings.laborRate !== company.laborRate) {
+  else if (company.laborRate > 0 && settings.laborRate !== company.laborRate) {
     const until = dayOf(scene.now, settings.timeZone);
     changed.formerRates = withFormerCost(
       { until, costPerHour: company.laborRate },

@@ -31,6 +31,7 @@ export interface User extends Colleague {
   email: string;
   laborRate: number | null;
   formerRates?: FormerCost<number | null>[];
+  joinedAt?: number;
   /** Set while a one-time password stands. The account has no claims until it is replaced. */
   passwordIssuedAt?: number | null;
   /** Sign-ins from before this were made with an earlier password, and no longer count. */

@@ -52,10 +52,11 @@ export function editUser(
   if (user.active && user.left) refuse('admin.hasLeft');
   checkPost(scene, changes);
   if (user.laborRate !== before.laborRate) {
-    const until = dayOf(scene.now, scene.company.timeZone);
+    const day = (at: number) => dayOf(at, scene.company.timeZone);
     user.formerRates = withFormerCost(
-      { until, costPerHour: before.laborRate },
+      { until: day(scene.now), costPerHour: before.laborRate },
       before.formerRates,
+      day(before.joinedAt ?? scene.company.createdAt),
     );
   }
   saveUser(scene, user);
@@ -85,7 +86,14 @@ export function createLogin(
     editUser(scene, { ...post, userId: id });
   } else {
     checkPost(scene, post);
-    saveUser(scene, { ...post, id, companyId, email, active: true });
+    saveUser(scene, {
+      ...post,
+      id,
+      companyId,
+      email,
+      active: true,
+      joinedAt: scene.now,
+    });
   }
   return issuePassword(scene, id);
 }

@@ -47,7 +47,7 @@ export const costOnDayOf = (scene: Scene, asset: Asset, at: number) =>
     bookOf(scene, asset.id).formerCosts,
   );
 
-/** Remembers a cost that is being replaced. */
+/** Remembers a cost that is being replaced, unless it was blank. */
 export function keepFormerCost(scene: Scene, asset: Asset) {
   const { timeZone } = scene.company;
   const { downtimeCostPerHour: costPerHour, createdAt } = asset;
@@ -57,7 +57,7 @@ export function keepFormerCost(scene: Scene, asset: Asset) {
     book.formerCosts,
     dayOf(createdAt, timeZone),
   );
-  if (formerCosts !== book.formerCosts)
+  if (costPerHour > 0 && formerCosts !== book.formerCosts)
     scene.save('downtimeBooks', { ...book, formerCosts });
 }
 

@@ -15,13 +15,12 @@ export function costOn<Cost>(
   return then ? then.costPerHour : current;
 }
 
-/** A cost that was blank, or is replaced on the day when it was set, never applied. */
+/** A cost that is replaced on the day when it was set never applied. */
 export const withFormerCost = <Cost>(
   replaced: FormerCost<Cost>,
   former: FormerCost<Cost>[] = [],
-  firstDay: Day = '',
+  firstDay: Day,
 ) =>
-  replaced.costPerHour === 0 ||
   replaced.until <= (former.at(-1)?.until ?? firstDay)
     ? former
     : [...former, replaced];

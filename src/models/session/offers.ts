@@ -43,7 +43,12 @@ export function acceptInvitation(
   const invitation =
     openInvitation(draft, newcomer, now) ?? refuse('session.invitationGone');
   markInUse(draft, draft.get('profiles', invitation.profileId));
-  saveUser(draft, { ...postOf(invitation), ...newcomer, active: true });
+  saveUser(draft, {
+    ...postOf(invitation),
+    ...newcomer,
+    active: true,
+    joinedAt: now,
+  });
   draft.remove('invitations', invitation.id);
 }
 
