@@ -18,13 +18,13 @@ const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 const NO_HEADER = { headerShown: false };
 
-/** A day at the desk piles up hundreds of screens. Only the latest few, and forms with unsaved typing, stay mounted. */
+/** A day at the desk piles up hundreds of screens. Only the first, the latest few and forms with unsaved typing stay mounted. */
 const SCREENS_KEPT = 4;
 
 function WhileRecent({ children }: { children: ReactNode }) {
   const { key } = useRoute();
   const old = useNavigationState(({ routes }) =>
-    routes.slice(0, -SCREENS_KEPT).some(route => route.key === key),
+    routes.slice(1, -SCREENS_KEPT).some(route => route.key === key),
   );
   const unsaved = usePreventRemoveContext().preventedRoutes[key]?.preventRemove;
   return old && !unsaved ? null : children;
@@ -57,8 +57,11 @@ const screenOf = (route: NamedRoute) => ({
 
 function Tabs({ routes }: { routes: NamedRoute[] }) {
   const desk = useDesk();
+  // Tabs that are mounted again have lost their state, and ignore params that they have used once.
+  const { screen }: { screen?: string } = useRoute().params ?? {};
   return (
     <Tab.Navigator
+      initialRouteName={screen}
       backBehavior="fullHistory"
       screenOptions={NO_HEADER}
       tabBar={() => !desk && <TabBar />}

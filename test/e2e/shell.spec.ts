@@ -46,3 +46,24 @@ test('a sheet outlasts turning the phone, and a tap outside closes it without pr
   await button(page, 'Filters').tap();
   await expect(page).toHaveURL(/\/orders$/);
 });
+
+test('Back retraces more screens than stay mounted', async ({
+  plant,
+  open,
+}) => {
+  const page = await open(plant.planner, { size: 'desk' });
+  const others = ['transfers', 'plans', 'export', 'support', 'sync'];
+  const steps = ['assets', ...others, 'schedule', ...others];
+  for (const step of steps) {
+    await link(page, new RegExp(step, 'i')).click();
+    await expect(page).toHaveURL(`/${step}`);
+  }
+  for (const step of steps.reverse().slice(1)) {
+    await page.goBack();
+    await expect(link(page, new RegExp(step, 'i'))).toHaveAttribute(
+      'aria-current',
+      'page',
+    );
+    await expect(page).toHaveURL(`/${step}`);
+  }
+});
