@@ -1,5 +1,7 @@
 import { query } from '../queries/query';
 
+export const UNREAD_PAGE = 50;
+
 export const notificationQueries = {
   unread: (userId: string) =>
     query('notifications', {
@@ -8,7 +10,7 @@ export const notificationQueries = {
         ['read', '==', false],
       ],
       orderBy: ['at', 'desc'],
-      limit: 50,
+      limit: UNREAD_PAGE,
     }),
   latest: (userId: string) =>
     query('notifications', {

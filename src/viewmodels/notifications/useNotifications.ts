@@ -1,5 +1,9 @@
-import { notificationQueries } from '@models/notifications/queries';
+import {
+  notificationQueries,
+  UNREAD_PAGE,
+} from '@models/notifications/queries';
 import type { Notification, Topic } from '@models/notifications/records';
+import { fetchPage } from '@services/firebase/listen';
 import { markRead } from '@services/notifications/markRead';
 import { recordsArrived } from '@store/records';
 import { useNavigate } from '../core/useNavigate';
@@ -13,7 +17,8 @@ const useUnread = () =>
 export function useNotifications() {
   const { backend, store } = useWorkspace();
   const navigate = useNavigate();
-  const pages = usePagedQuery(notificationQueries.latest(useMember().actor.id));
+  const { actor } = useMember();
+  const pages = usePagedQuery(notificationQueries.latest(actor.id));
   const unread = useUnread();
 
   function read(notifications: Notification[]) {
@@ -29,6 +34,18 @@ export function useNotifications() {
     );
   }
 
+  async function readOnFrom(page: Notification[]) {
+    read(page);
+    if (page.length < UNREAD_PAGE) return;
+    const older = await fetchPage(
+      backend,
+      actor.companyId,
+      notificationQueries.unread(actor.id),
+      page.at(-1),
+    );
+    if (older.ok) await readOnFrom(older.value);
+  }
+
   const screens: Record<Topic['kind'], (id: string) => void> = {
     order: orderId => navigate.to('Order', { orderId }),
     request: requestId => navigate.to('Request', { requestId }),
@@ -41,7 +58,7 @@ export function useNotifications() {
     ...pages,
     unread,
     read,
-    readAll: () => read(unread),
+    readAll: () => void readOnFrom(unread),
     open(notification: Notification) {
       if (!notification.read) read([notification]);
       screens[notification.topic.kind](notification.topic.id);
