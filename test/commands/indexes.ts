@@ -15,6 +15,6 @@ main(() =>
       ...declaredIndexes(),
       indexes: await neededIndexes(),
     });
-    await run('prettier', ['--write', INDEX_FILE]);
+    await run('prettier', ['--write', '--object-wrap=collapse', INDEX_FILE]);
   }),
 );

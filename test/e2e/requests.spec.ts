@@ -179,3 +179,45 @@ test('a planner creates, edits and hands over an order, and its technician is al
     },
   ]);
 });
+
+test('Home keeps an old request that is being fixed, and Mark all read reaches every notification', async ({
+  plant,
+  open,
+}) => {
+  const orderId = await plant.order('scheduled', { title: 'Roof drips' });
+  const { requestId } = await plant.read('orders', orderId);
+  const request = await plant.read('requests', requestId);
+  const unread = async () =>
+    (await plant.all('notifications')).filter(
+      ({ userId, read }) => userId === plant.requester.id && !read,
+    );
+  await expect.poll(unread).not.toEqual([]);
+  const [told] = await unread();
+  await plant.decide(draft => {
+    for (let later = 1; later <= 120; later++) {
+      const id = plant.id(`copy ${later}`);
+      draft.save('notifications', {
+        ...told,
+        id,
+        text: 'Routine',
+        detail: '',
+        at: told.at + later,
+      });
+      if (later > 35) continue;
+      draft.save('requests', {
+        ...request,
+        id,
+        title: 'Routine',
+        createdAt: request.createdAt + later,
+        progress: { ...request.progress, status: 'closed' },
+      });
+    }
+  });
+
+  const page = await open(plant.requester);
+  await expect(button(page, /Being fixed/).first()).toContainText('1');
+  await expect(button(page, /Roof drips/)).toHaveCount(1);
+  await page.goto('/notifications');
+  await button(page, 'Mark all read').click();
+  await expect.poll(unread).toEqual([]);
+});

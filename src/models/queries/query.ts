@@ -2,7 +2,8 @@ import type { Collection, Records } from '../records';
 
 type Value = string | number | boolean | null;
 type Field<C extends Collection> = C extends Collection
-  ? keyof Records[C] & string
+  ? | (keyof Records[C] & string)
+    | (C extends 'requests' ? 'progress.status' : never)
   : never;
 
 export type Filter<C extends Collection = Collection> =
@@ -33,8 +34,12 @@ export const pathOf = ({
 }: Pick<Query, 'collection' | 'orderId'>) =>
   orderId ? `orders/${orderId}/${collection}` : collection;
 
-const fieldOf = (record: object, field: string): unknown =>
-  Reflect.get(record, field);
+function fieldOf(record: object, field: string): unknown {
+  const dot = field.indexOf('.');
+  if (dot < 0) return Reflect.get(record, field);
+  const inner = fieldOf(record, field.slice(0, dot));
+  return inner && fieldOf(inner, field.slice(dot + 1));
+}
 
 function compare(a: unknown, b: unknown) {
   if (a === b) return 0;

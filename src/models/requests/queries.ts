@@ -1,4 +1,4 @@
-import type { Priority } from '../orders/terms';
+import { openStatuses, type Priority } from '../orders/terms';
 import { query } from '../queries/query';
 
 export const requestQueries = {
@@ -19,6 +19,24 @@ export const requestQueries = {
     }),
   latest: () =>
     query('requests', { where: [], orderBy: ['createdAt', 'desc'], limit: 30 }),
+  awaitedBy: (userId: string) =>
+    query('requests', {
+      where: [
+        ['createdBy', '==', userId],
+        ['status', '==', 'open'],
+      ],
+      orderBy: ['createdAt', 'desc'],
+      limit: 200,
+    }),
+  underwayFor: (userId: string) =>
+    query('requests', {
+      where: [
+        ['createdBy', '==', userId],
+        ['progress.status', 'in', openStatuses],
+      ],
+      orderBy: ['createdAt', 'desc'],
+      limit: 200,
+    }),
   madeBy: (userId: string) =>
     query('requests', {
       where: [['createdBy', '==', userId]],

@@ -2,7 +2,6 @@ import { useMemo, useState } from 'react';
 import { t } from '@i18n/translate';
 import { useFormat } from '@i18n/useFormat';
 import { inView, workOrder, type OrderView } from '@models/orders/listing';
-import { isOpen } from '@models/orders/states';
 import { priorities } from '@models/orders/terms';
 import { requestQueries } from '@models/requests/queries';
 import type { ServiceRequest } from '@models/requests/records';
@@ -30,6 +29,13 @@ export function useHome() {
   const open = useOpenOrders();
   const undecided = useUndecidedRequests();
   const own = useQuery(requestQueries.madeBy(user.id));
+  const follows = !(holds('request.decide') && holds('order.readAll'));
+  const awaiting = useQuery(
+    follows ? requestQueries.awaitedBy(user.id) : null,
+  ).records;
+  const underway = useQuery(
+    follows ? requestQueries.underwayFor(user.id) : null,
+  ).records;
   const storeCounters = useStoreCounters();
   const [approving, setApproving] = useState<ServiceRequest | null>(null);
 
@@ -42,10 +48,6 @@ export function useHome() {
       overdue: of('overdue'),
     };
   }, [open.records, viewpoint]);
-  const awaiting = own.records.filter(request => request.status === 'open');
-  const underway = own.records.filter(
-    ({ progress }) => progress && isOpen(progress),
-  );
 
   function counters(): Counter[] {
     const counter = (label: string, items: unknown[], show: string) => ({
@@ -89,9 +91,7 @@ export function useHome() {
     overdue: orders.overdue
       .filter(order => order.assigneeId !== user.id)
       .slice(0, CARDS),
-    requests: holds('request.decide')
-      ? []
-      : [...awaiting, ...underway].slice(0, CARDS),
+    requests: [...awaiting, ...underway].slice(0, CARDS),
   };
   return {
     ...lists,

@@ -2,5 +2,7 @@ export const samples = {
   undecided: [[]],
   longestWaiting: [['critical']],
   latest: [[]],
+  awaitedBy: [['user']],
+  underwayFor: [['user']],
   madeBy: [['user']],
 };
