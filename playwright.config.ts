@@ -5,9 +5,6 @@ import { addresses } from './test/emulators/addresses';
 /** These run last: the emulator stays slow once it holds a large import. */
 const BULK = 'exchange.spec.ts';
 
-/** These run first: they found companies, and writes crawl once hundreds of pages have listened. */
-const FOUNDING = ['session.screens.ts', 'sync.screens.ts'];
-
 export default defineConfig({
   outputDir: '.out/browser',
   reporter: 'list',
@@ -25,12 +22,6 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'test/e2e', testIgnore: BULK },
     { name: 'flows in bulk', testDir: 'test/e2e', testMatch: BULK },
-    { name: 'screens first', testDir: 'test/screens', testMatch: FOUNDING },
-    {
-      name: 'screens',
-      testDir: 'test/screens',
-      testMatch: '*.screens.ts',
-      testIgnore: FOUNDING,
-    },
+    { name: 'screens', testDir: 'test/screens', testMatch: '*.screens.ts' },
   ],
 });

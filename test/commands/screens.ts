@@ -9,7 +9,7 @@ main(words =>
     if (!rest.includes(AGAIN)) await run('tsx', ['test/screens/companies.ts']);
     await run('playwright', [
       'test',
-      '--project=screens*',
+      '--project=screens',
       ...rest.filter(word => word !== AGAIN),
     ]);
     console.log('The pictures are in .out/screens');

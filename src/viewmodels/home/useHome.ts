@@ -29,7 +29,7 @@ export function useHome() {
   const open = useOpenOrders();
   const undecided = useUndecidedRequests();
   const own = useQuery(requestQueries.madeBy(user.id));
-  const follows = !(holds('request.decide') && holds('order.readAll'));
+  const follows = !holds('request.decide');
   const awaiting = useQuery(
     follows ? requestQueries.awaitedBy(user.id) : null,
   ).records;
