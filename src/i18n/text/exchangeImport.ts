@@ -42,10 +42,12 @@ export const importText = {
   noKey_sku: 'Under Columns, choose the one that holds each item’s SKU.',
   update_one: 'Update the 1 that differs from the file',
   update: 'Update the {{count, number}} that differ from the file',
+  change: '{{field}} for {{count, number}}',
   updateHint_assets:
-    'Blank cells change nothing. Departments and locations change only by transfer.',
-  updateHint_stock:
-    'Blank cells change nothing. A different quantity is booked as a count.',
+    'Changes {{changes}}. Blank cells change nothing. Departments and locations change only by transfer.',
+  updateHint_stock: 'Changes {{changes}}. Blank cells change nothing.',
+  recount:
+    'The file’s quantities replace today’s, even where stock was issued or received since it was made.',
   newPlaces: {
     department_one: '1 department will be added',
     department: '{{count, number}} departments will be added',
@@ -87,6 +89,8 @@ export const importText = {
   minimum: 'minimum {{figure}}',
   problems: 'Rows left out',
   problemsHint: 'Fix them in the file and import it again, now or later.',
+  problemsHint_stock:
+    'Fix them and import only those rows, or the whole file with Update unticked. An update sets quantities back to the file’s.',
   remarks: 'Good to know',
   remarksHint: 'These cells are not taken exactly as written.',
   saveFindings: 'Save the list of all {{count, number}}',
@@ -97,6 +101,7 @@ export const importText = {
     title: 'Columns',
     hint: 'Where each detail is in your file',
     none: 'Not in the file',
+    onlyForNew: 'Names new assets only, unless you choose it yourself',
     unnamed: 'Column {{position}}',
     unused: 'Not imported: {{names}}',
   },
@@ -156,6 +161,7 @@ export const importText = {
     stickerTaken: '“{{text}}” is already on another asset.',
     unitFixed: 'Orders have used this item, so its unit stays “{{text}}”.',
     rounded: '“{{text}}” is rounded to {{figure}}.',
+    merged: 'This merged cell counts only for row {{figure}}.',
     placeKept:
       'The asset stays where it is. To put it in “{{text}}”, transfer or move it.',
     lifecycleKept:

@@ -1,7 +1,7 @@
 import { maxBy } from 'es-toolkit';
 import { wordsOf } from '../core/words';
 import { importLimits, type ImportKind } from './calls';
-import { importFields, type FieldName } from './importFields';
+import { importFields, MODEL_HEADERS, type FieldName } from './importFields';
 import { isFilled, type Cell, type TableRow } from './table';
 
 export type Columns = Partial<Record<FieldName, number>>;
@@ -31,23 +31,25 @@ function matchColumns(kind: ImportKind, cells: Cell[]) {
   );
   const names = keys.map(({ bare }, at) => inFull[at] ?? bare);
   const columns: Columns = {};
+  const onlyForNew: FieldName[] = [];
   for (const { name, headers } of fields) {
     const found = headers.find(header => names.includes(header));
-    if (found)
-      columns[name] = (inFull.includes(found) ? inFull : names).indexOf(found);
+    if (!found) continue;
+    columns[name] = (inFull.includes(found) ? inFull : names).indexOf(found);
+    if (MODEL_HEADERS.includes(found)) onlyForNew.push(name);
   }
-  return columns;
+  return { columns, onlyForNew };
 }
 
 /** The header is the early row that names the most fields or, failing that, the fullest. */
 export const findHeader = (kind: ImportKind, rows: TableRow[]) =>
   maxBy(
     rows.slice(0, HEADER_WITHIN).map(row => {
-      const columns = matchColumns(kind, row.cells);
+      const { columns, onlyForNew } = matchColumns(kind, row.cells);
       const filled = row.cells.filter(isFilled).length;
       // A lone "Equipment" is a title.
       const matched = filled > 1 ? Object.keys(columns).length : 0;
-      return { row, columns, matched, filled };
+      return { row, columns, onlyForNew, matched, filled };
     }),
     ({ matched, filled }) =>
       matched > 1

@@ -29,6 +29,9 @@ const OTHER_CODES = `identifiercode identifier itemnumber itemno itemcode itemid
 const OTHER_NAMES = `itemname title itemdescription description designation item
   nome nombre nom bezeichnung descricao descripcion`;
 
+/** Good enough to name a new asset, but no reason to rename one. */
+export const MODEL_HEADERS = ['modelname', 'model'];
+
 export const importFields: Record<ImportKind, ImportField[]> = {
   assets: [
     field(
@@ -44,7 +47,7 @@ export const importFields: Record<ImportKind, ImportField[]> = {
       'text',
       asset.name,
       `name assetname equipmentname machinename assetdescription equipmentdescription
-      asset equipment machine ${OTHER_NAMES} modelname model`,
+      asset equipment machine ${OTHER_NAMES} ${MODEL_HEADERS.join(' ')}`,
     ),
     field(
       'category',

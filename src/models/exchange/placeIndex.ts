@@ -11,7 +11,7 @@ type Locations = Readonly<Record<string, Location>>;
 
 export const pathText = (names: readonly string[]) => names.join(' > ');
 
-const namesIn = (text: string) =>
+export const namesIn = (text: string) =>
   text
     .split(/[>›]/)
     .map(name => name.trim())
@@ -55,15 +55,25 @@ export function placeIndex(
   });
   const byPath = new Map<string, { path: string[]; archived: boolean }>();
   const byEnding = new Map<string, string[] | 'several'>();
-  for (const { id, archived } of Object.values(locations)) {
-    const path = namesDownTo(locations, id);
+  function enter(path: string[], archived: boolean) {
     const [whole = '', ...endings] = spellingsOf(path);
     byPath.set(whole, { path, archived });
     for (const ending of archived ? [] : endings)
       byEnding.set(ending, byEnding.has(ending) ? 'several' : path);
   }
+  for (const { id, archived } of Object.values(locations))
+    enter(namesDownTo(locations, id), archived);
+  const locationAt = (path: string[]) => byPath.get(placeKey(pathText(path)));
 
   return {
+    /** From now on, a location that the import adds is found like one that exists. */
+    addLocation({ path, missing }: FoundPlace) {
+      missing.forEach((_, up) => {
+        const added = path.slice(0, path.length - up);
+        if (!locationAt(added)) enter(added, false);
+      });
+    },
+
     department(text: string): CellReading<FoundPlace> {
       const known =
         byName.get(placeKey(text)) ?? byLooseName.get(looseKey(text));
@@ -83,7 +93,7 @@ export function placeIndex(
       for (const name of names) {
         if (!placeNameRule.safeParse(name).success) return { cause: 'badPath' };
         const path = [...found.path, name];
-        const known = byPath.get(placeKey(pathText(path)));
+        const known = locationAt(path);
         if (known?.archived) return { cause: 'archivedPlace' };
         found = known
           ? { path: known.path, missing: [] }

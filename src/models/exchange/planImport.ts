@@ -1,4 +1,4 @@
-import { memoize, sortBy } from 'es-toolkit';
+import { memoize, omit, sortBy } from 'es-toolkit';
 import type { Asset, Department, Location } from '../assets/records';
 import { comparable } from '../changes/uniqueKeys';
 import type { StockItem } from '../stock/records';
@@ -7,6 +7,7 @@ import { differences } from './differences';
 import { keyFields } from './importFields';
 import {
   namesDownTo,
+  namesIn,
   placeIndex,
   placeKey,
   spellingsOf,
@@ -28,6 +29,8 @@ interface ImportPlan extends Pick<Reading, 'problems' | 'remarks'> {
   fresh: ImportRow[];
   /** Rows for records that are here already, with other values. */
   differing: ImportRow[];
+  /** By field, how many of those records an update changes. */
+  changing: Record<string, number>;
   same: number;
   newPlaces: Record<PlaceField, Map<string, string>>;
 }
@@ -70,6 +73,7 @@ export function planImport(
   const plan: ImportPlan = {
     fresh: [],
     differing: [],
+    changing: {},
     same: 0,
     newPlaces: { department: new Map(), location: new Map() },
     problems: [...reading.problems],
@@ -97,8 +101,11 @@ export function planImport(
     location: memoize(index.location),
   };
 
+  const placeText = (field: PlaceField, values: ImportValues) =>
+    values[field] ?? defaults[field] ?? '';
+
   function findPlace(field: PlaceField, { line, values }: Row) {
-    const text = values[field] ?? defaults[field] ?? '';
+    const text = placeText(field, values);
     const found = text ? places[field](text) : { cause: 'required' as const };
     if ('value' in found && (holdings.mayAddPlaces || !found.value.missing[0]))
       return found.value;
@@ -121,6 +128,7 @@ export function planImport(
     if (!department || !location) return;
     noteMissing(plan.newPlaces.department, department);
     noteMissing(plan.newPlaces.location, location);
+    index.addLocation(location);
     plan.fresh.push({
       line,
       values: { ...values, department: department.path[0] },
@@ -130,7 +138,10 @@ export function planImport(
 
   function planKnown(row: Row, record: Asset | StockItem) {
     const { line } = row;
-    const values: ImportValues = { ...row.values, [key]: keyOf(record) };
+    const values: ImportValues = {
+      ...omit(row.values, reading.onlyForNew),
+      [key]: keyOf(record),
+    };
     const changes = differences(record, values);
     if ('tag' in record) plan.remarks.push(...keptByLog(record, row, holdings));
     if ('sku' in record && record.everIssued && changes.unit)
@@ -141,11 +152,19 @@ export function planImport(
         cause: 'unitFixed',
       });
     else if (Object.keys(changes).length === 0) plan.same++;
-    else plan.differing.push({ line, values, path: [] });
+    else {
+      plan.differing.push({ line, values, path: [] });
+      for (const field of Object.keys(changes))
+        plan.changing[field] = (plan.changing[field] ?? 0) + 1;
+    }
   }
 
   const withUsualUnit = unitSpeller(holdings.records);
-  for (const { line, values } of reading.rows) {
+  // So that "Room 12" finds "Block A > Room 12" wherever the file has it.
+  const deepestFirst = sortBy(reading.rows, [
+    ({ values }) => -namesIn(placeText('location', values)).length,
+  ]);
+  for (const { line, values } of deepestFirst) {
     const record = known.get(comparable(values[key] ?? ''));
     const row = { line, values: withUsualUnit(values, record) };
     const text = row.values.stickerCode ?? '';
@@ -162,6 +181,8 @@ export function planImport(
   }
   return {
     ...plan,
+    fresh: sortBy(plan.fresh, ['line']),
+    differing: sortBy(plan.differing, ['line']),
     problems: sortBy(plan.problems, ['line']),
     remarks: sortBy(plan.remarks, ['line']),
   };

@@ -22,7 +22,7 @@ export type ProblemCause =
   | 'unitFixed';
 
 /** The row is imported, but not quite as it is written. */
-export type RemarkCause = 'rounded' | 'placeKept' | 'lifecycleKept';
+export type RemarkCause = 'rounded' | 'merged' | 'placeKept' | 'lifecycleKept';
 
 export interface Finding<Cause = ProblemCause | RemarkCause> {
   /** The row's number as a spreadsheet shows it. */

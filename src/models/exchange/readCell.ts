@@ -12,7 +12,7 @@ export interface Conventions {
 
 const RETIRED = /^(?:retired|disposed|scrapped|decommissioned|sold|archived)$/i;
 /** How a spreadsheet saves a long barcode once it has lost its last digits. */
-const SHORTENED = /^\d[.,]\d+E\+\d\d$/;
+const SHORTENED = /^\d(?:[.,]\d+)?E\+\d{2,3}$/i;
 const FORMULA_ERROR =
   /^#(?:N\/A|NAME\?|(?:REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC)!)$/;
 

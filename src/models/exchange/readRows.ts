@@ -1,7 +1,12 @@
 import { comparable } from '../changes/uniqueKeys';
 import type { ImportKind, ImportValues } from './calls';
 import type { Columns } from './columns';
-import { importFields, keyFields } from './importFields';
+import {
+  importFields,
+  keyFields,
+  type FieldName,
+  type ImportField,
+} from './importFields';
 import type { Finding, ProblemCause, RemarkCause } from './problems';
 import { readCell, type Conventions } from './readCell';
 import { dayOrderIn, isUnclearDay } from './readDays';
@@ -12,11 +17,14 @@ interface ReadingChoices extends Conventions {
   kind: ImportKind;
   header: TableRow;
   columns: Columns;
+  onlyForNew: FieldName[];
   moneyDigits: number;
 }
 
 export interface Reading {
   rows: { line: number; values: ImportValues }[];
+  /** Fields that records which are here already do not take. */
+  onlyForNew: FieldName[];
   problems: Finding<ProblemCause>[];
   remarks: Finding<RemarkCause>[];
   /** For what the file does not settle, a cell that shows the doubt. */
@@ -25,6 +33,16 @@ export interface Reading {
 
 const WORDS = ['text', 'code', 'lifecycle'];
 const NO_DATE = /^(?:-+|n\/?a|none|unknown)$/i;
+
+/** A code belongs to one record, and stock that several rows share would be counted for each. */
+const mayBeShared = ({ name, holds }: ImportField) =>
+  holds !== 'code' && name !== 'onHand';
+
+const cellFor = (
+  { holds }: ImportField,
+  { cells, shown }: TableRow,
+  column: number,
+) => (shown && WORDS.includes(holds) ? shown(column) : (cells[column] ?? ''));
 
 /** What every telling cell agrees on, if there are any and they do. */
 function agreed<Sign>(cells: Cell[], signIn: (cell: Cell) => Sign | null) {
@@ -72,17 +90,24 @@ function surveyColumns(body: TableRow[], choices: ReadingChoices) {
 
 /** Turns the rows under a header into values. A row with any problem is left out whole. */
 export function readRows(rows: TableRow[], choices: ReadingChoices): Reading {
-  const { kind, header, moneyDigits } = choices;
+  const { kind, header, moneyDigits, onlyForNew } = choices;
   // Printed reports repeat their header on every page.
   const body = rows.filter(
     ({ line, cells }) =>
       line > header.line && cells.some((cell, at) => cell !== header.cells[at]),
   );
   const { columns, questions } = surveyColumns(body, choices);
-  const reading: Reading = { rows: [], problems: [], remarks: [], questions };
+  const reading: Reading = {
+    rows: [],
+    problems: [],
+    remarks: [],
+    questions,
+    onlyForNew,
+  };
   const firstLines = new Map<string, number>();
 
-  for (const { line, cells, shown } of body) {
+  for (const row of body) {
+    const { line, cells } = row;
     const stray = cells.slice(header.cells.length).find(isFilled);
     if (stray !== undefined) {
       reading.problems.push({
@@ -98,9 +123,12 @@ export function readRows(rows: TableRow[], choices: ReadingChoices): Reading {
     const problems: Reading['problems'] = [];
     const remarks: Reading['remarks'] = [];
     for (const { field, column, ...conventions } of columns) {
-      const asText = shown && WORDS.includes(field.holds);
-      const cell = asText ? shown(column) : (cells[column] ?? '');
+      const merge = row.mergedInto?.(column);
+      const top = merge && merge.line > header.line ? merge : row;
+      const cell = cellFor(field, mayBeShared(field) ? top : row, column);
       const at = { line, field: field.name, text: String(cell) };
+      if (cell === '' && isFilled(cellFor(field, top, column)))
+        remarks.push({ ...at, cause: 'merged', figure: top.line });
       if (cell === '' || (field.holds === 'day' && NO_DATE.test(at.text)))
         continue;
       const read = readCell(cell, field, conventions, moneyDigits);

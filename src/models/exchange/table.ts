@@ -6,6 +6,8 @@ export interface TableRow {
   cells: Cell[];
   /** In a workbook: a cell as its format shows it, such as P-0007 for 7. */
   shown?(column: number): Cell;
+  /** In a workbook: the earlier row whose merged cell covers this one. */
+  mergedInto?(column: number): TableRow | undefined;
 }
 
 /** A sheet without its empty rows. */

@@ -1,5 +1,5 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { maxBy } from 'es-toolkit';
+import { escapeRegExp, maxBy } from 'es-toolkit';
 import Papa from 'papaparse';
 import { refuse } from '@models/changes/refusal';
 import type { ImportKind } from '@models/exchange/calls';
@@ -16,9 +16,19 @@ const NOT_TEXT = /^.*\0/;
 /** What a code page gives for a byte that it has no letter for. */
 const NO_LETTER = /[\x80-\x9f]/g;
 
+/** The parser sees a quote only at a cell's very start. Cells that it does see are matched to skip their insides. */
+function unpadded(text: string, delimiter: string) {
+  const mark = escapeRegExp(delimiter);
+  const quotedCell = new RegExp(
+    `(^|${mark})(?:((?:"[^"]*")+)| +((?:"[^"\\n]*")+)) *(?=${mark}|$)`,
+    'gm',
+  );
+  return text.replace(quotedCell, '$1$2$3');
+}
+
 /** The parser's own guess is misled by title rows and decimal commas, so the header decides. */
 function fitOf(kind: ImportKind, sample: string, delimiter: string) {
-  const rows = Papa.parse<string[]>(sample, {
+  const rows = Papa.parse<string[]>(unpadded(sample, delimiter), {
     delimiter,
     skipEmptyLines: 'greedy',
   })
@@ -40,10 +50,11 @@ export function readDelimited(
     .replace(NO_LETTER, '\ufffd');
   if (NOT_TEXT.test(text)) refuse('exchange.unreadable');
   const sample = text.slice(0, SAMPLE_CHARACTERS);
+  const delimiter = maxBy(DELIMITERS, one => fitOf(kind, sample, one)) ?? ',';
   const { rows, add } = rowCollector();
   let line = 0;
-  Papa.parse<string[]>(text, {
-    delimiter: maxBy(DELIMITERS, delimiter => fitOf(kind, sample, delimiter)),
+  Papa.parse<string[]>(unpadded(text, delimiter), {
+    delimiter,
     newline: '\n',
     step({ data, errors }) {
       if (++line > SPREADSHEET_ROWS + 1) refuse('exchange.unreadable');

@@ -9,6 +9,7 @@ import {
 import { importLimits, type ImportKind } from '@models/exchange/calls';
 import { findHeader, type Columns } from '@models/exchange/columns';
 import type { Encoding, Spelling } from '@models/exchange/encodings';
+import type { FieldName } from '@models/exchange/importFields';
 import type { Table, TableRow } from '@models/exchange/table';
 import type { IncomingFile } from './ports';
 import { readDelimited } from './readDelimited';
@@ -20,6 +21,8 @@ export interface Worksheet extends Table {
   header: TableRow;
   /** The columns that were recognised by name. */
   columns: Columns;
+  /** Fields whose column is too loose a match to change a record that is here already. */
+  onlyForNew: FieldName[];
 }
 
 export interface Spreadsheet {
@@ -68,11 +71,10 @@ export async function readSpreadsheet(
     const sheets = tables.flatMap(table => {
       const found = findHeader(kind, table.rows);
       if (!found) return [];
-      const count = table.rows.length - table.rows.indexOf(found.row) - 1;
+      const { row: header, columns, onlyForNew } = found;
+      const count = table.rows.length - table.rows.indexOf(header) - 1;
       if (count > importLimits.rows) refuseManyRows();
-      return count > 0
-        ? { ...table, header: found.row, columns: found.columns }
-        : [];
+      return count > 0 ? { ...table, header, columns, onlyForNew } : [];
     });
     const likeliest =
       maxBy(sheets, sheet => Object.keys(sheet.columns).length) ??

@@ -1,11 +1,13 @@
-import { isNil, mapValues } from 'es-toolkit';
+import { escape, isNil, mapValues } from 'es-toolkit';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 import { refuse } from '@models/changes/refusal';
 import { importLimits } from '@models/exchange/calls';
 import { unguarded } from '@models/exchange/csv';
 import { tidy, type Cell, type Table } from '@models/exchange/table';
+import { columnNumber } from './cellAddress';
 import { formatsIn, shownAs } from './cellFormats';
+import { mergesIn, withMerges } from './mergedCells';
 import { rowCollector, SPREADSHEET_ROWS } from './rowCollector';
 
 /** The reader fills the whole rectangle up to the last used cell. */
@@ -36,13 +38,7 @@ function checkExtent(sheet: string) {
     if (!(Number(digits) <= SPREADSHEET_ROWS)) refuseHuge();
     if (!letters || empty) continue;
     rows = Math.max(rows, Number(digits));
-    columns = Math.max(
-      columns,
-      [...letters].reduce(
-        (sum, letter) => sum * 26 + parseInt(letter, 36) - 9,
-        0,
-      ),
-    );
+    columns = Math.max(columns, columnNumber(letters));
   }
   if (rows * columns > MOST_CELLS) refuseHuge();
 }
@@ -62,6 +58,10 @@ const stylesAsValues = (sheet: string) =>
     })
     .join('');
 
+/** Nor does it say which part holds a sheet, so it is handed a copy whose only cell does. */
+const nameAsValue = (_sheet: string, part: string) =>
+  `<worksheet><sheetData><row r="1"><c r="A1" t="str"><v>${escape(part)}</v></c></row></sheetData></worksheet>`;
+
 function cellOf(value: unknown): Cell {
   if (typeof value === 'number') return value;
   if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '#';
@@ -75,10 +75,12 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Table[]> {
   for (const xml of Object.values(parts)) checkExtent(cellsIn(xml) ?? '');
 
   // The reader would inflate large parts in a worker, which a phone lacks, so it gets them stored.
-  const readWith = (rewrite: (sheet: string) => string) =>
+  const readWith = (rewrite: (sheet: string, part: string) => string) =>
     readExcelFile(
       zipSync(
-        mapValues(parts, xml => strToU8(cellsIn(xml) ? rewrite(xml) : xml)),
+        mapValues(parts, (xml, part) =>
+          strToU8(cellsIn(xml) ? rewrite(xml, String(part)) : xml),
+        ),
         { level: 0 },
       ),
       { parseNumber: text => (/^\d{16,}$/.test(text) ? BigInt : Number)(text) },
@@ -86,8 +88,12 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Table[]> {
   const formats = formatsIn(parts['xl/styles.xml'] ?? '');
   const sheets = await readWith(errorsAsText);
   const styled = formats.some(Boolean) ? await readWith(stylesAsValues) : [];
+  const merges = mapValues(parts, mergesIn);
+  const anyMerged = Object.values(merges).some(({ length }) => length > 0);
+  const named = anyMerged ? await readWith(nameAsValue) : [];
 
-  return sheets.map(({ sheet, data }, position) => {
+  // A chart on its own tab has no data, whatever the reader's types say.
+  return sheets.map(({ sheet, data = [] }, position) => {
     const { rows, add } = rowCollector();
     data.forEach((values, index) => {
       const styles = styled[position]?.data[index];
@@ -103,6 +109,7 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Table[]> {
         },
       });
     });
-    return { name: sheet, rows };
+    const merged = merges[String(named[position]?.data?.[0]?.[0])];
+    return { name: sheet, rows: merged ? withMerges(rows, merged) : rows };
   });
 }

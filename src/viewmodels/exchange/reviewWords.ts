@@ -3,9 +3,11 @@ import { plainDay } from '@i18n/planningWords';
 import { t } from '@i18n/translate';
 import {
   importLimits,
+  type ImportKind,
   type ImportRow,
   type ImportValues,
 } from '@models/exchange/calls';
+import { importFields } from '@models/exchange/importFields';
 import { pathText } from '@models/exchange/placeIndex';
 import { readDay } from '@models/exchange/readDays';
 import { readNumber } from '@models/exchange/readNumbers';
@@ -51,6 +53,23 @@ export function columnChoices({ header, rows }: Worksheet) {
         t('exchange.import.columns.unnamed', { position: value + 1 }),
       hint: sample?.slice(0, LONGEST_SAMPLE),
     };
+  });
+}
+
+/** The fields that an update changes, each with its number of records. */
+export function updateHint(kind: ImportKind, changing: Record<string, number>) {
+  const changes = importFields[kind].flatMap(({ name }) => {
+    const count = changing[name];
+    return count
+      ? t('exchange.import.change', {
+          field: t(`exchange.fields.${name}`),
+          count,
+        })
+      : [];
+  });
+  return t('exchange.import.updateHint', {
+    context: kind,
+    changes: changes.join(', '),
   });
 }
 

@@ -21,6 +21,7 @@ import {
   decimalMarkChoices,
   LONGEST_SAMPLE,
   rowWords,
+  updateHint,
 } from './reviewWords';
 import { useHoldings } from './useHoldings';
 import type { ImportJob, PickedSpreadsheet } from './useImport';
@@ -54,6 +55,7 @@ export function useImportReview(kind: ImportKind, file: PickedSpreadsheet) {
       ...read,
       ...answers,
       columns: { ...read.columns, ...answers.columns },
+      onlyForNew: read.onlyForNew.filter(field => !(field in answers.columns)),
     };
   }, [answers, file]);
   const reading = useMemo(
@@ -111,7 +113,12 @@ export function useImportReview(kind: ImportKind, file: PickedSpreadsheet) {
     fresh: plan.fresh.length,
     known: plan.differing.length + plan.same,
     differing: plan.differing.length,
-    update: { value: update, onChange: setUpdate },
+    update: {
+      hint: updateHint(kind, plan.changing),
+      value: update,
+      onChange: setUpdate,
+    },
+    recounts: update && 'onHand' in plan.changing,
     newPlaces: mapValues(plan.newPlaces, names =>
       sortedBy([...names.values()], naturalKey),
     ),
@@ -149,6 +156,9 @@ export function useImportReview(kind: ImportKind, file: PickedSpreadsheet) {
     },
     fields: importFields[kind].map(({ name }) => ({
       label: t(`exchange.fields.${name}`),
+      hint: sheet.onlyForNew.includes(name)
+        ? t('exchange.import.columns.onlyForNew')
+        : undefined,
       required: name === keyFields[kind] || name === 'name',
       choices: [
         { value: NOT_IN_FILE, label: t('exchange.import.columns.none') },

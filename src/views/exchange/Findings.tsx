@@ -1,5 +1,6 @@
 import { findingPlace, type WordedFinding } from '@i18n/importWords';
 import { t } from '@i18n/translate';
+import type { ImportKind } from '@models/exchange/calls';
 import { Button, Card, Column, Divider, Text } from '@ui';
 import { useSaveFindings } from '@viewmodels/exchange/useImport';
 
@@ -10,9 +11,11 @@ export const rowsIn = (findings: WordedFinding[]) =>
 
 export function Findings({
   kind,
+  of: context,
   findings,
 }: {
   kind: 'problems' | 'remarks';
+  of: ImportKind;
   findings: WordedFinding[];
 }) {
   const save = useSaveFindings();
@@ -24,7 +27,9 @@ export function Findings({
         <Text role="heading" aria-level={2} kind="heading">
           {title}
         </Text>
-        <Text kind="caption">{t(`exchange.import.${kind}Hint`)}</Text>
+        <Text kind="caption">
+          {t(`exchange.import.${kind}Hint`, { context })}
+        </Text>
       </Column>
       <Divider />
       {findings.slice(0, MOST_SHOWN).map((finding, index) => (

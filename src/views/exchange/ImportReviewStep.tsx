@@ -138,15 +138,17 @@ function Forecast({
         {review.differing > 0 && (
           <CheckRow
             label={t('exchange.import.update', { count: review.differing })}
-            hint={t('exchange.import.updateHint', { context: kind })}
             {...review.update}
           />
+        )}
+        {review.recounts && (
+          <Note tone="amber" text={t('exchange.import.recount')} />
         )}
         <NewPlaces kind="department" names={review.newPlaces.department} />
         <NewPlaces kind="location" names={review.newPlaces.location} />
       </Card>
-      <Findings kind="problems" findings={review.problems} />
-      <Findings kind="remarks" findings={review.remarks} />
+      <Findings kind="problems" of={kind} findings={review.problems} />
+      <Findings kind="remarks" of={kind} findings={review.remarks} />
       {review.firstRows.length > 0 && (
         <Card>
           <Text role="heading" aria-level={2} kind="heading">

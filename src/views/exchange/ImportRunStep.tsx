@@ -136,7 +136,9 @@ export function ImportRunStep({
           ]}
         />
       </Card>
-      {state === 'done' && <Findings kind="problems" findings={problems} />}
+      {state === 'done' && (
+        <Findings kind="problems" of={context} findings={problems} />
+      )}
     </Screen>
   );
 }

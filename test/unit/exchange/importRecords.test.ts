@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { formatFor } from '@i18n/format';
+import { t } from '@i18n/translate';
 import { refused } from '@models/changes/refusal';
 import { csvBytes } from '@models/exchange/csv';
 import { sendImport } from '@models/exchange/sendImport';
@@ -175,6 +176,67 @@ test('quantities go through the ledger, and a repeat books nothing', async () =>
     { qty: 5000 },
     { kind: 'count', qty: -1500, balance: 3500 },
   ]);
+});
+
+test('the review counts the records on which each field would change', async () => {
+  const plant = await memoryPlant();
+  await importInto(plant, 'stock', 'SKU,Name,Qty\nA,Seal,3\nB,Belt,1');
+  const { review } = await importInto(
+    plant,
+    'stock',
+    'SKU,Name,Qty\nA,Seal,5\nB,V-belt,2\nC,Oil,1',
+  );
+  expect(review.changing).toEqual({ name: 1, onHand: 2 });
+});
+
+test('the advice on bad stock rows warns against updating from the same file', () => {
+  expect(t('exchange.import.problemsHint', { context: 'stock' })).toContain(
+    'Update unticked',
+  );
+});
+
+test('a model column names new assets, and renames others only when it is chosen', async () => {
+  const plant = await memoryPlant();
+  const { name } = await plant.read('assets', plant.assetId);
+  const file = 'Tag,Model,Serial\nP-7,X200,S1\nP-8,X300,S2';
+
+  await importInto(plant, 'assets', file, { update: true });
+  expect(named(plant, 'assets', name)).toMatchObject({ serial: 'S1' });
+  expect(named(plant, 'assets', 'X300').tag).toBe('P-8');
+
+  await importInto(plant, 'assets', file, { update: true, onlyForNew: [] });
+  expect(named(plant, 'assets', 'X200').tag).toBe('P-7');
+});
+
+describe('a bare location name beside a path in the same file', () => {
+  const review = (...rows) =>
+    reviewOf('assets', ['Tag,Name,Location', ...rows].join('\n'));
+  const [full, bare] = ['A,Fan,Block A > Room 12', 'B,Lift,room 12'];
+
+  test.each([
+    [full, bare],
+    [bare, full],
+  ])('is the same room: %s, then %s', async (first, second) => {
+    const path = ['Block A', 'Room 12'];
+    const { fresh, newPlaces } = await review(first, second);
+    expect(fresh).toMatchObject([
+      { line: 2, path },
+      { line: 3, path },
+    ]);
+    expect(newPlaces.location.size).toBe(2);
+  });
+
+  test('is reported where two rooms have it', async () => {
+    expect(
+      (await review(full, bare, 'C,Bed,Block B > Room 12')).problems,
+    ).toEqual([expect.stringContaining('Row 3, Location: Several locations')]);
+  });
+
+  test('takes nothing from a row that is left out', async () => {
+    expect((await review('A,,Block A > Room 12', bare)).fresh).toMatchObject([
+      { path: ['room 12'] },
+    ]);
+  });
 });
 
 test('a row that the server refuses leaves nothing behind and stops no other', async () => {

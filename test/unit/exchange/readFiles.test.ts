@@ -250,6 +250,116 @@ test.each([
   ).toEqual(columns);
 });
 
+describe('merged cells', () => {
+  const merged = (data, ...ranges) =>
+    alteredWorkbook(data, xml =>
+      xml.replace(
+        '</sheetData>',
+        `</sheetData><mergeCells>${ranges.map(ref => `<mergeCell ref="${ref}"/>`).join('')}</mergeCells>`,
+      ),
+    );
+
+  test('a value goes for every row that it spans, as it is shown', async () => {
+    const file = await merged(
+      [
+        ['Tag', 'Name', 'Department', 'Location'],
+        ['A', 'Pump', 'ICU', { value: 7, format: '"Room "0' }],
+        ['B', 'Fan'],
+        ['C', 'Lift', null, 'Roof'],
+        ['D', 'Van'],
+      ],
+      'C2:C4',
+      'D2:D3',
+      'D4:D40',
+    );
+    expect((await reviewOf('assets', file)).values).toMatchObject([
+      { department: 'ICU', location: 'Room 7' },
+      { department: 'ICU', location: 'Room 7' },
+      { department: 'ICU', location: 'Roof' },
+      { department: 'General', location: 'Roof' },
+    ]);
+  });
+
+  test('a quantity counts once, and a record two rows high is one record', async () => {
+    const file = await merged(
+      [['SKU', 'Name', 'Qty', 'Cost'], ['A', 'Seal', 5, 2], [], ['B', 'Belt']],
+      'A2:A3',
+      'B2:B3',
+      'C2:C4',
+      'D2:D4',
+    );
+    const { values, problems, remarks } = await reviewOf('stock', file);
+    expect(values).toEqual([
+      { sku: 'A', name: 'Seal', onHand: 5000, unitCost: 200 },
+      { sku: 'B', name: 'Belt', unitCost: 200 },
+    ]);
+    expect(problems).toEqual([]);
+    expect(remarks).toEqual([
+      'Row 4, Qty: This merged cell counts only for row 2.',
+    ]);
+  });
+
+  test('a merge of the whole sheet adds no rows', async () => {
+    const file = await merged(
+      [
+        ['Name', 'SKU'],
+        [null, 'A'],
+        ['Belt', 'B'],
+      ],
+      'A1:XFD1048576',
+    );
+    expect((await reviewOf('stock', file)).values).toEqual([
+      { sku: 'B', name: 'Belt' },
+    ]);
+  });
+});
+
+test('a chart on its own tab is passed over', async () => {
+  const parts = unzipSync(
+    await workbook(
+      [['Chart']],
+      [
+        ['SKU', 'Name'],
+        [{ value: 7, format: '000' }, 'Seal'],
+      ],
+    ),
+  );
+  const name = 'xl/_rels/workbook.xml.rels';
+  const links = strFromU8(parts[name]).replace(
+    'relationships/worksheet',
+    'relationships/chartsheet',
+  );
+  const file = zipSync({
+    ...parts,
+    [name]: strToU8(links),
+    'xl/worksheets/sheet1.xml': strToU8('<chartsheet/>'),
+  });
+  expect((await reviewOf('stock', file)).values).toEqual([
+    { sku: '007', name: 'Seal' },
+  ]);
+});
+
+test.each(['2E+12', '2,5E+12', '2e+12', '2.00E+012'])(
+  '%s is a code that was cut short',
+  async code => {
+    expect(
+      (await reviewOf('stock', `SKU;Name\n${code};Seal\n2E12;Belt`)).problems,
+    ).toEqual([expect.stringContaining('Row 2, SKU: The spreadsheet has cut')]);
+  },
+);
+
+test.each([
+  ['"Tag", "Name", "Department"\n"P-1", "Pump", "ICU"', 'Pump'],
+  ['Tag;Name;Department\n "P-1";   "Pump; big" ;"ICU" ', 'Pump; big'],
+  ['Tag | Name | Department\n"P-1" | "2"" pump" | "ICU"', '2" pump'],
+  ['Tag,Name,Department\nP-1,"Pump, ""A"", big",ICU', 'Pump, "A", big'],
+  ['Tag, Name, Department\nP-1, "Big" pump, ICU', '"Big" pump'],
+])('spaces around quoted cells are passed over in %j', async (file, name) => {
+  expect((await reviewOf('assets', file)).values).toEqual([
+    { tag: 'P-1', name, department: 'ICU' },
+  ]);
+});
+
 describe('dates', () => {
   test.each([
     '2005-09-23',
