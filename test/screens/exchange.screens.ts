@@ -72,6 +72,23 @@ shots([
       'Store.csv',
     ),
   },
+  {
+    name: 'import-update',
+    as: 'storekeeper',
+    path: '/import/stock',
+    async act(page) {
+      await choose(
+        'SKU,Name,Qty\nSK-35,Seal kit,77\nBR-6205,,99\nZ-1,Belt,some',
+        'Store.csv',
+      )(page);
+      await page.getByRole('checkbox').click();
+    },
+  },
+  {
+    ...assets,
+    name: 'import-update-model',
+    act: choose('Tag,Model,Serial\nP-101,X200,S-1'),
+  },
   { name: 'export', as: 'manager', path: '/export' },
   { name: 'export-empty', as: 'storekeeper', path: '/export', empty: true },
   {
