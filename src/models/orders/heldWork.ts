@@ -36,7 +36,7 @@ export function workIn(
     if (name === 'order.start' || name === 'order.resume')
       clock = { id, start: at };
     if (clock && STOPS_CLOCK.includes(name)) {
-      book({ ...clock, userId, end: at });
+      book({ userId, ...clock, end: at });
       clock = null;
     }
     if (name === 'order.tick')
@@ -46,7 +46,7 @@ export function workIn(
       else book({ ...edit, end: edit.end ?? at });
     }
   }
-  if (clock?.id) book({ ...clock, userId, end: now, running: true });
+  if (clock?.id) book({ userId, ...clock, end: now, running: true });
   return {
     labor: [...spans.values()],
     tickedStepIds: [...ticked],

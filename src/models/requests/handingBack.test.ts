@@ -92,6 +92,21 @@ test('a clock removed on the close sheet leaves the old order', async () => {
   expect(await handBack('16:00')).toEqual([0, 1]);
 });
 
+test.each([
+  ['another person', () => ({ userId: plant.t2.id }), 4],
+  ['another time', () => ({ ...earlier(), id: clock.id }), 1],
+])('hours moved to %s count once', async (_where, change, hours) => {
+  const labor = [{ ...clock, ...change() }];
+  const running = labor[0].end === null;
+  if (running) await offline('09:00', 'order.labor', { labor });
+  await offline('12:00', 'order.close', running ? {} : { labor });
+  await cancel('15:00');
+  expect(await handBack('16:00')).toEqual([0, hours]);
+  expect((await plant.read('requests', 'back')).heldLabor).toMatchObject([
+    { userId: labor[0].userId },
+  ]);
+});
+
 test('the yes to “Running again?” ends the stop when it was given', async () => {
   await plant.planner.does('downtime.start', {
     assetId: plant.assetId,

@@ -29,10 +29,11 @@ export type HeldSpan = z.infer<typeof heldSpan>;
 
 function cutTo(told: HeldSpan, entry: LaborEntry) {
   if (entry.end === null) return entry;
-  if (told.removed) return null;
+  if (told.removed || told.userId !== entry.userId) return null;
   const start = Math.max(entry.start, told.start ?? 0);
   const end = told.running ? entry.end : Math.min(entry.end, told.end);
-  const shorter = end > start && end - start < entry.end - entry.start;
+  if (end <= start) return told.start === null ? entry : null;
+  const shorter = end - start < entry.end - entry.start;
   return shorter ? { ...entry, start, end } : entry;
 }
 
