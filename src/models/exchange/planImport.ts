@@ -161,8 +161,9 @@ export function planImport(
 
   const withUsualUnit = unitSpeller(holdings.records);
   // So that "Room 12" finds "Block A > Room 12" wherever the file has it.
+  const depthOf = memoize((text: string) => namesIn(text).length);
   const deepestFirst = sortBy(reading.rows, [
-    ({ values }) => -namesIn(placeText('location', values)).length,
+    ({ values }) => -depthOf(placeText('location', values)),
   ]);
   for (const { line, values } of deepestFirst) {
     const record = known.get(comparable(values[key] ?? ''));

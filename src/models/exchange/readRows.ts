@@ -125,9 +125,10 @@ export function readRows(rows: TableRow[], choices: ReadingChoices): Reading {
     for (const { field, column, ...conventions } of columns) {
       const merge = row.mergedInto?.(column);
       const top = merge && merge.line > header.line ? merge : row;
-      const cell = cellFor(field, mayBeShared(field) ? top : row, column);
+      const shown = cellFor(field, top, column);
+      const cell = top === row || mayBeShared(field) ? shown : '';
       const at = { line, field: field.name, text: String(cell) };
-      if (cell === '' && isFilled(cellFor(field, top, column)))
+      if (cell === '' && isFilled(shown))
         remarks.push({ ...at, cause: 'merged', figure: top.line });
       if (cell === '' || (field.holds === 'day' && NO_DATE.test(at.text)))
         continue;

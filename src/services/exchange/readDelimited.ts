@@ -20,10 +20,10 @@ const NO_LETTER = /[\x80-\x9f]/g;
 function unpadded(text: string, delimiter: string) {
   const mark = escapeRegExp(delimiter);
   const quotedCell = new RegExp(
-    `(^|${mark})(?:((?:"[^"]*")+)| +((?:"[^"\\n]*")+)) *(?=${mark}|$)`,
+    `(^|${mark}) *((?:"[^"]*")+) *(?=${mark}|$)`,
     'gm',
   );
-  return text.replace(quotedCell, '$1$2$3');
+  return text.replace(quotedCell, '$1$2');
 }
 
 /** The parser's own guess is misled by title rows and decimal commas, so the header decides. */

@@ -282,7 +282,12 @@ describe('merged cells', () => {
 
   test('a quantity counts once, and a record two rows high is one record', async () => {
     const file = await merged(
-      [['SKU', 'Name', 'Qty', 'Cost'], ['A', 'Seal', 5, 2], [], ['B', 'Belt']],
+      [
+        ['SKU', 'Name', 'Qty', 'Cost'],
+        ['A', 'Seal', 5, 2],
+        [],
+        ['B', 'Belt', 5],
+      ],
       'A2:A3',
       'B2:B3',
       'C2:C4',
@@ -350,6 +355,7 @@ test.each(['2E+12', '2,5E+12', '2e+12', '2.00E+012'])(
 
 test.each([
   ['"Tag", "Name", "Department"\n"P-1", "Pump", "ICU"', 'Pump'],
+  ['"Tag", "Name", "Department"\n"P-1", "Pump\nbig", "ICU"', 'Pump big'],
   ['Tag;Name;Department\n "P-1";   "Pump; big" ;"ICU" ', 'Pump; big'],
   ['Tag | Name | Department\n"P-1" | "2"" pump" | "ICU"', '2" pump'],
   ['Tag,Name,Department\nP-1,"Pump, ""A"", big",ICU', 'Pump, "A", big'],
