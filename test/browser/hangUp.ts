@@ -59,7 +59,7 @@ export function hangUpAfterPages(context: BrowserContext) {
         hangUp();
         channel = followChannel(url);
       }
-      channel.note(query, new URLSearchParams(request.postData() ?? ''));
+      channel?.note(query, new URLSearchParams(request.postData() ?? ''));
     });
   });
 }
