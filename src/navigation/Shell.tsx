@@ -19,6 +19,7 @@ import { navigatorFor } from './navigator';
 import { RootStack } from './RootStack';
 import { memberRoutes } from './routes';
 import { RouteView } from './RouteView';
+import { WhileTyping } from './WhileTyping';
 
 const links = memberLinks(memberRoutes);
 const stack = <RootStack routes={memberRoutes} />;
@@ -77,13 +78,19 @@ export function Shell() {
                 <View style={styles.columns}>
                   {desk && <Rail />}
                   <View role="main" style={styles.columns}>
-                    {listed && (
-                      <View key={section.name} style={styles.list}>
-                        <FocusScope leads={section === route}>
-                          <RouteView pane route={section} params={listParams} />
-                        </FocusScope>
-                      </View>
-                    )}
+                    <WhileTyping>
+                      {listed && (
+                        <View key={section.name} style={styles.list}>
+                          <FocusScope leads={section === route}>
+                            <RouteView
+                              pane
+                              route={section}
+                              params={listParams}
+                            />
+                          </FocusScope>
+                        </View>
+                      )}
+                    </WhileTyping>
                     <View style={styles.stack}>{stack}</View>
                   </View>
                 </View>

@@ -6,6 +6,7 @@ import {
   dialog,
   expect,
   field,
+  link,
   pick,
   test,
   text,
@@ -175,4 +176,25 @@ test('a return goes back on the shelf and comes off the consumption chart', asyn
   await expect(page).toHaveURL(/range=week/);
   await expect(button(page, /Seal kit.*3 pcs.*\$30\.00/)).toBeVisible();
   await expect(button(page, /^\w+ \d+ \w+: \$30\.00$/)).toBeVisible();
+});
+
+test('Back keeps what is typed in a sheet of the list beside the screen', async ({
+  plant,
+  open,
+}) => {
+  const store = await stockroom(plant);
+  const partRequestId = await store.request(await plant.order(), 2);
+  await plant.storekeeper.does('part.approve', { partRequestId });
+  const page = await open(plant.storekeeper, { size: 'desk' });
+  await link(page, /^Part requests/).click();
+  await button(page, 'Reject').click();
+  await field(page, 'Details').fill('Use the kit in the van');
+
+  await page.goBack();
+  await expect(page).toHaveURL('/');
+  await button(dialog(page), 'Reject request').click();
+  await expect
+    .poll(() => plant.read('partRequests', partRequestId))
+    .toMatchObject({ reason: 'Use the kit in the van' });
+  await expect(page.getByRole('searchbox')).toBeHidden();
 });

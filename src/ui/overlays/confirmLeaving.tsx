@@ -3,7 +3,7 @@ import {
   useNavigation,
   usePreventRemove,
 } from '@react-navigation/native';
-import { useContext, useEffect } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 import { askBeforeClosing } from './askBeforeClosing';
 import { confirmDiscard } from './confirm';
 
@@ -34,8 +34,16 @@ function RouteGuard({ form }: { form: Typing }) {
   return null;
 }
 
-/** The same for a sheet, which may belong to a list that stands beside the navigator. */
+/** A list that stands beside the navigator has no route to guard, and is told of the typing instead. */
+export const TypingListener = createContext<(dirty: boolean) => void>(() => {});
+
+/** Guards a sheet's unsaved typing. */
 export function LeaveGuard({ form }: { form: Typing }) {
+  const tell = useContext(TypingListener);
+  useEffect(() => {
+    tell(form.dirty);
+    return () => tell(false);
+  }, [form.dirty, tell]);
   useClosingGuard(form);
   return useContext(NavigationRouteContext) && <RouteGuard form={form} />;
 }
