@@ -15,7 +15,7 @@ export const Captioned = ({ title, detail, color, lines = 2 }: Props) => (
       {title}
     </Text>
     {detail ? (
-      <Text kind="caption" lines={lines}>
+      <Text kind="caption" lines={detail.includes('\n') ? 2 * lines : lines}>
         {detail}
       </Text>
     ) : null}

@@ -58,6 +58,7 @@ export function ListRow({
 interface CheckProps {
   label: string;
   hint?: string;
+  lines?: number;
   value: boolean | undefined;
   disabled?: boolean;
   onChange(value: boolean): unknown;
@@ -66,6 +67,7 @@ interface CheckProps {
 export function CheckRow({
   label,
   hint,
+  lines,
   value = false,
   disabled,
   onChange,
@@ -87,8 +89,12 @@ export function CheckRow({
         />
       </View>
       <Column gap="none" grow>
-        <Text>{label}</Text>
-        {hint ? <Text kind="caption">{hint}</Text> : null}
+        <Text lines={lines}>{label}</Text>
+        {hint ? (
+          <Text kind="caption" lines={lines}>
+            {hint}
+          </Text>
+        ) : null}
       </Column>
     </Touch>
   );

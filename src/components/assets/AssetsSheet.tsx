@@ -72,6 +72,7 @@ export function AssetsSheet({
       <Column gap="none">
         {found.slice(0, MOST_SHOWN).map(({ value: id, label, hint }) => (
           <CheckRow
+            lines={2}
             key={id}
             label={label}
             hint={hint}
