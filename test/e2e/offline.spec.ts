@@ -65,6 +65,8 @@ test('where both sides set the same field, the user sees both and chooses, and t
   await expect(dialog(page)).toContainText(
     /2 Feb 2040.*Audit is coming.*5 May 2040/,
   );
+  // A dialog hears keys only once it has taken the focus, a moment after it shows.
+  await expect(button(page, 'Keep theirs')).toBeFocused();
   await page.keyboard.press('Escape');
   await button(page, /2 changes are not synced/).click();
   await button(page, 'Retry').click();
