@@ -1,7 +1,4 @@
-import {
-  notificationQueries,
-  UNREAD_PAGE,
-} from '@models/notifications/queries';
+import { notificationQueries } from '@models/notifications/queries';
 import type { Notification, Topic } from '@models/notifications/records';
 import { fetchPage } from '@services/firebase/listen';
 import { markRead } from '@services/notifications/markRead';
@@ -29,14 +26,12 @@ export function useNotifications() {
       ),
     );
     // If this never arrives, the listener shows them as unread again, which loses nothing.
-    void Promise.allSettled(
-      notifications.map(({ id }) => markRead(backend, id)),
-    );
+    return markRead(backend, notifications);
   }
 
   async function readOnFrom(page: Notification[]) {
-    read(page);
-    if (page.length < UNREAD_PAGE) return;
+    if (page.length === 0) return;
+    await read(page);
     const older = await fetchPage(
       backend,
       actor.companyId,
@@ -60,7 +55,7 @@ export function useNotifications() {
     read,
     readAll: () => void readOnFrom(unread),
     open(notification: Notification) {
-      if (!notification.read) read([notification]);
+      if (!notification.read) void read([notification]);
       screens[notification.topic.kind](notification.topic.id);
     },
   };
