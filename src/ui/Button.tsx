@@ -11,6 +11,7 @@ import { Blend } from './Blend';
 import type { Glyph } from './glyphs';
 import { Icon } from './Icon';
 import { Row } from './layout';
+import { isSecondTap } from './secondTap';
 import { Text } from './Text';
 import { corner, elevation, palette, size, space, tones } from './tokens';
 import { Touch } from './Touch';
@@ -62,7 +63,7 @@ export function Button({
   }, [working]);
 
   async function press() {
-    if (pressed.current) return;
+    if (isSecondTap() || pressed.current) return;
     pressed.current = true;
     setPending(true);
     try {

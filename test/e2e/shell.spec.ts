@@ -1,5 +1,5 @@
 import { centreOf } from '../browser/dragging';
-import { button, dialog, expect, field, link, test } from './fixtures';
+import { button, dialog, expect, field, link, test, text } from './fixtures';
 
 test('splitting a tablet’s screen or darkening the system keeps what is being typed', async ({
   plant,
@@ -46,6 +46,37 @@ test('a sheet outlasts turning the phone, and a tap outside closes it without pr
   await button(page, 'Filters').tap();
   await expect(page).toHaveURL(/\/orders$/);
 });
+
+for (const size of ['phone', 'desk'])
+  test(`a double tap presses one button, not what takes its place (${size})`, async ({
+    plant,
+    open,
+  }) => {
+    const orderId = await plant.order();
+    const page = await open(plant.t1, { size, path: `/orders/${orderId}` });
+    async function doubleTap(name, result) {
+      const centre = await centreOf(button(page, name));
+      // Dead centre is the gap between two successors.
+      const [x, y] = [centre.x + 40, centre.y];
+      await page.mouse.click(x, y);
+      // A toast that is still sliding in would catch the second tap.
+      await result.hover({ trial: true });
+      await page.mouse.move(x, y);
+      await page.mouse.down({ clickCount: 2 });
+      await page.mouse.up({ clickCount: 2 });
+    }
+
+    await doubleTap('Start', text(page, '#1 started'));
+    await expect(dialog(page)).toBeHidden();
+
+    await doubleTap('Close order', button(page, 'Dismiss'));
+    await expect(dialog(page).getByRole('alert')).toBeHidden();
+    await field(page, 'Notes').fill('Seal replaced');
+    await button(dialog(page), 'Close order').click();
+    await expect
+      .poll(() => plant.read('orders', orderId))
+      .toMatchObject({ status: 'closed', notes: 'Seal replaced' });
+  });
 
 test('Back retraces more screens than stay mounted', async ({
   plant,

@@ -22,6 +22,9 @@ jest.mock(
 
 require('./mediaMocks');
 
+// Tests press one button after another faster than any finger.
+jest.mock('@ui/secondTap', () => ({ isSecondTap: () => false }));
+
 // The preset's window is as wide as a tablet.
 require('react-native').Dimensions.set({
   window: { width: 390, height: 844, scale: 3, fontScale: 1 },

@@ -9,6 +9,7 @@ import {
 import { Modal, StyleSheet, View } from 'react-native';
 import { useFocusReturn } from '../focus/focus';
 import { BannerHeight } from '../frame';
+import { isSecondTap } from '../secondTap';
 import { palette, space } from '../tokens';
 
 /** Until a dialog is shown, the one that it was opened from may still take the focus back. */
@@ -60,7 +61,7 @@ export function Scrim({ label, anchor, onRequestClose, children }: Props) {
           onResponderRelease={event => {
             // Or a browser would go on to click what the dialog covered.
             event.preventDefault();
-            onRequestClose();
+            if (!isSecondTap()) onRequestClose();
           }}
           style={styles.outside}
         />

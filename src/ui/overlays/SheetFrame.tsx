@@ -16,6 +16,7 @@ import { BackHandler, StyleSheet, type TextInputProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InputKind } from '../fields/inputKind';
+import { isSecondTap } from '../secondTap';
 import { corner, palette, size, space } from '../tokens';
 import type { SheetFrameProps } from './types';
 
@@ -87,7 +88,7 @@ export function SheetFrame({
           appearsOnIndex={0}
           disappearsOnIndex={-1}
           pressBehavior={0}
-          onPress={onRequestClose}
+          onPress={() => isSecondTap() || onRequestClose()}
         />
       )}
     >
