@@ -1,4 +1,3 @@
-import { isEqual, pickBy } from 'es-toolkit';
 import { useState } from 'react';
 import { t } from '@i18n/translate';
 import { covers } from '@models/admin/authority';
@@ -7,6 +6,7 @@ import { postSchema } from '@models/admin/fields';
 import { postOf } from '@models/admin/invitations';
 import { isGeneratedLogin } from '@models/admin/logins';
 import type { User } from '@models/admin/records';
+import { changedFields } from '@models/core/changedFields';
 import { confirm } from '@ui/overlays/confirm';
 import { useLeaveGuard } from '@ui/overlays/confirmLeaving';
 import { toast } from '@ui/overlays/toast';
@@ -31,12 +31,8 @@ export function useUserEditor(user: User) {
   const form = useEntryForm({
     schema: postSchema,
     initial: opened,
-    // Only what was changed here, so that another admin's edit is not undone.
     send: post =>
-      call('admin.editUser', {
-        ...pickBy(post, (value, key) => !isEqual(value, opened[key])),
-        userId,
-      }),
+      call('admin.editUser', { ...changedFields(post, opened), userId }),
     onDone(_answer, post) {
       toast(t('admin.users.saved', { name: post.name }));
       navigate.back();

@@ -8,6 +8,7 @@ import type { Asset } from '@models/assets/records';
 import { retiringObstacle } from '@models/assets/retiring';
 import { commands } from '@models/changes/catalogue';
 import { accepted, type Result } from '@models/changes/refusal';
+import { changedFields } from '@models/core/changedFields';
 import { findByCode, labelledAmong } from '@models/scan/lookUp';
 import { useLeaveGuard } from '@ui/overlays/confirmLeaving';
 import { toast } from '@ui/overlays/toast';
@@ -22,7 +23,6 @@ import {
   useLocationChoices,
 } from '../core/useSiteChoices';
 import { useWorkspace } from '../core/useWorkspace';
-import { changedFields } from './changedFields';
 
 export interface AssetTask {
   asset: Asset;

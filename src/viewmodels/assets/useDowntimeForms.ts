@@ -6,6 +6,7 @@ import { assetQueries } from '@models/assets/queries';
 import type { Asset, Downtime, Span } from '@models/assets/records';
 import { commands } from '@models/changes/catalogue';
 import type { Result } from '@models/changes/refusal';
+import { changedFields } from '@models/core/changedFields';
 import { HOUR } from '@models/core/time';
 import { toast } from '@ui/overlays/toast';
 import { useCommandForm } from '../core/useCommandForm';
@@ -16,7 +17,6 @@ import { useMember, useWorkspace } from '../core/useWorkspace';
 import { thisMinute } from '../orders/useOrderForms';
 import { useOpenOrdersOn } from './useAsset';
 import type { AssetTask } from './useAssetForms';
-import { changedFields } from './changedFields';
 
 export interface DowntimeTaskProps extends AssetTask {
   /** The order that it is being logged from. */

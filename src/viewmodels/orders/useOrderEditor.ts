@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { isEqual, pickBy } from 'es-toolkit';
 import { t } from '@i18n/translate';
 import { commands } from '@models/changes/catalogue';
+import { changedFields } from '@models/core/changedFields';
 import type { ServiceOrder } from '@models/orders/records';
 import { newId } from '@services/device/ids';
 import { useLeaveGuard } from '@ui/overlays/confirmLeaving';
@@ -26,10 +26,7 @@ export function useOrderEditor(order: ServiceOrder) {
     schema: commands['order.edit'].input,
     initial,
     send: values =>
-      submit('order.edit', {
-        ...pickBy(values, (value, key) => !isEqual(value, initial[key])),
-        orderId,
-      }),
+      submit('order.edit', { ...changedFields(values, initial), orderId }),
     onDone() {
       toast(t('orders.done.saved', { number: order.number }));
       navigate.back();

@@ -1,8 +1,8 @@
-import { pickBy } from 'es-toolkit';
 import { useState } from 'react';
 import { t } from '@i18n/translate';
 import { accepted, type Result } from '@models/changes/refusal';
 import { comparable } from '@models/changes/uniqueKeys';
+import { changedFields } from '@models/core/changedFields';
 import { newItemInput } from '@models/stock/items';
 import type { StockItem } from '@models/stock/records';
 import { useLeaveGuard } from '@ui/overlays/confirmLeaving';
@@ -44,10 +44,7 @@ export function useItemForm(item?: StockItem) {
       if (isTaken(values.sku))
         return { ok: false, refusal: { code: 'stock.skuTaken', field: 'sku' } };
       if (!opened) return outbox.submit('stock.create', values);
-      const changed = pickBy(
-        values,
-        (value, key) => key !== 'itemId' && value !== opened[key],
-      );
+      const changed = changedFields(values, { ...opened, itemId });
       return Object.keys(changed).length > 0
         ? outbox.submit('stock.edit', { ...changed, itemId })
         : accepted(null);
