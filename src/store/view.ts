@@ -32,14 +32,14 @@ export const selectQueue = derive((state: State) => state.outbox, sortOut);
 
 export const decideOnDevice = (
   lookup: Lookup,
-  { actor, company }: Member,
+  { actor }: Member,
   change: Pick<Change, 'id' | 'name' | 'input' | 'at'>,
 ) =>
   attempt({ lookup, partial: true }, draft =>
     decideChange(
       draft,
       change,
-      { actor, company, changeId: change.id, at: change.at, now: change.at },
+      { actor, changeId: change.id, at: change.at, now: change.at },
       'any',
     ),
   );

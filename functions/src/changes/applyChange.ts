@@ -1,6 +1,6 @@
 import {
+  actorOf,
   claimsHold,
-  memberOf,
   signInStands,
   type Claims,
 } from '@models/access/membership';
@@ -31,17 +31,17 @@ function firstRound(
   change: Change,
   subject: Ref | null,
 ): Ref[] {
-  const receipts = change.after ? [change.id, change.after] : [change.id];
-  return [
+  const refs: Ref[] = [
     { collection: 'users', id: claims.userId },
     { collection: 'profiles', id: claims.profileId },
-    { collection: 'companies', id: claims.companyId },
-    ...receipts.map((id): Ref => ({
-      collection: 'receipts',
-      id: receiptId(claims, id),
-    })),
-    ...(subject ? [subject] : []),
+    { collection: 'receipts', id: receiptId(claims, change.id) },
   ];
+  if (subject) refs.push(subject);
+  if (change.after)
+    refs.push({ collection: 'receipts', id: receiptId(claims, change.after) });
+  if (commandNamed(change.name)?.readsCompany)
+    refs.push({ collection: 'companies', id: claims.companyId });
+  return refs;
 }
 
 /** A chained change builds on what its predecessor produced, never on a guess. */
@@ -82,11 +82,7 @@ export async function applyChange(
     const user = draft.find('users', claims.userId);
     if (!user || !claimsHold(claims, user)) refuse('common.notMember');
     if (!signInStands({ signedInAt }, user)) refuse('common.notMember');
-    const { actor, company } = memberOf(
-      user,
-      draft.get('profiles', claims.profileId),
-      draft.get('companies', claims.companyId),
-    );
+    const actor = actorOf(user, draft.get('profiles', claims.profileId));
     const record = subject && draft.find(subject.collection, subject.id);
     found.actor = actor;
     found.records = record ? [{ collection: subject.collection, record }] : [];
@@ -98,7 +94,7 @@ export async function applyChange(
     decideChange(
       draft,
       change,
-      { actor, company, changeId: id, at: change.at, now },
+      { actor, changeId: id, at: change.at, now },
       base,
     );
     const reached = markApplied(draft, subject, id);
@@ -107,7 +103,7 @@ export async function applyChange(
     const version = command?.version || command?.creates ? reached : base;
     draft.save('receipts', {
       id: receiptId(claims, id),
-      companyId: company.id,
+      companyId: claims.companyId,
       userId: user.id,
       name,
       subject: subjectKey,

@@ -12,7 +12,6 @@ export const exchange = serve(
         company.id,
         importBatch(batch, {
           actor,
-          company,
           now,
           idFor: memoize<(name: string) => string>(newServerId),
           reason: exchangeText.import.reason,

@@ -35,18 +35,15 @@ export const claimsHold = (claims: Claims, user: User) =>
   user.companyId === claims.companyId &&
   user.profileId === claims.profileId;
 
+export const actorOf = (user: User, profile: Profile): Actor => ({
+  id: user.id,
+  companyId: user.companyId,
+  name: user.name,
+  permissions: profile.permissions,
+});
+
 export const memberOf = (
   user: User,
   profile: Profile,
   company: Company,
-): Member => ({
-  user,
-  profile,
-  company,
-  actor: {
-    id: user.id,
-    companyId: company.id,
-    name: user.name,
-    permissions: profile.permissions,
-  },
-});
+): Member => ({ user, profile, company, actor: actorOf(user, profile) });

@@ -1,4 +1,4 @@
-import { claimsHold, memberOf, type Claims } from '../access/membership';
+import { actorOf, claimsHold, type Claims } from '../access/membership';
 import { meets, type Requirement } from '../access/permissions';
 import { sceneOf, type Scene } from '../changes/command';
 import type { Draft } from '../changes/draft';
@@ -24,15 +24,9 @@ export const covers = (rank: Profile, profile: Profile) =>
     profile.permissions.every(held => rank.permissions.includes(held)));
 
 export function sceneAs(draft: Draft, user: User, moment: Moment): AdminScene {
-  const { actor, company, profile } = memberOf(
-    user,
-    draft.get('profiles', user.profileId),
-    draft.get('companies', user.companyId),
-  );
-  return {
-    ...sceneOf(draft, { ...moment, actor, company, at: moment.now }),
-    rank: profile,
-  };
+  const rank = draft.get('profiles', user.profileId);
+  const actor = actorOf(user, rank);
+  return { ...sceneOf(draft, { ...moment, actor, at: moment.now }), rank };
 }
 
 /** Checks the caller inside the transaction, so two admins cannot each remove the other. */

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import type { Scene } from '../changes/command';
+import { companyOf, type Scene } from '../changes/command';
 import { refuse } from '../changes/refusal';
 import { withFormerCost } from '../core/formerCosts';
 import { dayOf } from '../core/time';
@@ -17,7 +17,7 @@ export function saveCompany(
   settings: z.output<typeof companySchema>,
   { holdAmounts, decimalsOf }: Books,
 ) {
-  const { company } = scene;
+  const company = companyOf(scene);
   const otherUnits =
     decimalsOf(settings.currency) !== decimalsOf(company.currency);
   if (holdAmounts && otherUnits) {

@@ -42,7 +42,7 @@ export const postOf = ({
 
 /** The id of the company's invitation to an address, unless one stands that is beyond the actor. */
 function reachableId(scene: AdminScene, email: string) {
-  const id = invitationId(scene.company.id, email);
+  const id = invitationId(scene.actor.companyId, email);
   const standing = scene.find('invitations', id);
   if (standing) checkWithinReach(scene, standing);
   return id;
@@ -67,7 +67,7 @@ export function invite(
   scene.save('invitations', {
     ...offer,
     id: reachableId(scene, offer.email),
-    companyId: scene.company.id,
+    companyId: scene.actor.companyId,
     invitedAt: scene.now,
     inviterId: scene.actor.id,
   });

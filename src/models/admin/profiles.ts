@@ -53,7 +53,7 @@ export function saveProfile(
   const parent = scene.get('profiles', parentId);
   const profile: Profile = {
     id,
-    companyId: scene.company.id,
+    companyId: scene.actor.companyId,
     name,
     parentId,
     permissions: intersection(permissions, input.permissions),

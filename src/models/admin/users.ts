@@ -1,5 +1,6 @@
 import { uniq } from 'es-toolkit';
 import type { Claims } from '../access/membership';
+import { companyOf } from '../changes/command';
 import { refuse } from '../changes/refusal';
 import { withFormerCost } from '../core/formerCosts';
 import { dayOf } from '../core/time';
@@ -52,11 +53,11 @@ export function editUser(
   if (user.active && user.left) refuse('admin.hasLeft');
   checkPost(scene, changes);
   if (user.laborRate !== before.laborRate) {
-    const day = (at: number) => dayOf(at, scene.company.timeZone);
+    const day = (at: number) => dayOf(at, companyOf(scene).timeZone);
     user.formerRates = withFormerCost(
       { until: day(scene.now), costPerHour: before.laborRate },
       before.formerRates,
-      day(before.joinedAt ?? scene.company.createdAt),
+      day(before.joinedAt ?? companyOf(scene).createdAt),
     );
   }
   saveUser(scene, user);
@@ -79,7 +80,7 @@ export function createLogin(
   { loginId, ...post }: Post & { loginId: string },
   email: string,
 ) {
-  const companyId = scene.company.id;
+  const companyId = scene.actor.companyId;
   // Under the company's id, so that no input can name somebody else's account.
   const id = `${companyId}_${loginId}`;
   if (scene.find('users', id)) {

@@ -10,7 +10,7 @@ export const whileInService = ({ lifecycle }: Asset) =>
 
 interface AssetCommand<Schema extends z.ZodType> extends Pick<
   Command<'assets', Schema>,
-  'permission' | 'guard' | 'input'
+  'permission' | 'guard' | 'input' | 'readsCompany'
 > {
   decide(asset: Asset, input: z.output<Schema>, scene: Scene): void;
 }

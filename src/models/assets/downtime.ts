@@ -1,6 +1,6 @@
 import { isEqual, pick } from 'es-toolkit';
 import { z } from 'zod';
-import type { Scene } from '../changes/command';
+import { companyOf, type Scene } from '../changes/command';
 import { refuse } from '../changes/refusal';
 import {
   idField,
@@ -60,7 +60,7 @@ function addDowntime(
   saveDowntime(scene, asset, {
     ...fields,
     id,
-    companyId: scene.company.id,
+    companyId: scene.actor.companyId,
     orderNumber: order?.number ?? null,
     costPerHour: costOnDayOf(scene, asset, fields.start),
     recordedAt: scene.now,
@@ -105,6 +105,7 @@ const startingNow = (scene: Scene, asset: Asset) =>
 export const downtimeCommands = {
   'downtime.start': assetCommand({
     permission: ['downtime.log'],
+    readsCompany: true,
     guard: asset =>
       asset.openDowntime ? 'assets.alreadyDown' : whileInService(asset),
     input: newDowntime.extend({ start: instantOrNow }),
@@ -130,6 +131,7 @@ export const downtimeCommands = {
 
   'downtime.record': assetCommand({
     permission: ['downtime.log'],
+    readsCompany: true,
     guard: whileInService,
     input: newDowntime.extend({ start: instantField, end: instantField }),
     decide(asset, input, scene) {
@@ -141,6 +143,7 @@ export const downtimeCommands = {
   // It holds only what was changed, so it leaves alone an end that someone has logged meanwhile.
   'downtime.correct': assetCommand({
     permission: ['downtime.correct'],
+    readsCompany: true,
     input: amendment.extend({
       kind: kind.optional(),
       cause: shortText.optional(),
@@ -149,7 +152,7 @@ export const downtimeCommands = {
     }),
     decide(asset, input, scene) {
       checkPast(scene, input);
-      const day = (at: number) => dayOf(at, scene.company.timeZone);
+      const day = (at: number) => dayOf(at, companyOf(scene).timeZone);
       amend(scene, asset, input, downtime => {
         const start = input.start ?? downtime.start;
         return {

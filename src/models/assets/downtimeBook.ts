@@ -1,4 +1,4 @@
-import type { Scene } from '../changes/command';
+import { companyOf, type Scene } from '../changes/command';
 import { refuse, type Refusal } from '../changes/refusal';
 import { costOn, withFormerCost } from '../core/formerCosts';
 import { dayOf } from '../core/time';
@@ -12,7 +12,7 @@ const STOPS_PER_ASSET = 10_000;
 export const bookOf = (scene: Scene, assetId: string): DowntimeBook =>
   scene.find('downtimeBooks', assetId) ?? {
     id: assetId,
-    companyId: scene.company.id,
+    companyId: scene.actor.companyId,
     spans: [],
     formerCosts: [],
   };
@@ -42,14 +42,14 @@ export const OVERLAP: Refusal = { code: 'assets.overlaps', field: 'start' };
 
 export const costOnDayOf = (scene: Scene, asset: Asset, at: number) =>
   costOn(
-    dayOf(at, scene.company.timeZone),
+    dayOf(at, companyOf(scene).timeZone),
     asset.downtimeCostPerHour,
     bookOf(scene, asset.id).formerCosts,
   );
 
 /** Remembers a cost that is being replaced, unless it was blank. */
 export function keepFormerCost(scene: Scene, asset: Asset) {
-  const { timeZone } = scene.company;
+  const { timeZone } = companyOf(scene);
   const { downtimeCostPerHour: costPerHour, createdAt } = asset;
   const book = bookOf(scene, asset.id);
   const formerCosts = withFormerCost(

@@ -40,7 +40,7 @@ export function appendEntry(
   const seq = (before?.logSeq ?? 0) + 1;
   const entry: Transfer = {
     id: entryId(id, seq),
-    companyId: scene.company.id,
+    companyId: scene.actor.companyId,
     assetId: id,
     assetTag: tag,
     assetName: name,

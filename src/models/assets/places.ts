@@ -71,7 +71,7 @@ export const placeCommands = {
     decide: (input, scene) =>
       saveDepartment(scene, {
         id: input.departmentId,
-        companyId: scene.company.id,
+        companyId: scene.actor.companyId,
         name: input.name,
         archived: false,
       }),
@@ -108,7 +108,7 @@ export const placeCommands = {
       saveLocation(scene, {
         ...fields,
         id: locationId,
-        companyId: scene.company.id,
+        companyId: scene.actor.companyId,
         qrCode: scene.changeId,
         archived: false,
       }),

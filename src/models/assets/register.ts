@@ -63,7 +63,7 @@ function createAsset(
       note: '',
     }),
     id,
-    companyId: scene.company.id,
+    companyId: scene.actor.companyId,
     lifecycle: 'active',
     qrCode: scene.changeId,
     stickerCode: null,

@@ -1,13 +1,11 @@
 import type { z } from 'zod';
 import type { Actor, Requirement } from '../access/permissions';
-import type { Company } from '../admin/records';
 import type { Collection, Records } from '../records';
 import type { Draft } from './draft';
 import type { RefusalCode } from './refusal';
 
 export interface Occasion {
   actor: Actor;
-  company: Company;
   changeId: string;
   /** When it happened, corrected for the device's clock and never after `now`. */
   at: number;
@@ -30,6 +28,9 @@ export function sceneOf(draft: Draft, occasion: Occasion): Scene {
   };
 }
 
+export const companyOf = (scene: Scene) =>
+  scene.get('companies', scene.actor.companyId);
+
 /** One business action, decided by the same code on the device and on the server. */
 export interface Command<
   C extends Collection = Collection,
@@ -44,6 +45,8 @@ export interface Command<
   version?: 'check' | 'raise';
   /** Shown as waiting, with no result, until the server agrees. */
   serverDecides?: boolean;
+  /** It usually needs the time zone or a rate, so the server fetches the company along with the subject. */
+  readsCompany?: boolean;
   /** Whether this user may do it to this record in its present state. Menus ask this too. */
   guard?(record: Records[C], actor: Actor): RefusalCode | null;
   input: Schema;

@@ -21,13 +21,16 @@ export function claimKey(
   value: string,
   ownerId: string,
 ) {
-  const { id } = uniqueKeyRef(scene.company.id, kind, value);
+  const { id } = uniqueKeyRef(scene.actor.companyId, kind, value);
   const holder = scene.find('uniqueKeys', id);
   if (!holder)
-    scene.save('uniqueKeys', { id, companyId: scene.company.id, ownerId });
+    scene.save('uniqueKeys', { id, companyId: scene.actor.companyId, ownerId });
   return !holder || holder.ownerId === ownerId;
 }
 
 export function releaseKey(scene: Scene, kind: string, value: string) {
-  scene.remove('uniqueKeys', uniqueKeyRef(scene.company.id, kind, value).id);
+  scene.remove(
+    'uniqueKeys',
+    uniqueKeyRef(scene.actor.companyId, kind, value).id,
+  );
 }

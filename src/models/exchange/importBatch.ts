@@ -41,7 +41,7 @@ function clerkFor(draft: Draft, { idFor, reason, ...occasion }: Importing) {
 
   /** The record that holds a tag, SKU or name, or the id for one that will. */
   function holderOf(kind: string, value: string) {
-    const key = uniqueKeyRef(occasion.company.id, kind, value).id;
+    const key = uniqueKeyRef(occasion.actor.companyId, kind, value).id;
     const ownerId = draft.find('uniqueKeys', key)?.ownerId;
     return { id: ownerId ?? idFor(key), exists: ownerId !== undefined };
   }

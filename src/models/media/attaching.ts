@@ -67,10 +67,10 @@ export function attach(scene: Scene, holder: Holder, input: FileInput) {
   const attachment: Attachment = {
     ...checked.value,
     id,
-    companyId: scene.company.id,
+    companyId: scene.actor.companyId,
     ownerType: holder.ownerType,
     ownerId: holder.ownerId,
-    storageKey: `${scene.company.id}/${id}.${extensionOf(checked.value.name)}`,
+    storageKey: `${scene.actor.companyId}/${id}.${extensionOf(checked.value.name)}`,
     uploadState: 'pending',
     createdBy: scene.actor.id,
     createdByName: scene.actor.name,

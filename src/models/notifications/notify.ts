@@ -11,7 +11,7 @@ export function notify(
     orderId: null,
     ...notice,
     id: scene.nextId(),
-    companyId: scene.company.id,
+    companyId: scene.actor.companyId,
     actorId: scene.actor.id,
     at: scene.now,
   });

@@ -1,6 +1,7 @@
 import { administration } from '../../../test/kit/administration';
 import { june, memoryPlant } from '../../../test/kit/staffedPlant';
 import { saveCompany } from '../admin/company';
+import { companyOf } from '../changes/command';
 
 let plant, orderId;
 beforeEach(async () => {
@@ -23,7 +24,7 @@ test('hours entered late cost what their own day did', async () => {
     admin.as(plant.admin, 'member', scene =>
       saveCompany(
         scene,
-        { ...scene.company, laborRate },
+        { ...companyOf(scene), laborRate },
         { holdAmounts: true, decimalsOf: () => 2 },
       ),
     );

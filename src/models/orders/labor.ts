@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
-import type { Scene } from '../changes/command';
+import { companyOf, type Scene } from '../changes/command';
 import { refuse } from '../changes/refusal';
 import { idField, instantField, limits } from '../core/fields';
 import { costOn } from '../core/formerCosts';
@@ -26,7 +26,7 @@ export function laborEntry(
 ): LaborEntry {
   const user = scene.find('users', span.userId);
   const { name } = user ?? scene.get('colleagues', span.userId);
-  const { timeZone, laborRate, formerRates } = scene.company;
+  const { timeZone, laborRate, formerRates } = companyOf(scene);
   const day = dayOf(span.start, timeZone);
   return {
     ...span,

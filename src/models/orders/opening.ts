@@ -37,7 +37,7 @@ export function openOrder(
   { steps, ...opening }: Opening,
   ...events: NewEvent[]
 ) {
-  const companyId = scene.company.id;
+  const companyId = scene.actor.companyId;
   scene.prefetch([
     { collection: 'counters', id: companyId },
     { collection: 'orders', id: opening.id },

@@ -7,7 +7,7 @@ export const onOrder = z.object({ orderId: idField });
 
 interface OrderCommand<Schema extends z.ZodType> extends Pick<
   Command<'orders', Schema>,
-  'permission' | 'guard' | 'input' | 'version'
+  'permission' | 'guard' | 'input' | 'version' | 'readsCompany'
 > {
   decide(order: ServiceOrder, input: z.output<Schema>, scene: Scene): unknown;
 }

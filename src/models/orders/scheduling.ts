@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Colleague, Profile } from '../admin/records';
-import type { Scene } from '../changes/command';
+import { companyOf, type Scene } from '../changes/command';
 import { refuse } from '../changes/refusal';
 import { idField, instantField, optionalText } from '../core/fields';
 import { dayOf } from '../core/time';
@@ -56,7 +56,7 @@ export function scheduleOrder(
       values: { name: assignee.name },
     });
   }
-  const { timeZone } = scene.company;
+  const { timeZone } = companyOf(scene);
   if (dayOf(scheduledStart, timeZone) < dayOf(scene.at, timeZone))
     refuse('orders.pastDay', { field: 'scheduledStart' });
   if (
@@ -107,6 +107,7 @@ export const schedulingCommands = {
   'order.schedule': orderCommand({
     permission: ['order.schedule'],
     version: 'raise',
+    readsCompany: true,
     guard: whileOpen,
     input: onOrder.extend(booking.shape),
     decide: (order, input, scene) =>

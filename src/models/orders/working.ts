@@ -54,6 +54,7 @@ export const pauseOrder = (scene: Scene, order: ServiceOrder, reason: string) =>
 export const workingCommands = {
   'order.start': orderCommand({
     ...workerCommand,
+    readsCompany: true,
     guard: byWorker('scheduled'),
     input: onOrder,
     decide: (order, _input, scene) => startClock(scene, order, 'started'),
@@ -68,6 +69,7 @@ export const workingCommands = {
 
   'order.resume': orderCommand({
     ...workerCommand,
+    readsCompany: true,
     guard: byWorker('paused'),
     input: onOrder,
     decide: (order, _input, scene) => startClock(scene, order, 'resumed'),
@@ -100,6 +102,7 @@ export const workingCommands = {
 
   'order.labor': orderCommand({
     ...workerCommand,
+    readsCompany: true,
     guard: byWorker('inProgress', 'paused'),
     input: onOrder.extend({ labor: laborEditsField.min(1) }),
     decide(order, input, scene) {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Colleague, Profile } from '../admin/records';
 import type { Asset } from '../assets/records';
 import { saveAsset } from '../assets/saveAsset';
-import { defineCommand, type Scene } from '../changes/command';
+import { companyOf, defineCommand, type Scene } from '../changes/command';
 import { refuse } from '../changes/refusal';
 import {
   dayField,
@@ -53,7 +53,7 @@ function checkedOwner(scene: Scene, chosenId: string | null, usualId: string) {
       });
 }
 
-const todayIn = (scene: Scene) => dayOf(scene.at, scene.company.timeZone);
+const todayIn = (scene: Scene) => dayOf(scene.at, companyOf(scene).timeZone);
 
 /** Catches a mistyped year, which would otherwise make an order every day. */
 const checkedDue = (scene: Scene, due: Day) =>
@@ -71,6 +71,7 @@ export const planningCommands = {
   'plan.create': defineCommand({
     ...managing,
     creates: true,
+    readsCompany: true,
     input: planFields.extend({
       assetIds: z.array(idField).min(1).max(planLimits.assetsAtOnce),
       nextDue: dayField,
@@ -78,7 +79,7 @@ export const planningCommands = {
     decide({ planId, assetIds, ...fields }, scene) {
       const shared = {
         ...fields,
-        companyId: scene.company.id,
+        companyId: scene.actor.companyId,
         nextDue: checkedDue(scene, fields.nextDue),
         ownerId: checkedOwner(scene, fields.ownerId, scene.actor.id),
         version: 1,
@@ -109,6 +110,7 @@ export const planningCommands = {
   'plan.edit': defineCommand({
     ...managing,
     version: 'raise',
+    readsCompany: true,
     // Left out, the date stays wherever the daily run has taken it meanwhile.
     input: planFields.extend({ nextDue: dayField.optional() }),
     decide({ planId, ...fields }, scene) {
@@ -142,6 +144,7 @@ export const planningCommands = {
 
   'plan.skipMissed': defineCommand({
     ...managing,
+    readsCompany: true,
     input: onPlan,
     decide({ planId }, scene) {
       const plan = scene.get('plans', planId);

@@ -13,8 +13,7 @@ export const awaitsRun = (plan: PreventivePlan, today: Day) =>
 /** One plan's turn in the daily run. However often it is called, it acts once per local day. */
 export function runPlan(draft: Draft, planId: string, now: number) {
   const plan = draft.get('plans', planId);
-  const company = draft.get('companies', plan.companyId);
-  const { timeZone } = company;
+  const { timeZone } = draft.get('companies', plan.companyId);
   const today = dayOf(now, timeZone);
   if (!awaitsRun(plan, today)) return 'idle';
 
@@ -22,11 +21,11 @@ export function runPlan(draft: Draft, planId: string, now: number) {
   // The plan signs its own order, so its owner is told like anyone else.
   const actor = {
     id: plan.id,
-    companyId: company.id,
+    companyId: plan.companyId,
     name: plan.title,
     permissions: [],
   };
-  const scene = sceneOf(draft, { actor, company, changeId: id, at: now, now });
+  const scene = sceneOf(draft, { actor, changeId: id, at: now, now });
 
   if (draft.get('assets', plan.assetId).lifecycle === 'retired') {
     retirePlans(scene, [planId]);

@@ -113,6 +113,7 @@ export const decidingCommands = {
     permission: ['request.decide'],
     version: 'check',
     serverDecides: true,
+    readsCompany: true,
     guard: whileUndecided,
     input: approval,
     decide: (input, scene) =>
@@ -124,6 +125,7 @@ export const decidingCommands = {
     creates: true,
     permission: ['request.decide'],
     serverDecides: true,
+    readsCompany: true,
     input: approval.extend(reportFields.shape),
     decide(input, scene) {
       const { requestId: id, title, description, priority } = input;

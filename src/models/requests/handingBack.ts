@@ -79,6 +79,7 @@ export const handBackCommands = {
     subject: onRequest,
     creates: true,
     permission: 'member',
+    readsCompany: true,
     input: z.object({
       requestId: idField,
       orderId: idField,

@@ -62,7 +62,7 @@ type Report = WorkSite &
 
 export const openRequest = (scene: Scene, report: Report) =>
   saveRequest(scene, {
-    companyId: scene.company.id,
+    companyId: scene.actor.companyId,
     version: 1,
     status: 'open',
     source: 'form',

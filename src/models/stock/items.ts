@@ -71,7 +71,7 @@ function createItem(
   const item: StockItem = {
     ...fields,
     id: itemId,
-    companyId: scene.company.id,
+    companyId: scene.actor.companyId,
     onHand: 0,
     archived: false,
     moveSeq: 0,

@@ -60,7 +60,7 @@ export function useLaborEntryForm(
 /** Corrections made on the close or cancel sheet, which are saved together with that action. */
 export function useEndingLabor(order: ServiceOrder, field: Bound<LaborEdit[]>) {
   const { store } = useWorkspace();
-  const { actor, company } = useMember();
+  const { actor } = useMember();
   const edits = field.value ?? [];
 
   function preview(wanted: LaborEdit[]) {
@@ -70,7 +70,7 @@ export function useEndingLabor(order: ServiceOrder, field: Bound<LaborEdit[]>) {
       { lookup: ref => recordAt(store.getState().records, ref), partial: true },
       draft =>
         editLabor(
-          sceneOf(draft, { actor, company, changeId: '', at: now, now }),
+          sceneOf(draft, { actor, changeId: '', at: now, now }),
           stopClock(order.labor, now, checked),
           checked,
         ),
