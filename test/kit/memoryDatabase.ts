@@ -1,3 +1,4 @@
+import { freeze } from '@reduxjs/toolkit';
 import { refuse } from '@models/changes/refusal';
 import {
   refKey,
@@ -13,8 +14,12 @@ import { Mutex } from 'async-mutex';
 export function memoryDatabase() {
   const filed = new Map<string, Filed>();
   const turn = new Mutex();
+  // Frozen, because Firestore is sent only what differs and so would miss an edit made in place.
   const put = (collection: Collection, record: AnyRecord) =>
-    filed.set(refKey({ collection, id: record.id }), { collection, record });
+    filed.set(refKey({ collection, id: record.id }), {
+      collection,
+      record: freeze(record, true),
+    });
 
   const transact: Transact = work =>
     turn.runExclusive(() =>

@@ -1,4 +1,5 @@
-import { countBy, groupBy, isEqual, sumBy } from 'es-toolkit';
+import { countBy, groupBy, isEqual, keyBy, omit, sumBy } from 'es-toolkit';
+import { progressOf, summaryOf } from '@models/orders/copies';
 
 const bySeq = entries => [...(entries ?? [])].sort((a, b) => a.seq - b.seq);
 const gapless = (entries, count) =>
@@ -81,6 +82,17 @@ function orderFaults(order, events) {
   ];
 }
 
+const copyFaults = (order, summary = {}, requests) => [
+  !isEqual(
+    omit(summary, ['id', 'companyId', 'rev', 'syncedAt']),
+    summaryOf(order),
+  ) && 'differs from its summary',
+  order.followers.some(
+    ({ requestId }) =>
+      !isEqual(requests[requestId].progress, progressOf(order)),
+  ) && 'differs from the progress on a request',
+];
+
 function assetFaults(asset, log, downtimes = []) {
   const last = log.findLast(
     ({ seq, voidsSeq }) =>
@@ -106,6 +118,7 @@ const itemFaults = (item, moves) => [
 export const AUDITED = [
   'requests',
   'orders',
+  'orderSummaries',
   'assets',
   'transfers',
   'downtimes',
@@ -126,6 +139,9 @@ export function audit(server, ledger) {
     under('downtimes', 'assetId'),
     under('stockMoves', 'itemId'),
   ];
+  const [summaries, requests] = [server.orderSummaries, server.requests].map(
+    records => keyBy(records, ({ id }) => id),
+  );
   const about = (name, faults) =>
     faults.filter(Boolean).map(fault => `${name} ${fault}`);
   return {
@@ -137,10 +153,10 @@ export function audit(server, ledger) {
       .map(({ name }) => name),
     broken: [
       ...server.orders.flatMap(order =>
-        about(
-          `Order ${order.number}`,
-          orderFaults(order, bySeq(events[order.id])),
-        ),
+        about(`Order ${order.number}`, [
+          ...orderFaults(order, bySeq(events[order.id])),
+          ...copyFaults(order, summaries[order.id], requests),
+        ]),
       ),
       ...about('An order number', [
         new Set(server.orders.map(order => order.number)).size <

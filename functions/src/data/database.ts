@@ -5,8 +5,11 @@ import {
   Timestamp,
   type DocumentSnapshot,
   type Query as StoreQuery,
+  type Transaction,
 } from 'firebase-admin/firestore';
+import type { Write } from '@models/changes/draft';
 import { Refused } from '@models/changes/refusal';
+import { changedFields } from '@models/core/changedFields';
 import type { Cursor } from '@models/core/stored';
 import { inStoredTerms, microsecondsOf } from '@models/queries/commitTime';
 import { pathOf, type Query } from '@models/queries/query';
@@ -80,6 +83,32 @@ export async function ask<C extends Collection>(
   return docs.map(recordIn) as Records[C][];
 }
 
+/** What turns the stored record into the new one, so that a tick does not send every labor entry again. */
+function editsOf(record: AnyRecord, before: AnyRecord) {
+  const edits: Record<string, unknown> = changedFields(record, before);
+  for (const field of Object.keys(before))
+    if (!(field in record)) edits[field] = FieldValue.delete();
+  return edits;
+}
+
+function stage(transaction: Transaction, companyId: string, write: Write) {
+  const document = documentAt(write);
+  if (write.kind === 'create')
+    transaction.create(document, stamped(write.record));
+  else if (write.kind === 'replace')
+    transaction.update(document, stamped(editsOf(write.record, write.before)));
+  else if (write.kind === 'remove') transaction.delete(document);
+  else {
+    const fields = stamped({
+      ...write.fields,
+      id: write.id,
+      companyId,
+      rev: FieldValue.increment(1),
+    });
+    transaction.set(document, fields, { mergeFields: Object.keys(fields) });
+  }
+}
+
 export const transact: Transact = async work => {
   try {
     return await firestore.runTransaction(transaction =>
@@ -87,25 +116,7 @@ export const transact: Transact = async work => {
         read: refs => readWith(transaction, refs),
         write(companyId, writes) {
           countUsage('writes', writes.length);
-          for (const write of writes) {
-            const document = documentAt(write);
-            if (write.kind === 'create')
-              transaction.create(document, stamped(write.record));
-            else if (write.kind === 'replace')
-              transaction.set(document, stamped(write.record));
-            else if (write.kind === 'remove') transaction.delete(document);
-            else {
-              const fields = stamped({
-                ...write.fields,
-                id: write.id,
-                companyId,
-                rev: FieldValue.increment(1),
-              });
-              transaction.set(document, fields, {
-                mergeFields: Object.keys(fields),
-              });
-            }
-          }
+          for (const write of writes) stage(transaction, companyId, write);
         },
       }),
     );

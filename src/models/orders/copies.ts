@@ -1,3 +1,5 @@
+import type { Draft } from '../changes/draft';
+import { changedFields } from '../core/changedFields';
 import type { Stored } from '../core/stored';
 import type { OrderProgress, OrderSummary, ServiceOrder } from './records';
 import { siteOf } from './site';
@@ -33,3 +35,20 @@ export const summaryOf = (
   })),
   searchKeys: order.searchKeys,
 });
+
+/** Brings an order's summary, and the progress on each request that follows it, in line with it. */
+export function renewCopies(
+  draft: Draft,
+  order: ServiceOrder,
+  before?: ServiceOrder,
+) {
+  const news = changedFields(summaryOf(order), before ? summaryOf(before) : {});
+  const fields = Object.keys(news);
+  if (fields.length > 0) draft.patch('orderSummaries', order.id, news);
+
+  const progress = progressOf(order);
+  if (fields.some(field => field in progress)) {
+    for (const { requestId } of order.followers)
+      draft.patch('requests', requestId, { progress });
+  }
+}

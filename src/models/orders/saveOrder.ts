@@ -1,6 +1,6 @@
 import { trackOpenWork } from '../assets/saveAsset';
 import type { Scene } from '../changes/command';
-import { progressOf, summaryOf } from './copies';
+import { renewCopies } from './copies';
 import type { Happening, OrderEvent } from './events';
 import { laborTotals } from './labor';
 import type { ServiceOrder } from './records';
@@ -62,15 +62,8 @@ export function saveOrder(
     stamp: [...earlier, ...stamped],
   };
   scene.save('orders', order);
-
-  const renews = (copy: (source: ServiceOrder) => unknown) =>
-    !before || JSON.stringify(copy(before)) !== JSON.stringify(copy(order));
-  if (renews(summaryOf))
-    scene.patch('orderSummaries', order.id, summaryOf(order));
-  if (renews(progressOf)) {
-    for (const { requestId } of order.followers)
-      scene.patch('requests', requestId, { progress: progressOf(order) });
-  }
-  if (renews(isOpen)) trackOpenWork(scene, 'openOrderIds', order, order.open);
+  renewCopies(scene, order, before);
+  if (before?.open !== order.open)
+    trackOpenWork(scene, 'openOrderIds', order, order.open);
   return order;
 }
