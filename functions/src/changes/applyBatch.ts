@@ -35,12 +35,10 @@ export async function applyBatch(
   for (const change of batch.changes) {
     const outcome = await outcomeOf(change);
     outcomes.push(outcome);
-    if (outcome.status !== 'applied') stopped.add(change.id);
+    if (outcome.status === 'applied') continue;
+    stopped.add(change.id);
     const subject = subjectOf(change);
-    if (
-      subject &&
-      (outcome.status === 'failed' || outcome.status === 'skipped')
-    )
+    if (subject && outcome.status !== 'refused')
       unsettledRecords.add(subject.id);
   }
   return outcomes;

@@ -85,7 +85,11 @@ export async function ask<C extends Collection>(
 
 /** What turns the stored record into the new one, so that a tick does not send every labor entry again. */
 function editsOf(record: AnyRecord, before: AnyRecord) {
-  const edits: Record<string, unknown> = changedFields(record, before);
+  const edits: Record<string, unknown> = changedFields(
+    record,
+    before,
+    Object.is,
+  );
   for (const field of Object.keys(before))
     if (!(field in record)) edits[field] = FieldValue.delete();
   return edits;

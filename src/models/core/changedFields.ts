@@ -4,8 +4,5 @@ import { isEqual, pickBy } from 'es-toolkit';
 export const changedFields = <Values extends object>(
   values: Values,
   before: object,
-) =>
-  pickBy(values, (value, key) => {
-    const former: unknown = Reflect.get(before, key);
-    return value !== former && !isEqual(value, former);
-  });
+  alike: (value: unknown, former: unknown) => boolean = isEqual,
+) => pickBy(values, (value, key) => !alike(value, Reflect.get(before, key)));

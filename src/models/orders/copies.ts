@@ -1,5 +1,5 @@
+import { pickBy } from 'es-toolkit';
 import type { Draft } from '../changes/draft';
-import { changedFields } from '../core/changedFields';
 import type { Stored } from '../core/stored';
 import type { OrderProgress, OrderSummary, ServiceOrder } from './records';
 import { siteOf } from './site';
@@ -42,7 +42,10 @@ export function renewCopies(
   order: ServiceOrder,
   before?: ServiceOrder,
 ) {
-  const news = changedFields(summaryOf(order), before ? summaryOf(before) : {});
+  const news = pickBy(
+    summaryOf(order),
+    (_copy, field) => order[field] !== before?.[field],
+  );
   const fields = Object.keys(news);
   if (fields.length > 0) draft.patch('orderSummaries', order.id, news);
 

@@ -49,21 +49,22 @@ export function saveOrder(
   const earlier = changed.stamp.filter(event =>
     event.changeIds?.includes(scene.changeId),
   );
+  const open = isOpen(changed);
+  const ends = changed.open && !open;
   const order: ServiceOrder = {
     ...changed,
     ...laborTotals(changed.labor),
-    open: isOpen(changed),
+    open,
     statusChangedAt:
       before?.status === changed.status || changed.startedAt === null
         ? changed.statusChangedAt
         : at,
-    searchKeys: isOpen(changed) ? [] : searchKeysOf(changed),
+    searchKeys: ends ? searchKeysOf(changed) : changed.searchKeys,
     eventCount: changed.eventCount + events.length,
     stamp: [...earlier, ...stamped],
   };
   scene.save('orders', order);
   renewCopies(scene, order, before);
-  if (before?.open !== order.open)
-    trackOpenWork(scene, 'openOrderIds', order, order.open);
+  if (before?.open !== open) trackOpenWork(scene, 'openOrderIds', order, open);
   return order;
 }
