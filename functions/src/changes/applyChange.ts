@@ -30,12 +30,14 @@ function firstRound(
   claims: Claims,
   change: Change,
   subject: Ref | null,
+  locks: boolean,
 ): Ref[] {
   const refs: Ref[] = [
     { collection: 'users', id: claims.userId },
     { collection: 'profiles', id: claims.profileId },
-    { collection: 'receipts', id: receiptId(claims, change.id) },
   ];
+  if (locks)
+    refs.push({ collection: 'receipts', id: receiptId(claims, change.id) });
   if (subject) refs.push(subject);
   if (change.after)
     refs.push({ collection: 'receipts', id: receiptId(claims, change.after) });
@@ -67,18 +69,20 @@ function markApplied(draft: Draft, subject: Ref | null, changeId: string) {
   return versionOf(record);
 }
 
-/** One change in one transaction: the decision, its writes and its receipt. */
+/** Decides one change, and commits its writes together with its receipt. */
 export async function applyChange(
   { transact, claims, signedInAt, now }: Arrival,
   change: Change,
 ): Promise<Outcome> {
   const { id, name } = change;
+  const command = commandNamed(name);
   const subject = subjectOf(change);
   const subjectKey = subject ? refKey(subject) : '';
   const found: { actor?: Actor; records: Filed[] } = { records: [] };
 
-  const settled = await decideOn(transact, claims.companyId, draft => {
-    draft.prefetch(firstRound(claims, change, subject));
+  function decide(draft: Draft, locks: boolean) {
+    found.actor = undefined;
+    draft.prefetch(firstRound(claims, change, subject, locks));
     const user = draft.find('users', claims.userId);
     if (!user || !claimsHold(claims, user)) refuse('common.notMember');
     if (!signInStands({ signedInAt }, user)) refuse('common.notMember');
@@ -87,7 +91,7 @@ export async function applyChange(
     found.actor = actor;
     found.records = record ? [{ collection: subject.collection, record }] : [];
 
-    const receipt = draft.find('receipts', receiptId(claims, id));
+    const receipt = locks && draft.find('receipts', receiptId(claims, id));
     if (receipt) return receipt.version;
 
     const base = baseVersion(draft, claims, change, subjectKey);
@@ -99,7 +103,6 @@ export async function applyChange(
     );
     const reached = markApplied(draft, subject, id);
     // A change that checks no version must not vouch for one that someone else made.
-    const command = commandNamed(name);
     const version = command?.version || command?.creates ? reached : base;
     draft.save('receipts', {
       id: receiptId(claims, id),
@@ -111,7 +114,17 @@ export async function applyChange(
       at: now,
     });
     return version;
-  });
+  }
+
+  const settle = (locks: boolean) =>
+    decideOn(
+      work => transact(work, locks),
+      claims.companyId,
+      draft => decide(draft, locks),
+    );
+  // The try without locks reads no receipt, since a resend fails to create it. Only its success is final.
+  const tried = command?.selfContained ? await settle(false) : null;
+  const settled = tried?.kind === 'accepted' ? tried : await settle(true);
 
   const { actor } = found;
   // The token may be a moment behind a change of profile, so the work waits rather than being held.

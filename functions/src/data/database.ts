@@ -1,15 +1,13 @@
 import {
-  FieldValue,
   getFirestore,
   GrpcStatus,
   Timestamp,
   type DocumentSnapshot,
+  type Precondition,
   type Query as StoreQuery,
-  type Transaction,
 } from 'firebase-admin/firestore';
 import type { Write } from '@models/changes/draft';
-import { Refused } from '@models/changes/refusal';
-import { changedFields } from '@models/core/changedFields';
+import { refuse } from '@models/changes/refusal';
 import type { Cursor } from '@models/core/stored';
 import { inStoredTerms, microsecondsOf } from '@models/queries/commitTime';
 import { pathOf, type Query } from '@models/queries/query';
@@ -22,17 +20,14 @@ import {
 } from '@models/records';
 import { app } from './app';
 import type { Transact } from './decideOn';
+import { stage, stamped, type Writer } from './stage';
 import { countUsage } from './usage';
 
 const firestore = getFirestore(app);
 
 const documentAt = (ref: Ref) => firestore.doc(refKey(ref));
-const stamped = (fields: object) => ({
-  ...fields,
-  syncedAt: FieldValue.serverTimestamp(),
-});
-const alreadyExists = (error: unknown) =>
-  Reflect.get(Object(error), 'code') === GrpcStatus.ALREADY_EXISTS;
+const failedWith = (error: unknown, ...statuses: unknown[]) =>
+  statuses.includes(Reflect.get(Object(error), 'code'));
 
 function recordIn(snapshot: DocumentSnapshot) {
   const data = snapshot.data();
@@ -41,20 +36,20 @@ function recordIn(snapshot: DocumentSnapshot) {
     : null;
 }
 
-async function readWith(
+async function fetchWith(
   reader: { getAll: typeof firestore.getAll },
   refs: readonly Ref[],
 ) {
   if (refs.length === 0) return [];
   countUsage('reads', refs.length);
-  return (await reader.getAll(...refs.map(documentAt))).map(recordIn);
+  return reader.getAll(...refs.map(documentAt));
 }
 
 export const newServerId = () => firestore.collection('ids').doc().id;
 
 /** Reads by id, in any company: the caller checks whose they are. */
 export const readRecords = <const Refs extends readonly Ref[]>(refs: Refs) =>
-  readWith(firestore, refs) as Promise<{
+  fetchWith(firestore, refs).then(found => found.map(recordIn)) as Promise<{
     [Index in keyof Refs]: Records[Refs[Index]['collection']] | null;
   }>;
 
@@ -83,53 +78,57 @@ export async function ask<C extends Collection>(
   return docs.map(recordIn) as Records[C][];
 }
 
-/** What turns the stored record into the new one, so that a tick does not send every labor entry again. */
-function editsOf(record: AnyRecord, before: AnyRecord) {
-  const edits: Record<string, unknown> = changedFields(
-    record,
-    before,
-    Object.is,
+function writeWith(
+  writer: Writer,
+  companyId: string,
+  writes: readonly Write[],
+  conditions?: Map<string, Precondition>,
+) {
+  countUsage('writes', writes.length);
+  for (const write of writes) {
+    const onlyIf = conditions?.get(refKey(write));
+    stage(writer, documentAt(write), companyId, write, onlyIf);
+  }
+}
+
+const withLocks: Transact = work =>
+  firestore.runTransaction(transaction =>
+    work({
+      read: async refs => (await fetchWith(transaction, refs)).map(recordIn),
+      write: (companyId, writes) => writeWith(transaction, companyId, writes),
+    }),
   );
-  for (const field of Object.keys(before))
-    if (!(field in record)) edits[field] = FieldValue.delete();
-  return edits;
-}
 
-function stage(transaction: Transaction, companyId: string, write: Write) {
-  const document = documentAt(write);
-  if (write.kind === 'create')
-    transaction.create(document, stamped(write.record));
-  else if (write.kind === 'replace')
-    transaction.update(document, stamped(editsOf(write.record, write.before)));
-  else if (write.kind === 'remove') transaction.delete(document);
-  else {
-    const fields = stamped({
-      ...write.fields,
-      id: write.id,
-      companyId,
-      rev: FieldValue.increment(1),
-    });
-    transaction.set(document, fields, { mergeFields: Object.keys(fields) });
-  }
-}
-
-export const transact: Transact = async work => {
-  try {
-    return await firestore.runTransaction(transaction =>
-      work({
-        read: refs => readWith(transaction, refs),
-        write(companyId, writes) {
-          countUsage('writes', writes.length);
-          for (const write of writes) stage(transaction, companyId, write);
-        },
-      }),
-    );
-  } catch (error) {
-    throw alreadyExists(error)
-      ? new Refused({ code: 'common.idTaken' })
-      : error;
-  }
+const withoutLocks: Transact = async work => {
+  const batch = firestore.batch();
+  const asRead = new Map<string, Precondition>();
+  const value = await work({
+    async read(refs) {
+      // A second round would see the records at another moment.
+      if (asRead.size > 0) refuse('common.conflict');
+      const snapshots = await fetchWith(firestore, refs);
+      for (const { ref, updateTime: lastUpdateTime } of snapshots)
+        asRead.set(
+          ref.path,
+          lastUpdateTime ? { lastUpdateTime } : { exists: false },
+        );
+      return snapshots.map(recordIn);
+    },
+    write: (companyId, writes) => writeWith(batch, companyId, writes, asRead),
+  });
+  await batch.commit().catch((error: unknown) => {
+    if (failedWith(error, GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND))
+      refuse('common.conflict');
+    throw error;
+  });
+  return value;
 };
+
+export const transact: Transact = (work, locks = true) =>
+  (locks ? withLocks : withoutLocks)(work).catch((error: unknown) => {
+    if (failedWith(error, GrpcStatus.ALREADY_EXISTS)) refuse('common.idTaken');
+    throw error;
+  });
 
 /** Creates a record unless it is there already, so a repeated trigger writes nothing twice. */
 export async function createOnce<C extends Collection>(
@@ -143,6 +142,6 @@ export async function createOnce<C extends Collection>(
       .create(stamped(record));
     countUsage('writes', 1);
   } catch (error) {
-    if (!alreadyExists(error)) throw error;
+    if (!failedWith(error, GrpcStatus.ALREADY_EXISTS)) throw error;
   }
 }

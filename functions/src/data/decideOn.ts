@@ -13,8 +13,13 @@ export interface Transaction {
   write(companyId: string, writes: readonly Write[]): void;
 }
 
+/**
+ * Commits all of the work's writes or none. Without locks it has one round of reads, and is refused
+ * if a record that it replaces or removes has changed since. One that it only reads may have.
+ */
 export type Transact = <Value>(
   work: (transaction: Transaction) => Promise<Value>,
+  locks?: boolean,
 ) => Promise<Value>;
 
 export type Settled<Value> = Exclude<Verdict<Value>, { kind: 'lacking' }>;

@@ -60,6 +60,7 @@ export const editingCommands = {
   'order.edit': orderCommand({
     permission: ['order.edit'],
     version: 'raise',
+    selfContained: true,
     guard: whileOpen,
     input: onOrder.extend({
       title: workFields.title.optional(),
@@ -99,6 +100,7 @@ export const editingCommands = {
   'order.deadline': orderCommand({
     permission: ['order.deadline'],
     version: 'raise',
+    selfContained: true,
     guard: whileStatus(...openStatuses, 'closed'),
     input: onOrder.extend({ deadline: instantField, reason: requiredText() }),
     decide(order, { deadline, reason }, scene) {

@@ -5,9 +5,9 @@ import type { ServiceOrder } from './records';
 
 export const onOrder = z.object({ orderId: idField });
 
-interface OrderCommand<Schema extends z.ZodType> extends Pick<
+interface OrderCommand<Schema extends z.ZodType> extends Omit<
   Command<'orders', Schema>,
-  'permission' | 'guard' | 'input' | 'version' | 'readsCompany'
+  'subject' | 'creates' | 'decide'
 > {
   decide(order: ServiceOrder, input: z.output<Schema>, scene: Scene): unknown;
 }

@@ -62,6 +62,7 @@ export const workingCommands = {
 
   'order.pause': orderCommand({
     ...workerCommand,
+    selfContained: true,
     guard: byWorker('inProgress'),
     input: onOrder.extend({ reason: requiredText() }),
     decide: (order, { reason }, scene) => pauseOrder(scene, order, reason),
@@ -77,6 +78,7 @@ export const workingCommands = {
 
   'order.tick': orderCommand({
     ...workerCommand,
+    selfContained: true,
     guard: byWorker('inProgress', 'paused'),
     input: onOrder.extend({
       stepId: idField,
@@ -114,6 +116,7 @@ export const workingCommands = {
 
   'order.comment': orderCommand({
     permission: ['order.work', 'order.workAny', 'order.edit'],
+    selfContained: true,
     guard: byContributor,
     input: onOrder.extend({ text: requiredText() }),
     decide: (order, { text }, scene) =>
