@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { mapValues, memoize } from 'es-toolkit';
 import { lineOf } from '../assets/locationTree';
 import { LOCATION_LEVELS } from '../assets/nesting';
 import type { Department, Location } from '../assets/records';
@@ -30,6 +30,20 @@ export const namesDownTo = (locations: Locations, id: string) =>
 /** The ways to name a location: alone, or after any number of those around it. */
 export const spellingsOf = (names: string[]) =>
   names.map((_, from) => placeKey(pathText(names.slice(from))));
+
+const FROM_THE_TOP = /^\s*[>›]/;
+
+/** Each location's path. One that is also the end of another's starts with ">", or it could be read as that one. */
+export function exactPaths(locations: Locations) {
+  const paths = mapValues(locations, ({ id }) => namesDownTo(locations, id));
+  const endings = new Set(
+    Object.values(paths).flatMap(path => spellingsOf(path).slice(1)),
+  );
+  return mapValues(paths, path => {
+    const text = pathText(path);
+    return endings.has(placeKey(text)) ? `> ${text}` : text;
+  });
+}
 
 export interface FoundPlace {
   path: string[];
@@ -83,7 +97,8 @@ export function placeIndex(
     },
 
     location(text: string): CellReading<FoundPlace> {
-      const inner = !byPath.has(placeKey(text)) && byEnding.get(placeKey(text));
+      const whole = FROM_THE_TOP.test(text) || byPath.has(placeKey(text));
+      const inner = !whole && byEnding.get(placeKey(text));
       if (inner === 'several') return { cause: 'unclearPlace' };
       const names = inner || namesIn(text);
       if (names.length === 0 || names.length > LOCATION_LEVELS)

@@ -7,7 +7,7 @@ import type { Asset } from '@models/assets/records';
 import { sumOf } from '@models/core/numbers';
 import type { ImportKind } from '@models/exchange/calls';
 import { importFields, type FieldName } from '@models/exchange/importFields';
-import { namesDownTo, pathText } from '@models/exchange/placeIndex';
+import { exactPaths } from '@models/exchange/placeIndex';
 import type { Holdings } from '@models/exchange/planImport';
 import { isUnclearNumber } from '@models/exchange/readNumbers';
 import { laborTotals } from '@models/orders/labor';
@@ -44,18 +44,19 @@ export const templateTable = (kind: ImportKind) => [
   ),
 ];
 
-export const assetTable = (
+export function assetTable(
   assets: readonly Asset[],
   { departments, locations }: Pick<Holdings, 'departments' | 'locations'>,
   format: Format,
-) =>
-  tableOf(
+) {
+  const paths = exactPaths(locations);
+  return tableOf(
     byTag(assets).map(asset => ({
       [title('tag')]: asset.tag,
       [title('name')]: asset.name,
       [title('category')]: asset.category,
       [title('department')]: departments[asset.departmentId]?.name ?? null,
-      [title('location')]: pathText(namesDownTo(locations, asset.locationId)),
+      [title('location')]: paths[asset.locationId] ?? null,
       [title('manufacturer')]: asset.manufacturer,
       [title('serial')]: asset.serial,
       [title('installDate')]: asset.installDate,
@@ -68,6 +69,7 @@ export const assetTable = (
       [t('exchange.columns.qrCode')]: asset.qrCode,
     })),
   );
+}
 
 export const stockTable = (items: readonly StockItem[], format: Format) =>
   tableOf(

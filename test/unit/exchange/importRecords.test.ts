@@ -348,6 +348,9 @@ describe('an export imports back unchanged', () => {
     );
   }
 
+  const assetsOf = plant =>
+    assetTable(plant.all('assets'), holdingsOf(plant, 'assets'), format);
+
   test('for assets', () =>
     fc.assert(
       fc.asyncProperty(
@@ -378,9 +381,47 @@ describe('an export imports back unchanged', () => {
             if (retired)
               await admin.does('asset.retire', { assetId, reason: 'Worn out' });
           }
-          await expectRoundTrip(plant, 'assets', from =>
-            assetTable(from.all('assets'), holdingsOf(from, 'assets'), format),
-          );
+          await expectRoundTrip(plant, 'assets', assetsOf);
+        },
+      ),
+      runs,
+    ));
+
+  test('for locations that share names across levels', () =>
+    fc.assert(
+      fc.asyncProperty(
+        fc.array(
+          fc.array(fc.constantFrom('Store', 'Yard'), {
+            minLength: 1,
+            maxLength: 3,
+          }),
+          { minLength: 2, maxLength: 5 },
+        ),
+        async paths => {
+          const plant = await memoryPlant();
+          const { admin, departmentId, id } = plant;
+          const made = new Set();
+          for (const [index, path] of paths.entries()) {
+            let parentId = null;
+            for (const name of path) {
+              const locationId = `${parentId ?? id('top')}-${name}`;
+              if (!made.has(locationId))
+                await admin.does('location.create', {
+                  locationId,
+                  name,
+                  parentId,
+                });
+              made.add((parentId = locationId));
+            }
+            await admin.does('asset.create', {
+              assetId: newId(),
+              tag: `A-${index}`,
+              name: 'Fan',
+              departmentId,
+              locationId: parentId,
+            });
+          }
+          await expectRoundTrip(plant, 'assets', assetsOf);
         },
       ),
       runs,
