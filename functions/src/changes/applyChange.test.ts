@@ -2,6 +2,7 @@ import { commands } from '@models/changes/catalogue';
 import { everyCommand } from '../../../test/kit/everyCommand';
 import { memoryDatabase } from '../../../test/kit/memoryDatabase';
 import { memoryPlant } from '../../../test/kit/staffedPlant';
+import { applyChange } from './applyChange';
 
 let plant, rounds;
 beforeEach(async () => {
@@ -62,3 +63,30 @@ test('a change is refused only under locks', async () => {
   ).toBe('orders.scheduled');
   expect(rounds).toEqual([unlocked, locked]);
 });
+
+test.each([false, true])(
+  'when Firestore fails a try without locks (having committed: %s), the same call applies the change once',
+  async committed => {
+    const orderId = await plant.order('inProgress');
+    async function transact(work, locks) {
+      if (locks) return plant.transact(work);
+      if (committed) await plant.transact(work);
+      throw new Error('Stream reset');
+    }
+    const outcome = await applyChange(
+      { transact, claims: plant.t1.claims, now: plant.now() },
+      {
+        id: 'note',
+        name: 'order.comment',
+        input: { orderId, text: 'Seal ordered' },
+        at: plant.now(),
+        version: null,
+        after: null,
+      },
+    );
+    expect(outcome.status).toBe('applied');
+    expect(
+      plant.eventsOf(orderId).filter(({ kind }) => kind === 'commented'),
+    ).toHaveLength(1);
+  },
+);

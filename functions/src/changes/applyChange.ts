@@ -122,8 +122,10 @@ export async function applyChange(
       claims.companyId,
       draft => decide(draft, locks),
     );
-  // The try without locks reads no receipt, since a resend fails to create it. Only its success is final.
-  const tried = command?.selfContained ? await settle(false) : null;
+  // Without locks its own receipt goes unread, since a resend fails to create it. So only a success is final.
+  const tried = command?.selfContained
+    ? await settle(false).catch(() => null)
+    : null;
   const settled = tried?.kind === 'accepted' ? tried : await settle(true);
 
   const { actor } = found;

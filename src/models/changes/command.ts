@@ -47,7 +47,7 @@ export interface Command<
   serverDecides?: boolean;
   /** It usually needs the time zone or a rate, so the server fetches the company along with the subject. */
   readsCompany?: boolean;
-  /** It depends on its subject alone, and would do no harm a moment after its author's dismissal, so the server first tries it without locks. */
+  /** It depends on its subject alone, and would do no harm if its author were dismissed meanwhile, so the server first tries it without locks. */
   selfContained?: boolean;
   /** Whether this user may do it to this record in its present state. Menus ask this too. */
   guard?(record: Records[C], actor: Actor): RefusalCode | null;
