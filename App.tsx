@@ -9,6 +9,7 @@ import { syncedAreas } from '@sync/areas';
 import { openDevice } from '@sync/device';
 import { startSession, type Session } from '@sync/session';
 import { ConfirmHost, ToastHost } from '@ui';
+import { UnsavedForms } from '@ui/overlays/unsavedForms';
 import { SessionContext } from '@viewmodels/core/useWorkspace';
 import { CrashGuard } from '@views/shell/CrashGuard';
 
@@ -29,7 +30,9 @@ function RunningSession({ settings, mediaStore }: Props) {
   return (
     session && (
       <SessionContext value={session}>
-        <Root />
+        <UnsavedForms value={session.device.unsavedForms}>
+          <Root />
+        </UnsavedForms>
       </SessionContext>
     )
   );

@@ -16,6 +16,8 @@ export interface Device {
   joinTabs: JoinTabs;
   mediaStore: MediaStore | null;
   online: Signal<boolean>;
+  /** How many forms hold unsaved typing. A change of profile would close them, so it waits. */
+  unsavedForms: Signal<number>;
   now(): number;
 }
 
@@ -26,8 +28,8 @@ export interface Workspace extends Device {
   feeds: Feeds;
   /** Sends what can be sent now. */
   flush(): Promise<void>;
-  /** Detaches everything. The queue stays on the device either way. */
-  close(cache: 'keep' | 'wipe'): Promise<void>;
+  /** Detaches everything. To renew drops the cache, and to wipe drops loose files too. The queue always stays. */
+  close(fate: 'keep' | 'renew' | 'wipe'): Promise<void>;
 }
 
 /** What one area of the app keeps in step while a member is signed in. */

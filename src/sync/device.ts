@@ -23,6 +23,7 @@ export function openDevice(settings: Settings, mediaStore: MediaStore | null) {
     joinTabs,
     mediaStore,
     online,
+    unsavedForms: signal(0),
     now: () => Date.now(),
   };
   return {

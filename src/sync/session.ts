@@ -47,12 +47,14 @@ function followMembership({ store, backend }: Workspace) {
 
 /** Follows who is signed in, and opens and closes their workspace. */
 export function startSession(device: Device, areas: AreaSync[]) {
-  const { backend, storage } = device;
+  const { backend, storage, unsavedForms } = device;
   const state = signal<SessionState>({ phase: 'opening' });
   const turn = new Mutex();
   let stopFollowing = () => {};
+  let afterTyping: Account | null = null;
 
   async function become(heard: Account | null) {
+    afterTyping = null;
     const current = state.get();
     const known =
       'account' in current && current.account.userId === heard?.userId
@@ -66,9 +68,16 @@ export function startSession(device: Device, areas: AreaSync[]) {
     if (known && JSON.stringify(known) === JSON.stringify(account)) return;
 
     if (current.phase === 'inside') {
+      const stays =
+        known !== null &&
+        known.claims?.companyId === account?.claims?.companyId;
+      if (stays && unsavedForms.get() > 0) {
+        afterTyping = account;
+        return;
+      }
       state.set({ phase: 'opening' });
       stopFollowing();
-      await current.workspace.close('wipe');
+      await current.workspace.close(stays ? 'renew' : 'wipe');
     }
     if (!account) {
       await storage.removeItem(LAST_ACCOUNT).catch(noop);
@@ -103,6 +112,12 @@ export function startSession(device: Device, areas: AreaSync[]) {
     void inTurn(() => become(account));
     if (account && account.claims !== null) void passwordCheck.nudge();
   });
+  const stopAwaitingForms = unsavedForms.subscribe(
+    () =>
+      void inTurn(async () => {
+        if (afterTyping) await become(afterTyping);
+      }),
+  );
 
   return {
     device,
@@ -110,6 +125,7 @@ export function startSession(device: Device, areas: AreaSync[]) {
     signOut: () => leaveAccount(backend),
     stop() {
       stopWatching();
+      stopAwaitingForms();
       passwordCheck.stop();
       return inTurn(async () => {
         const current = state.get();

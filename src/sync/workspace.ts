@@ -33,6 +33,7 @@ export async function openWorkspace(
     store,
     (target, listener) => listen(backend, claims.companyId, target, listener),
     serverTime.get,
+    device.unsavedForms,
   );
 
   const sender = startPump(async () =>
@@ -61,6 +62,7 @@ export async function openWorkspace(
       // A failing disk must not keep anyone signed in.
       const cached = await storage.keys(cachePrefix(claims)).catch(() => []);
       await Promise.allSettled(cached.map(key => storage.removeItem(key)));
+      if (fate === 'renew') return;
       await Promise.allSettled(areas.map(area => area.forget?.(workspace)));
     },
   };

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import type { Cursor } from '@models/core/stored';
 import { CATALOGUE_PAGE, settledCursor } from '@models/queries/catalogues';
 import type { AnyRecord, Filed } from '@models/records';
@@ -6,6 +7,7 @@ import { feedsChanged, type FeedStatuses } from '@store/link';
 import { recordsChanged, type News } from '@store/records';
 import type { AppStore } from '@store/store';
 import { pauseAfter } from '../pump';
+import { signal } from '../signal';
 import { LISTENER_LAG_MS, watchAbsences, type Absences } from './absences';
 import { collectionOf, feedKey, type Feed } from './feed';
 
@@ -39,17 +41,25 @@ export function openFeeds(
   store: AppStore,
   listen: (target: Target, listener: Listener) => () => void,
   serverTime = () => 0,
+  unsavedForms = signal(0),
 ) {
   const running = new Map<string, Running>();
   let delivery = emptyDelivery();
   let timer: ReturnType<typeof setTimeout> | undefined;
   let closed = false;
 
+  const typing = () => unsavedForms.get() > 0;
+  const waitsForForms = ({ collection, record }: Filed) =>
+    typing() &&
+    collection === 'profiles' &&
+    record.id === store.getState().claims.profileId;
+
   // One commit reaches each listener separately. Delivering them together keeps a record that
   // moved from one feed to another from vanishing in between.
   function deliver() {
-    const { records, cursors, answers, statuses } = delivery;
-    delivery = emptyDelivery();
+    const { cursors, answers, statuses } = delivery;
+    const [waiting, records] = partition(delivery.records, waitsForForms);
+    delivery = { ...emptyDelivery(), records: waiting };
     timer = undefined;
     store.dispatch(recordsChanged({ records, cursors }));
     const gone = [...answers].flatMap(
@@ -60,9 +70,14 @@ export function openFeeds(
     store.dispatch(feedsChanged(statuses));
   }
 
+  const deliverSoon = () => (timer ??= setTimeout(deliver, 0));
+  const stopAwaitingForms = unsavedForms.subscribe(() => {
+    if (delivery.records.length > 0) deliverSoon();
+  });
+
   function heard(entry: Running, answer: AnyRecord[] | null) {
     if (answer) delivery.answers.set(entry, answer);
-    timer ??= setTimeout(deliver, 0);
+    deliverSoon();
   }
 
   /** `page` carries on a catalogue from the end of a full page, which may not have settled. */
@@ -101,7 +116,9 @@ export function openFeeds(
           pauseAfter(entry.setbacks++),
         );
         entry.detach = () => clearTimeout(again);
-        heard(entry, reason === 'denied' && 'ref' in feed ? [] : null);
+        // A record stays under an unsaved form, until a later try is denied too.
+        const gone = reason === 'denied' && 'ref' in feed && !typing();
+        heard(entry, gone ? [] : null);
         delivery.statuses[feedKey(feed)] = reason;
       },
     });
@@ -152,6 +169,7 @@ export function openFeeds(
 
     close() {
       closed = true;
+      stopAwaitingForms();
       clearTimeout(timer);
       clearInterval(settling);
       for (const entry of running.values()) entry.detach();

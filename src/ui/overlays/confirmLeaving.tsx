@@ -6,14 +6,18 @@ import {
 import { createContext, useContext, useEffect } from 'react';
 import { askBeforeClosing } from './askBeforeClosing';
 import { confirmDiscard } from './confirm';
+import { useCountAsUnsaved } from './unsavedForms';
 
 export interface Typing {
   dirty: boolean;
+  sending?: boolean;
   isSaved(): boolean;
 }
 
-const useClosingGuard = ({ dirty }: Typing) =>
+function useClosingGuard({ dirty, sending = false }: Typing) {
   useEffect(() => (dirty ? askBeforeClosing() : undefined), [dirty]);
+  useCountAsUnsaved(dirty || sending);
+}
 
 function useRouteGuard(form: Typing) {
   const navigation = useNavigation();

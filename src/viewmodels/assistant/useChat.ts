@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { refusalText, t } from '@i18n/translate';
 import { LONGEST_MESSAGE } from '@models/assistant/calls';
@@ -8,6 +9,7 @@ import { limits } from '@models/core/fields';
 import type { Routes } from '@navigation/params';
 import { newId } from '@services/device/ids';
 import { recordsArrived } from '@store/records';
+import { useCountAsUnsaved } from '@ui/overlays/unsavedForms';
 import { useCall } from '../core/useActions';
 import { useNavigate } from '../core/useNavigate';
 import { usePagedQuery } from '../core/usePagedQuery';
@@ -59,6 +61,9 @@ export function useChat({ orderId, assetId }: Routes['Assistant']) {
   const busy = sending !== null && !sending.problem;
   const tooLong = typed.trim().length > LONGEST_MESSAGE;
   const [last] = records;
+  useCountAsUnsaved(
+    useIsFocused() && (typed.trim() !== '' || sending !== null),
+  );
 
   async function say(text: string, messageId = newId()) {
     if (busy || !online) return;

@@ -1,0 +1,16 @@
+import { createContext, useContext, useEffect } from 'react';
+
+/** The count of forms that are unsaved or still saving, for which the app puts off a reload. */
+export const UnsavedForms = createContext({
+  get: (): number => 0,
+  set(_count: number) {},
+});
+
+export function useCountAsUnsaved(unsaved: boolean) {
+  const count = useContext(UnsavedForms);
+  useEffect(() => {
+    if (!unsaved) return;
+    count.set(count.get() + 1);
+    return () => count.set(count.get() - 1);
+  }, [count, unsaved]);
+}
