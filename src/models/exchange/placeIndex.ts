@@ -31,7 +31,7 @@ export const namesDownTo = (locations: Locations, id: string) =>
 export const spellingsOf = (names: string[]) =>
   names.map((_, from) => placeKey(pathText(names.slice(from))));
 
-const FROM_THE_TOP = /^\s*[>›]/;
+export const isFromTheTop = (text: string) => /^\s*[>›]\s/.test(text);
 
 /** Each location's path. One that is also the end of another's starts with ">", or it could be read as that one. */
 export function exactPaths(locations: Locations) {
@@ -97,7 +97,7 @@ export function placeIndex(
     },
 
     location(text: string): CellReading<FoundPlace> {
-      const whole = FROM_THE_TOP.test(text) || byPath.has(placeKey(text));
+      const whole = isFromTheTop(text) || byPath.has(placeKey(text));
       const inner = !whole && byEnding.get(placeKey(text));
       if (inner === 'several') return { cause: 'unclearPlace' };
       const names = inner || namesIn(text);

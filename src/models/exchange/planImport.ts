@@ -6,6 +6,7 @@ import type { ImportBatch, ImportRow, ImportValues } from './calls';
 import { differences } from './differences';
 import { keyFields } from './importFields';
 import {
+  isFromTheTop,
   namesDownTo,
   namesIn,
   placeIndex,
@@ -44,9 +45,10 @@ function keptByLog(
   { line, values }: Row,
   { departments, locations }: Holdings,
 ) {
+  const paths = spellingsOf(namesDownTo(locations, asset.locationId));
   const spellings = {
     department: [placeKey(departments[asset.departmentId]?.name ?? '')],
-    location: spellingsOf(namesDownTo(locations, asset.locationId)),
+    location: isFromTheTop(values.location ?? '') ? paths.slice(0, 1) : paths,
     lifecycle: [asset.lifecycle === 'retired' ? 'retired' : 'active'],
   };
   return (['department', 'location', 'lifecycle'] as const).flatMap(

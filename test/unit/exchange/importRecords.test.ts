@@ -127,6 +127,18 @@ test('carrying on after a lost answer adds nothing twice', async () => {
   ).toEqual([451, 451, 6, 34]);
 });
 
+test('a path that starts at the top does not name an inner location', async () => {
+  const plant = await memoryPlant();
+  const remarksFor = async place =>
+    (await importInto(plant, 'assets', `Tag,Name,Location\nF-1,Fan,${place}`))
+      .review.remarks;
+  await remarksFor('Yard > Store');
+  expect(await remarksFor('Store')).toEqual([]);
+  expect(await remarksFor('> Store')).toEqual([
+    expect.stringContaining('The asset stays where it is'),
+  ]);
+});
+
 test('an update changes the details that the file gives, and never where an asset is', async () => {
   const plant = await memoryPlant();
   const before = await plant.read('assets', plant.assetId);
