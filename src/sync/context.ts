@@ -16,7 +16,7 @@ export interface Device {
   joinTabs: JoinTabs;
   mediaStore: MediaStore | null;
   online: Signal<boolean>;
-  /** How many forms hold unsaved typing. A change of profile would close them, so it waits. */
+  /** How many forms hold unsaved typing. */
   unsavedForms: Signal<number>;
   now(): number;
 }
@@ -26,6 +26,8 @@ export interface Workspace extends Device {
   store: AppStore;
   outbox: Outbox;
   feeds: Feeds;
+  /** The member's profile has changed, and the app has yet to follow. */
+  profileWaits: Signal<boolean>;
   /** Sends what can be sent now. */
   flush(): Promise<void>;
   /** Detaches everything. To renew drops the cache, and to wipe drops loose files too. The queue always stays. */

@@ -9,6 +9,7 @@ import {
 } from '@services/session/account';
 import type { AreaSync, Device, Workspace } from './context';
 import { selectOutOfStep } from './feeds/standing';
+import { badMoment } from './profileChange';
 import { startPump } from './pump';
 import { signal } from './signal';
 import { openWorkspace } from './workspace';
@@ -47,14 +48,15 @@ function followMembership({ store, backend }: Workspace) {
 
 /** Follows who is signed in, and opens and closes their workspace. */
 export function startSession(device: Device, areas: AreaSync[]) {
-  const { backend, storage, unsavedForms } = device;
+  const { backend, storage } = device;
+  const bad = badMoment(device);
   const state = signal<SessionState>({ phase: 'opening' });
   const turn = new Mutex();
   let stopFollowing = () => {};
-  let afterTyping: Account | null = null;
+  let putOff: Account | null = null;
 
   async function become(heard: Account | null) {
-    afterTyping = null;
+    putOff = null;
     const current = state.get();
     const known =
       'account' in current && current.account.userId === heard?.userId
@@ -71,8 +73,8 @@ export function startSession(device: Device, areas: AreaSync[]) {
       const stays =
         known !== null &&
         known.claims?.companyId === account?.claims?.companyId;
-      if (stays && unsavedForms.get() > 0) {
-        afterTyping = account;
+      if (stays && bad.get()) {
+        putOff = account;
         return;
       }
       state.set({ phase: 'opening' });
@@ -112,10 +114,10 @@ export function startSession(device: Device, areas: AreaSync[]) {
     void inTurn(() => become(account));
     if (account && account.claims !== null) void passwordCheck.nudge();
   });
-  const stopAwaitingForms = unsavedForms.subscribe(
+  const stopAwaiting = bad.subscribe(
     () =>
       void inTurn(async () => {
-        if (afterTyping) await become(afterTyping);
+        if (putOff) await become(putOff);
       }),
   );
 
@@ -125,7 +127,7 @@ export function startSession(device: Device, areas: AreaSync[]) {
     signOut: () => leaveAccount(backend),
     stop() {
       stopWatching();
-      stopAwaitingForms();
+      stopAwaiting();
       passwordCheck.stop();
       return inTurn(async () => {
         const current = state.get();

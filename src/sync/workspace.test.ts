@@ -13,7 +13,7 @@ test.each(['keys', 'removeItem'])(
     const storage = memoryStorage();
     const forget = jest.fn();
     const workspace = await openWorkspace(
-      { storage, joinTabs, online: signal(false) },
+      { storage, joinTabs, online: signal(false), unsavedForms: signal(0) },
       { userId: 'me', companyId: 'ours', profileId: 'mine' },
       [{ forget }],
     );

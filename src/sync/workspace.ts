@@ -10,6 +10,7 @@ import type { AreaSync, Device, Workspace } from './context';
 import { openFeeds } from './feeds/feeds';
 import { keepStandingFeeds } from './feeds/standing';
 import { openOutbox } from './outbox/outbox';
+import { deferProfileChange } from './profileChange';
 import { startPump } from './pump';
 import { signal } from './signal';
 
@@ -29,11 +30,12 @@ export async function openWorkspace(
   });
 
   const serverTime = signal(0);
+  const profileChange = deferProfileChange(device, store, cache);
   const feeds = openFeeds(
     store,
     (target, listener) => listen(backend, claims.companyId, target, listener),
     serverTime.get,
-    device.unsavedForms,
+    profileChange,
   );
 
   const sender = startPump(async () =>
@@ -53,6 +55,7 @@ export async function openWorkspace(
     store,
     outbox,
     feeds,
+    profileWaits: profileChange.waits,
     flush: sender.nudge,
     async close(fate) {
       stops.forEach(stop => stop?.());
@@ -73,6 +76,7 @@ export async function openWorkspace(
     keepStandingFeeds(store, feeds, areas),
     ...areas.map(area => area.start?.(workspace)),
     sender.stop,
+    profileChange.stop,
     feeds.close,
     outbox.close,
   ];

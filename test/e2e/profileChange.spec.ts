@@ -31,6 +31,7 @@ test('a move to another profile waits for a request that is being written, with 
 
   await move(plant, page, plant.requester, plant.t1);
   await expect(link(otherTab, 'Orders')).toBeVisible();
+  await expect(text(page, 'Your access has changed')).toBeVisible();
   await button(page, 'Send request').click();
 
   await expect(link(page, 'Orders')).toBeVisible();
@@ -102,12 +103,12 @@ test('a trimmed profile takes effect once the open form is saved', async ({
     permissions: permissions.filter(held => held !== 'kpi.view'),
     seenPermissions: permissions,
   });
-  await plant.order('pending', { title: 'Made after the trimming' });
-  await expect(text(page, 'Made after the trimming')).toBeVisible();
+  await expect(text(page, 'Your access has changed')).toBeVisible();
   await expect(link(page, 'Dashboard')).toBeVisible();
   await button(page, /^Save/).click();
 
   await expect(link(page, 'Dashboard')).toBeHidden();
+  await expect(text(page, 'Your access has changed')).toBeHidden();
   await expect
     .poll(() => plant.read('orders', orderId))
     .toMatchObject({ title: 'Seal and sleeve' });

@@ -5,6 +5,10 @@ import { memoryDevice } from '../kit/memoryDevice';
 import { memoryPlant } from '../kit/staffedPlant';
 import { renderViewModel } from './renderViewModel';
 
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  useIsFocused: () => true,
+}));
 jest.mock('@services/firebase/call', () => ({ call: jest.fn() }));
 jest.mock('@ui/overlays/toast', () => ({ toast() {} }));
 jest.mock('@viewmodels/core/useNavigate', () => ({

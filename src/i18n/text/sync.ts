@@ -44,5 +44,7 @@ export const syncText = {
     offline: 'Offline · {{count}} changes will be sent later',
     held_one: '1 change is not synced · Review',
     held: '{{count}} changes are not synced · Review',
+    profile:
+      'Your access has changed · Save or discard what you are typing to update the app',
   },
 };

@@ -51,3 +51,6 @@ export const holds = (actor: Holder, permission: Permission) =>
 export const meets = (actor: Holder, requirement: Requirement) =>
   requirement === 'member' ||
   requirement.some(permission => holds(actor, permission));
+
+export const losesAccess = (before: Holder, after: Holder) =>
+  before.permissions.some(permission => !holds(after, permission));

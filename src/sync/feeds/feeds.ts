@@ -1,4 +1,3 @@
-import { partition } from 'es-toolkit';
 import type { Cursor } from '@models/core/stored';
 import { CATALOGUE_PAGE, settledCursor } from '@models/queries/catalogues';
 import type { AnyRecord, Filed } from '@models/records';
@@ -7,7 +6,6 @@ import { feedsChanged, type FeedStatuses } from '@store/link';
 import { recordsChanged, type News } from '@store/records';
 import type { AppStore } from '@store/store';
 import { pauseAfter } from '../pump';
-import { signal } from '../signal';
 import { LISTENER_LAG_MS, watchAbsences, type Absences } from './absences';
 import { collectionOf, feedKey, type Feed } from './feed';
 
@@ -36,48 +34,47 @@ function cursorAfter(records: AnyRecord[]) {
     .at(-1);
 }
 
+/** While it applies, news that would take the member's access away is put off. */
+interface Deferral {
+  applies(): boolean;
+  letThrough(news: News): News;
+}
+
 /** Shares one listener among all who want a feed, and brings what it hears into the store. */
 export function openFeeds(
   store: AppStore,
   listen: (target: Target, listener: Listener) => () => void,
   serverTime = () => 0,
-  unsavedForms = signal(0),
+  deferral?: Deferral,
 ) {
   const running = new Map<string, Running>();
   let delivery = emptyDelivery();
   let timer: ReturnType<typeof setTimeout> | undefined;
   let closed = false;
 
-  const typing = () => unsavedForms.get() > 0;
-  const waitsForForms = ({ collection, record }: Filed) =>
-    typing() &&
-    collection === 'profiles' &&
-    record.id === store.getState().claims.profileId;
+  const tell = (news: News) =>
+    store.dispatch(
+      recordsChanged(deferral?.applies() ? deferral.letThrough(news) : news),
+    );
 
   // One commit reaches each listener separately. Delivering them together keeps a record that
   // moved from one feed to another from vanishing in between.
   function deliver() {
-    const { cursors, answers, statuses } = delivery;
-    const [waiting, records] = partition(delivery.records, waitsForForms);
-    delivery = { ...emptyDelivery(), records: waiting };
+    const { records, cursors, answers, statuses } = delivery;
+    delivery = emptyDelivery();
     timer = undefined;
-    store.dispatch(recordsChanged({ records, cursors }));
+    tell({ records, cursors });
     const gone = [...answers].flatMap(
       ([{ absences }, answer]) =>
         absences?.goneFrom(store.getState().records, answer) ?? [],
     );
-    if (gone.length > 0) store.dispatch(recordsChanged({ gone }));
+    if (gone.length > 0) tell({ gone });
     store.dispatch(feedsChanged(statuses));
   }
 
-  const deliverSoon = () => (timer ??= setTimeout(deliver, 0));
-  const stopAwaitingForms = unsavedForms.subscribe(() => {
-    if (delivery.records.length > 0) deliverSoon();
-  });
-
   function heard(entry: Running, answer: AnyRecord[] | null) {
     if (answer) delivery.answers.set(entry, answer);
-    deliverSoon();
+    timer ??= setTimeout(deliver, 0);
   }
 
   /** `page` carries on a catalogue from the end of a full page, which may not have settled. */
@@ -116,8 +113,8 @@ export function openFeeds(
           pauseAfter(entry.setbacks++),
         );
         entry.detach = () => clearTimeout(again);
-        // A record stays under an unsaved form, until a later try is denied too.
-        const gone = reason === 'denied' && 'ref' in feed && !typing();
+        const gone =
+          reason === 'denied' && 'ref' in feed && !deferral?.applies();
         heard(entry, gone ? [] : null);
         delivery.statuses[feedKey(feed)] = reason;
       },
@@ -169,7 +166,6 @@ export function openFeeds(
 
     close() {
       closed = true;
-      stopAwaitingForms();
       clearTimeout(timer);
       clearInterval(settling);
       for (const entry of running.values()) entry.detach();

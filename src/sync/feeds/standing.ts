@@ -1,4 +1,5 @@
 import { claimsHold, type Claims } from '@models/access/membership';
+import { losesAccess } from '@models/access/permissions';
 import type { AnyRecord, Collection } from '@models/records';
 import {
   deviceCollections,
@@ -80,9 +81,8 @@ export function keepStandingFeeds(
 
     const lostAccess =
       member !== seenMember &&
-      seenMember?.actor.permissions.some(
-        held => !member.actor.permissions.includes(held),
-      );
+      seenMember &&
+      losesAccess(seenMember.actor, member.actor);
     seenMember = member;
     if (lostAccess) {
       store.dispatch(

@@ -62,7 +62,7 @@ export function useChat({ orderId, assetId }: Routes['Assistant']) {
   const tooLong = typed.trim().length > LONGEST_MESSAGE;
   const [last] = records;
   useCountAsUnsaved(
-    useIsFocused() && (typed.trim() !== '' || sending !== null),
+    (useIsFocused() && sending !== null) || typed.trim() !== '',
   );
 
   async function say(text: string, messageId = newId()) {

@@ -3,6 +3,7 @@ import { priorities } from '@models/orders/terms';
 import { requestSources, type ServiceRequest } from '@models/requests/records';
 import type { Routes } from '@navigation/params';
 import { useLeaveGuard } from '@ui/overlays/confirmLeaving';
+import { useCountAsUnsaved } from '@ui/overlays/unsavedForms';
 import { toast } from '@ui/overlays/toast';
 import { useCommandForm } from '../core/useCommandForm';
 import { useNavigate } from '../core/useNavigate';
@@ -36,6 +37,7 @@ export function useNewRequest(link: Routes['NewRequest']) {
     },
   });
   useLeaveGuard({ ...form, dirty: form.dirty || files.count > 0 });
+  useCountAsUnsaved(Boolean(link.title));
   return { form, files };
 }
 

@@ -9,6 +9,7 @@ import {
   useSession,
   useSignal,
   useStored,
+  useWorkspace,
 } from '../core/useWorkspace';
 import { useFailedFileCount } from '../media/useUnsentFiles';
 
@@ -50,15 +51,18 @@ export function useSyncBanner() {
   const online = useOnline();
   const waiting = useStored(state => selectQueue(state).waiting.length);
   const held = useHeldCount();
+  const profileWaits = useSignal(useWorkspace().profileWaits);
   if (!online)
     return {
       kind: 'offline',
       text: t('sync.banner.offline', { count: waiting }),
     } as const;
-  return held > 0
-    ? ({
-        kind: 'notSynced',
-        text: t('sync.banner.held', { count: held }),
-      } as const)
+  if (held > 0)
+    return {
+      kind: 'notSynced',
+      text: t('sync.banner.held', { count: held }),
+    } as const;
+  return profileWaits
+    ? ({ kind: 'profile', text: t('sync.banner.profile') } as const)
     : null;
 }

@@ -27,7 +27,7 @@ function BannerFrame({ banner, onPress, children }: Props) {
   const { top, left, right } = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
   const { text: color, fill } =
-    tones[banner?.kind === 'offline' ? 'amber' : 'red'];
+    tones[banner?.kind === 'notSynced' ? 'red' : 'amber'];
   const line = banner && (
     <Row justify="center" style={[styles.line, { backgroundColor: fill }]}>
       <Icon name={banner.kind} size={16} color={color} />
@@ -60,11 +60,17 @@ function BannerFrame({ banner, onPress, children }: Props) {
   );
 }
 
-/** The strip over a member's screens: offline, or changes that need a look. */
+/** The strip over a member's screens: offline, changes that need a look, or a new profile. */
 export function SyncFrame({ children }: { children: ReactNode }) {
   const navigate = useNavigate();
+  const banner = useSyncBanner();
   return (
-    <BannerFrame banner={useSyncBanner()} onPress={() => navigate.to('Outbox')}>
+    <BannerFrame
+      banner={banner}
+      onPress={
+        banner?.kind === 'profile' ? undefined : () => navigate.to('Outbox')
+      }
+    >
       {children}
     </BannerFrame>
   );
