@@ -9,7 +9,7 @@ import { syncedAreas } from '@sync/areas';
 import { openDevice } from '@sync/device';
 import { startSession, type Session } from '@sync/session';
 import { ConfirmHost, ToastHost } from '@ui';
-import { UnsavedForms } from '@ui/overlays/unsavedForms';
+import { UnsavedForms } from '@ui/overlays/confirmLeaving';
 import { SessionContext } from '@viewmodels/core/useWorkspace';
 import { CrashGuard } from '@views/shell/CrashGuard';
 

@@ -9,7 +9,7 @@ import { limits } from '@models/core/fields';
 import type { Routes } from '@navigation/params';
 import { newId } from '@services/device/ids';
 import { recordsArrived } from '@store/records';
-import { useCountAsUnsaved } from '@ui/overlays/unsavedForms';
+import { useCountAsUnsaved } from '@ui/overlays/confirmLeaving';
 import { useCall } from '../core/useActions';
 import { useNavigate } from '../core/useNavigate';
 import { usePagedQuery } from '../core/usePagedQuery';
