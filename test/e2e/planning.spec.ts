@@ -197,6 +197,7 @@ test('a drop meets the conflict with a change made during the drag, and is finis
     reason: 'Called away',
   });
 
+  await expect(carried(page)).toBeHidden();
   await button(cell(page, plant.t2, day(1)), /Seal · Paused/).press('Enter');
   await expect(dialog(page)).toContainText('Move #1');
 });
