@@ -26,8 +26,8 @@ import { countUsage } from './usage';
 const firestore = getFirestore(app);
 
 const documentAt = (ref: Ref) => firestore.doc(refKey(ref));
-const failedWith = (error: unknown, ...statuses: unknown[]) =>
-  statuses.includes(Reflect.get(Object(error), 'code'));
+const alreadyExists = (error: unknown) =>
+  Reflect.get(Object(error), 'code') === GrpcStatus.ALREADY_EXISTS;
 
 function recordIn(snapshot: DocumentSnapshot) {
   const data = snapshot.data();
@@ -116,17 +116,13 @@ const withoutLocks: Transact = async work => {
     },
     write: (companyId, writes) => writeWith(batch, companyId, writes, asRead),
   });
-  await batch.commit().catch((error: unknown) => {
-    if (failedWith(error, GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND))
-      refuse('common.conflict');
-    throw error;
-  });
+  await batch.commit();
   return value;
 };
 
 export const transact: Transact = (work, locks = true) =>
   (locks ? withLocks : withoutLocks)(work).catch((error: unknown) => {
-    if (failedWith(error, GrpcStatus.ALREADY_EXISTS)) refuse('common.idTaken');
+    if (alreadyExists(error)) refuse('common.idTaken');
     throw error;
   });
 
@@ -142,6 +138,6 @@ export async function createOnce<C extends Collection>(
       .create(stamped(record));
     countUsage('writes', 1);
   } catch (error) {
-    if (!failedWith(error, GrpcStatus.ALREADY_EXISTS)) throw error;
+    if (!alreadyExists(error)) throw error;
   }
 }

@@ -14,7 +14,7 @@ export interface Transaction {
 }
 
 /**
- * Commits all of the work's writes or none. Without locks it has one round of reads, and is refused
+ * Commits all of the work's writes or none. Without locks it has one round of reads, and fails
  * if a record that it replaces or removes has changed since. One that it only reads may have.
  */
 export type Transact = <Value>(
