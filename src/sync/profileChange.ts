@@ -1,5 +1,5 @@
 import type { Persistor } from 'redux-persist';
-import { losesAccess } from '@models/access/permissions';
+import { holdsBeyond } from '@models/access/permissions';
 import type { Filed, Ref } from '@models/records';
 import { recordsChanged, type News } from '@store/records';
 import type { AppStore } from '@store/store';
@@ -35,7 +35,7 @@ export function deferProfileChange(
     if (!isOwn({ collection, id: record.id })) return false;
     const member = selectMember(store.getState());
     const loses =
-      member && 'permissions' in record && losesAccess(member.actor, record);
+      member && 'permissions' in record && holdsBeyond(member.actor, record);
     trimmed = loses ? filed : null;
     return loses;
   }

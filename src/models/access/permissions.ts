@@ -52,5 +52,6 @@ export const meets = (actor: Holder, requirement: Requirement) =>
   requirement === 'member' ||
   requirement.some(permission => holds(actor, permission));
 
-export const losesAccess = (before: Holder, after: Holder) =>
-  before.permissions.some(permission => !holds(after, permission));
+/** Whether one holds any permission that the other lacks. */
+export const holdsBeyond = (one: Holder, other: Holder) =>
+  one.permissions.some(permission => !holds(other, permission));

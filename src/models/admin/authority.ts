@@ -1,5 +1,5 @@
 import { actorOf, claimsHold, type Claims } from '../access/membership';
-import { meets, type Requirement } from '../access/permissions';
+import { holdsBeyond, meets, type Requirement } from '../access/permissions';
 import { sceneOf, type Scene } from '../changes/command';
 import type { Draft } from '../changes/draft';
 import { refuse } from '../changes/refusal';
@@ -19,9 +19,7 @@ export const isRoot = (profile: Profile) => profile.parentId === null;
 
 /** Whether someone of this rank may grant a profile, or edit it or its users. Only the root covers the root. */
 export const covers = (rank: Profile, profile: Profile) =>
-  isRoot(rank) ||
-  (!isRoot(profile) &&
-    profile.permissions.every(held => rank.permissions.includes(held)));
+  isRoot(rank) || (!isRoot(profile) && !holdsBeyond(profile, rank));
 
 export function sceneAs(draft: Draft, user: User, moment: Moment): AdminScene {
   const rank = draft.get('profiles', user.profileId);

@@ -1,5 +1,5 @@
 import { claimsHold, type Claims } from '@models/access/membership';
-import { losesAccess } from '@models/access/permissions';
+import { holdsBeyond } from '@models/access/permissions';
 import type { AnyRecord, Collection } from '@models/records';
 import {
   deviceCollections,
@@ -82,7 +82,7 @@ export function keepStandingFeeds(
     const lostAccess =
       member !== seenMember &&
       seenMember &&
-      losesAccess(seenMember.actor, member.actor);
+      holdsBeyond(seenMember.actor, member.actor);
     seenMember = member;
     if (lostAccess) {
       store.dispatch(
